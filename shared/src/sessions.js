@@ -1,0 +1,28 @@
+import { LANGUAGES } from "./languages.js";
+import { dateIn, instantAfter, MINUTE_MS, timeIn, wordDate } from "./time.js";
+
+export const sessionEnd = ({ start, durationMin }) => instantAfter(start, durationMin * MINUTE_MS);
+
+export const hasStarted = (session, now) => new Date(session.start) <= now;
+
+export function sessionStatus(session, now) {
+  if (session.cancelled) return "cancelled";
+  if (!hasStarted(session, now)) return "scheduled";
+  return now < new Date(sessionEnd(session)) ? "in_progress" : "finished";
+}
+
+export const supervisesOrMarks = (user, session) =>
+  session.supervisorIds.includes(user.id) || session.markerIds.includes(user.id);
+
+/** "09:00–09:40" */
+export const sessionHours = (session, timeZone) =>
+  `${timeIn(session.start, timeZone)}–${timeIn(sessionEnd(session), timeZone)}`;
+
+/** `{ en: "7 January 2027, 09:00–09:40", tr: … }`, for errors and printed pages. */
+export function sessionWhen(session, timeZone) {
+  const date = dateIn(session.start, timeZone);
+  const hours = sessionHours(session, timeZone);
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [language, `${wordDate(date, language)}, ${hours}`]),
+  );
+}
