@@ -1,0 +1,3 @@
+export const boardQueries = () => ({});
+
+export const boardServerQueries = () => ({});

@@ -1,0 +1,35 @@
+export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
+  const entries = (sessionId, studentIds) =>
+    from("rosterEntries").where({ sessionId }).whereRaw("student_id = ANY(?)", [studentIds]);
+
+  return {
+    /** The sessions' students in name order, each with the class that they sit the session in. */
+    forSessions: async (sessionIds) =>
+      from("rosterEntries")
+        .join("students", {
+          "students.institutionId": "rosterEntries.institutionId",
+          "students.id": "rosterEntries.studentId",
+        })
+        .join("classes", {
+          "classes.institutionId": "rosterEntries.institutionId",
+          "classes.id": "rosterEntries.classId",
+        })
+        .whereIn("sessionId", sessionIds)
+        .select("sessionId", "studentId", "rosterEntries.classId", "attendance")
+        .select("fullName", "number", "needsFrontSeat", "classes.name as className")
+        .orderBy(["fullName", "studentId"]),
+
+    /** Takes `{ studentId, classId }` for each. */
+    add: (sessionId, students) =>
+      insertRows(
+        "rosterEntries",
+        students.map((student) => ({ ...student, sessionId })),
+      ),
+
+    /** Sets `classId` or `attendance`. */
+    patch: async (sessionId, studentIds, values) => entries(sessionId, studentIds).update(values),
+
+    removeUnlessReferenced: (sessionId, studentIds) =>
+      deleteUnlessReferenced(entries(sessionId, studentIds)),
+  };
+}

@@ -1,0 +1,117 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { searchWords } from "@chalkbell/shared/text.js";
+import { omit } from "es-toolkit";
+import { recordStore, sortOrder } from "./record-store.js";
+
+const isDataException = (error) => error.code?.startsWith("22");
+
+/**
+ * The common queries of record-store.js on PostgreSQL.
+ * `filters` adds named filters, as `(query, value) => …`. `computed` adds read-only fields, as SQL.
+ */
+export function recordQueries(scope, kind, { filters = {}, computed = {} } = {}) {
+  const { db, from, insertRows, rowSet } = scope;
+  const { table, links = {} } = kind;
+  const order = sortOrder(kind);
+
+  const toRow = (record) => ({ ...omit(record, Object.keys(links)), ...kind.derive?.(record) });
+
+  function columns() {
+    const lists = Object.entries(links).map(([field, link]) => {
+      const members = from(link.table)
+        .select(link.member)
+        .where(link.owner, db.ref(`${table}.id`))
+        .orderBy("position");
+      return db.raw("ARRAY? AS ??", [members, field]);
+    });
+    const extras = Object.entries(computed).map(([field, sql]) => db.raw(`${sql} AS ??`, [field]));
+    return ["id", ...kind.fields, ...lists, ...extras, "version"];
+  }
+
+  function narrow(query, name, value) {
+    if (filters[name]) {
+      filters[name](query, value);
+    } else if (name === "search") {
+      for (const word of searchWords(value)) query.whereRaw("strpos(search_text, ?) > 0", [word]);
+    } else if (links[name]) {
+      const owners = from(links[name].table).select(links[name].owner);
+      query.whereIn("id", owners.whereRaw("?? = ANY(?)", [links[name].member, [value].flat()]));
+    } else if (Array.isArray(value)) {
+      query.whereRaw("?? = ANY(?)", [name, value]);
+    } else {
+      query.where(name, value);
+    }
+  }
+
+  function matching(filter) {
+    const query = from(table);
+    for (const [name, value] of Object.entries(filter)) {
+      if (value !== undefined) narrow(query, name, value);
+    }
+    return query;
+  }
+
+  async function insertLinks(records) {
+    for (const [field, link] of Object.entries(links)) {
+      const rows = records.flatMap((record) =>
+        record[field].map((id, position) => ({
+          [link.owner]: record.id,
+          [link.member]: id,
+          position,
+        })),
+      );
+      await insertRows(link.table, rows);
+    }
+  }
+
+  return recordStore(kind, {
+    async select(filter, { after, limit } = {}) {
+      const query = matching(filter).select(columns()).orderBy(order);
+      if (limit) query.limit(limit);
+      if (!after) return query;
+
+      query.whereRaw(`(??) > (${after.map(() => "?").join(", ")})`, [order, ...after]);
+      return query.catch((error) => {
+        throw isDataException(error) ? new Refusal("bad_cursor") : error;
+      });
+    },
+
+    async count(filter) {
+      const [{ count }] = await matching(filter).count();
+      return count;
+    },
+
+    async insert(records) {
+      await insertRows(table, records.map(toRow));
+      await insertLinks(records);
+    },
+
+    /** Writes each record that is one version ahead of its row, and gives their ids. */
+    async replace(records) {
+      if (records.length === 0) return [];
+      const rows = records.map(toRow);
+      const changes = Object.keys(omit(rows[0], ["id"])).map((field) => [
+        field,
+        db.ref(`next.${field}`),
+      ]);
+      const written = await from(table)
+        .update(Object.fromEntries(changes))
+        .updateFrom(db.raw("? AS next", [rowSet(table, rows)]))
+        .whereRaw("next.id = ??.id AND next.version = ??.version + 1", [table, table])
+        .returning(`${table}.id`);
+
+      const ids = new Set(written.map((row) => row.id));
+      for (const link of Object.values(links)) {
+        await from(link.table)
+          .whereIn(link.owner, [...ids])
+          .delete();
+      }
+      await insertLinks(records.filter((record) => ids.has(record.id)));
+      return ids;
+    },
+
+    patch: async (filter, values) => matching(filter).update(values),
+    remove: async (filter) => matching(filter).delete(),
+    removeUnlessReferenced: (id) => scope.deleteUnlessReferenced(from(table).where({ id })),
+  });
+}

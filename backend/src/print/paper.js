@@ -1,0 +1,99 @@
+import { html } from "./html.js";
+
+// iOS ignores @page margins and Android ignores expo-print's, so both get none, and each sheet
+// keeps its own. It is a shade under A4, so that rounding never spills a blank page.
+const PAPER_STYLE = html`<style>
+  @page {
+    size: A4;
+    margin: 0;
+  }
+  * {
+    box-sizing: border-box;
+  }
+  body {
+    margin: 0;
+    color: #000;
+    font:
+      10pt/1.3 Helvetica,
+      Roboto,
+      Arial,
+      sans-serif;
+  }
+  .sheet {
+    position: relative;
+    width: 210mm;
+    height: 296mm;
+    padding: 12mm;
+    overflow: hidden;
+    break-inside: avoid;
+  }
+  .sheet + .sheet {
+    break-before: page;
+  }
+  .masthead {
+    height: 19mm;
+    margin-bottom: 4mm;
+    border-bottom: 0.5mm solid #000;
+  }
+  .masthead div {
+    display: flex;
+    justify-content: space-between;
+    align-items: baseline;
+    gap: 6mm;
+  }
+  .masthead h1 {
+    margin: 0;
+    font-size: 15pt;
+  }
+  .masthead .aside {
+    flex: none;
+    max-width: 55%;
+  }
+  .one-line {
+    min-width: 0;
+    overflow: hidden;
+    white-space: nowrap;
+    text-overflow: ellipsis;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+    table-layout: fixed;
+  }
+  th,
+  td {
+    padding: 0 1.5mm;
+    border: 0.2mm solid #000;
+    text-align: left;
+  }
+</style>`;
+
+/** The top 23 mm of a sheet, which leaves 186 by 249 mm for its content. */
+export const masthead = ({ school, title, subtitle, place, when, folio }) =>
+  html`<header class="masthead">
+    <div><span class="one-line">${school}</span><span class="aside">${folio}</span></div>
+    <div>
+      <h1 class="one-line">${title}</h1>
+      <h1 class="aside one-line">${place}</h1>
+    </div>
+    <div><b class="one-line">${subtitle}</b><span class="aside">${when}</span></div>
+  </header>`;
+
+/** One A4 side. What does not fit is cut off, so callers split long lists over several. */
+export const sheet = (...content) => html`<section class="sheet">${content}</section>`;
+
+/** A self-contained document for expo-print. `style` is a further `<style>` element. */
+export const paperDocument = ({ language, title, style, sheets }) =>
+  String(
+    html`<!doctype html>
+      <html lang="${language}">
+        <head>
+          <meta charset="utf-8" />
+          <title>${title}</title>
+          ${PAPER_STYLE} ${style}
+        </head>
+        <body>
+          ${sheets}
+        </body>
+      </html>`,
+  );

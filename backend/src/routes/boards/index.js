@@ -1,0 +1,5 @@
+import { apiRouter } from "../router.js";
+
+export const agentRoutes = () => apiRouter();
+
+export const deviceRoutes = () => [];

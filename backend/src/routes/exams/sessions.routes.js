@@ -1,0 +1,54 @@
+import { sessionQuery, sessionSchema } from "@chalkbell/shared/schemas/exams.js";
+import { withVersion } from "@chalkbell/shared/schemas/fields.js";
+import { allow } from "../../middleware/allow.js";
+import { takes } from "../../middleware/takes.js";
+import { getRoster } from "../../services/exams/rosters.service.js";
+import {
+  getSession,
+  listSessions,
+  removeSession,
+  saveSession,
+} from "../../services/exams/sessions.service.js";
+import { apiRouter } from "../router.js";
+
+export const router = apiRouter();
+
+router.get(
+  "/sessions",
+  allow("sessions.read"),
+  takes({ query: sessionQuery }),
+  async (req, res) => {
+    res.json(await listSessions(req.school, req.input.query));
+  },
+);
+
+router.post(
+  "/sessions",
+  allow("sessions.write"),
+  takes({ body: sessionSchema }),
+  async (req, res) => {
+    res.status(201).json(await saveSession(req.school, req.input.body));
+  },
+);
+
+router.get("/sessions/:id", allow("sessions.read"), async (req, res) => {
+  res.json(await getSession(req.school, req.params.id));
+});
+
+router.put(
+  "/sessions/:id",
+  allow("sessions.write"),
+  takes({ body: withVersion(sessionSchema) }),
+  async (req, res) => {
+    res.json(await saveSession(req.school, req.input.body, req.params.id));
+  },
+);
+
+router.delete("/sessions/:id", allow("sessions.write"), async (req, res) => {
+  await removeSession(req.school, req.params.id);
+  res.status(204).end();
+});
+
+router.get("/sessions/:id/roster", allow("seating.read"), async (req, res) => {
+  res.json({ items: await getRoster(req.school, req.params.id), nextCursor: null });
+});

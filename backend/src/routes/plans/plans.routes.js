@@ -1,0 +1,3 @@
+import { apiRouter } from "../router.js";
+
+export const router = apiRouter();

@@ -1,0 +1,34 @@
+import { withVersion } from "@chalkbell/shared/schemas/fields.js";
+import { lessonQuery, lessonSchema } from "@chalkbell/shared/schemas/school.js";
+import { allow } from "../../middleware/allow.js";
+import { takes } from "../../middleware/takes.js";
+import { removeLesson, saveLesson } from "../../services/school/lessons.service.js";
+import { apiRouter } from "../router.js";
+
+export const router = apiRouter();
+
+router.get("/lessons", allow("school.read"), takes({ query: lessonQuery }), async (req, res) => {
+  res.json(await req.school.store.lessons.page(req.input.query));
+});
+
+router.post("/lessons", allow("school.write"), takes({ body: lessonSchema }), async (req, res) => {
+  res.status(201).json(await saveLesson(req.school, req.input.body));
+});
+
+router.get("/lessons/:id", allow("school.read"), async (req, res) => {
+  res.json(await req.school.store.lessons.getById(req.params.id));
+});
+
+router.put(
+  "/lessons/:id",
+  allow("school.write"),
+  takes({ body: withVersion(lessonSchema) }),
+  async (req, res) => {
+    res.json(await saveLesson(req.school, req.input.body, req.params.id));
+  },
+);
+
+router.delete("/lessons/:id", allow("school.write"), async (req, res) => {
+  await removeLesson(req.school, req.params.id);
+  res.status(204).end();
+});

@@ -1,0 +1,39 @@
+import { once, setMaxListeners } from "node:events";
+
+const DRAIN_MS = 20_000;
+const SWEEP_MS = 60 * 60 * 1000;
+
+// Longer than a proxy's or a phone's, so that neither sends on a connection that is closing.
+const KEEP_ALIVE_MS = 75_000;
+
+export async function clearExpired({ database, now }) {
+  await database.signIns.removeExpired(now());
+  await database.authorizationCodes.removeExpired(now());
+  await database.rateCounts.removeExpired(now());
+}
+
+/** Serves `createHandler(parts)` until `stop`, which lets requests in progress finish. */
+export async function serve(server, address, parts, createHandler) {
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  server.on("request", createHandler({ ...parts, stopping: stopping.signal }));
+  await once(server.listen(address), "listening");
+
+  const sweep = () => clearExpired(parts).catch((error) => parts.log.error(error.stack));
+  await sweep();
+  const sweeper = setInterval(sweep, SWEEP_MS);
+
+  async function stop() {
+    clearInterval(sweeper);
+    stopping.abort();
+    const closeIdle = setInterval(() => server.closeIdleConnections(), 20);
+    const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await once(server.close(), "close");
+    clearInterval(closeIdle);
+    clearTimeout(giveUp);
+    await Promise.all([parts.workers.close(), parts.database.close()]);
+  }
+
+  return { port: server.address().port, stop };
+}

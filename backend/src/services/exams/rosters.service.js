@@ -1,0 +1,97 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { overseesSchool } from "@chalkbell/shared/roles.js";
+import { hasStarted, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
+import { groupBy } from "es-toolkit";
+
+const idsOf = (entries) => entries.map((entry) => entry.studentId);
+
+/** The session, for a manager or for a teacher who supervises or marks it. */
+export async function getSessionOnDuty({ store, user }, sessionId) {
+  const session = await store.sessions.getById(sessionId);
+  if (!overseesSchool(user) && !supervisesOrMarks(user, session))
+    throw new Refusal("not_permitted");
+  return session;
+}
+
+export async function getRoster(school, sessionId) {
+  await getSessionOnDuty(school, sessionId);
+  return school.store.rosters.forSessions([sessionId]);
+}
+
+/** A saved seating plan is never changed silently: it is marked as needing attention. */
+export const flagSeating = ({ store }, sessionFilter) =>
+  store.sessions.patch(
+    { ...sessionFilter, seatingStatus: "ready" },
+    { seatingStatus: "attention" },
+  );
+
+function admitting(session) {
+  const classIds = new Set(session.classIds);
+  const studentIds = new Set(session.studentIds);
+  return (entry) =>
+    classIds.has(entry.classId) && (studentIds.size === 0 || studentIds.has(entry.studentId));
+}
+
+async function presentMembers({ store }, classIds) {
+  const students = await store.students.all({ classId: classIds, archived: false });
+  return students.map((student) => ({ studentId: student.id, classId: student.classId }));
+}
+
+async function changeRoster(school, sessionId, { current, wanted }) {
+  const { rosters, sessions } = school.store;
+  const classBefore = new Map(current.map((entry) => [entry.studentId, entry.classId]));
+  const wantedIds = new Set(idsOf(wanted));
+
+  const left = current.filter((entry) => !wantedIds.has(entry.studentId));
+  const changed = wanted.filter((entry) => classBefore.get(entry.studentId) !== entry.classId);
+  if (left.length + changed.length === 0) return;
+
+  if (left.length > 0 && !(await rosters.removeUnlessReferenced(sessionId, idsOf(left)))) {
+    throw new Refusal("session_has_results");
+  }
+  const joined = changed.filter((entry) => !classBefore.has(entry.studentId));
+  await rosters.add(sessionId, joined);
+  const moved = changed.filter((entry) => classBefore.has(entry.studentId));
+  for (const [classId, entries] of Object.entries(groupBy(moved, (entry) => entry.classId))) {
+    await rosters.patch(sessionId, idsOf(entries), { classId });
+  }
+
+  await sessions.patch({ id: sessionId }, { studentCount: wanted.length });
+  await flagSeating(school, { id: sessionId });
+}
+
+/** Brings the roster in line with a session that was just saved. `before` is what it replaced. */
+export async function fitRoster(school, session, before) {
+  const current = before ? await school.store.rosters.forSessions([session.id]) : [];
+  const admits = admitting(session);
+  let wanted = (await presentMembers(school, session.classIds)).filter(admits);
+
+  const isFixed = before && hasStarted(before, school.now()) && hasStarted(session, school.now());
+  if (isFixed) {
+    // Only the edit itself adds or drops students, whoever has changed class since the start.
+    const kept = current.filter(admits);
+    const keptIds = new Set(idsOf(kept));
+    const wasAdmitted = admitting(before);
+    const added = wanted.filter((entry) => !wasAdmitted(entry) && !keptIds.has(entry.studentId));
+    wanted = [...kept, ...added];
+  }
+  await changeRoster(school, session.id, { current, wanted });
+}
+
+/** After students join or leave these classes, updates each session that has yet to start. */
+export async function followClasses(school, classIds) {
+  const { store, now } = school;
+  const sessions = await store.sessions.all({ classIds, startsAfter: now().toISOString() });
+  if (sessions.length === 0) return;
+
+  const members = await presentMembers(
+    school,
+    sessions.flatMap((session) => session.classIds),
+  );
+  const entries = await store.rosters.forSessions(sessions.map((session) => session.id));
+  const rosters = groupBy(entries, (entry) => entry.sessionId);
+  for (const session of sessions) {
+    const wanted = members.filter(admitting(session));
+    await changeRoster(school, session.id, { current: rosters[session.id] ?? [], wanted });
+  }
+}

@@ -1,0 +1,79 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { sessionStatus } from "@chalkbell/shared/sessions.js";
+import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
+import { difference, xor } from "es-toolkit";
+import { requireLive, writeRecord } from "../references.js";
+import { refuseClashes } from "./clashes.service.js";
+import { fitRoster, flagSeating } from "./rosters.service.js";
+
+const withStatus = (school, session) => ({
+  ...session,
+  status: sessionStatus(session, school.now()),
+});
+
+export const getSession = async (school, id) =>
+  withStatus(school, await school.store.sessions.getById(id));
+
+export async function listSessions(school, query) {
+  const { from, to, roomId, classId, supervisorId, markerId, ...rest } = query;
+  const midnight = (date) => instantAt(date, "00:00", school.institution.timeZone);
+  const page = await school.store.sessions.page({
+    ...rest,
+    roomIds: roomId,
+    classIds: classId,
+    supervisorIds: supervisorId,
+    markerIds: markerId,
+    startsFrom: from && midnight(from),
+    startsBefore: to && midnight(dateAfter(to, 1)),
+  });
+  return { ...page, items: page.items.map((session) => withStatus(school, session)) };
+}
+
+async function checkMembers({ store }, { draft, before, exam }) {
+  await requireLive(store.rooms, draft.roomIds, before?.roomIds);
+  await requireLive(store.classes, draft.classIds, before?.classIds);
+  await requireLive(store.users, draft.supervisorIds, before?.supervisorIds);
+  await requireLive(store.users, draft.markerIds, before?.markerIds);
+
+  const [strayClass] = await store.classes.getByIds(difference(draft.classIds, exam.classIds));
+  if (strayClass) throw new Refusal("class_outside_exam", { name: strayClass.name });
+
+  const named = await store.students.getByIds(
+    difference(draft.studentIds, before?.studentIds ?? []),
+  );
+  const strayStudent = named.find((student) => !draft.classIds.includes(student.classId));
+  if (strayStudent) throw new Refusal("student_outside_classes", { name: strayStudent.fullName });
+}
+
+/** Schedules a session, or with an `id` changes or cancels one. */
+export const saveSession = (school, input, id) =>
+  school.exclusively(async (school) => {
+    const { store } = school;
+    const before = id && (await getSession(school, id));
+    if (before && before.version !== input.version) {
+      throw new Refusal("stale_version", { current: before });
+    }
+    const exam = await store.exams.getById(input.examId);
+    const classIds = input.classIds ?? exam.classIds;
+    const draft = { ...input, classIds, cancelled: input.status === "cancelled" };
+
+    await checkMembers(school, { draft, before, exam });
+    if (!draft.cancelled) await refuseClashes(school, draft, id);
+
+    const session = await writeRecord(store.sessions, id, draft);
+    await store.sessions.replaceBookings(session);
+    await store.sessions.replaceDuties(session.id, draft.duties);
+    await fitRoster(school, session, before);
+    if (before && xor(before.roomIds, session.roomIds).length > 0)
+      await flagSeating(school, { id });
+    if (session.examMode || before?.examMode) await store.wakeBoards();
+    return getSession(school, session.id);
+  });
+
+export const removeSession = (school, id) =>
+  school.exclusively(async ({ store }) => {
+    const session = await store.sessions.getById(id);
+    if (!(await store.sessions.removeUnlessReferenced(id)))
+      throw new Refusal("session_has_results");
+    if (session.examMode) await store.wakeBoards();
+  });

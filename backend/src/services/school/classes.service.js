@@ -1,0 +1,37 @@
+import { pageOf, requireLive, writeRecord } from "../references.js";
+import { requireFreeName } from "./names.js";
+import {
+  deleteOrArchive,
+  refuseIfAny,
+  refuseIfBooked,
+  refuseIfTimetabled,
+} from "./removal.service.js";
+
+export const listClasses = ({ store }, { teacherId, ...query }) =>
+  pageOf(store.classes, { ...query, teacherIds: teacherId });
+
+/** The ids of the classes that the acting user teaches. */
+export async function ownClassIds({ store, user }) {
+  const classes = await store.classes.all({ teacherIds: user.id });
+  return classes.map((classGroup) => classGroup.id);
+}
+
+export const saveClass = (school, draft, id) =>
+  school.exclusively(async ({ store }) => {
+    const before = id && (await store.classes.getById(id));
+    await requireFreeName(store.classes, draft.name, id);
+    await requireLive(store.users, draft.teacherIds, before?.teacherIds);
+    return writeRecord(store.classes, id, draft);
+  });
+
+export const removeClass = (school, id) =>
+  school.exclusively(async (school) => {
+    await refuseIfBooked(school, { classIds: id });
+    await refuseIfAny(
+      school.store.students,
+      { classId: id, archived: false },
+      "class_has_students",
+    );
+    await refuseIfTimetabled(school, { classId: id });
+    return deleteOrArchive(school.store.classes, id);
+  });
