@@ -1,0 +1,3 @@
+export const boardTables = () => ({});
+
+export const boardServerTables = () => ({});
