@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { hashPassword } from "@chalkbell/backend/auth/secrets.js";
+import { slowHash } from "@chalkbell/backend/auth/secrets.js";
 import { seededRandom } from "@chalkbell/backend/random.js";
 import { insertAccounts } from "@chalkbell/backend/services/accounts/users.service.js";
 import { enterSchool } from "@chalkbell/backend/services/school-context.js";
@@ -39,7 +39,7 @@ async function addInstitution(parts, { licenceDays, staff, ...fields }, fill) {
     licenceType: "K12_IT",
     licenceExpires: dateAfter(dateIn(parts.now(), timeZone), licenceDays),
   };
-  const password = { stored: { hash: await hashPassword(DEMO_PASSWORD), temporaryUntil: null } };
+  const password = { stored: { hash: await slowHash(DEMO_PASSWORD), temporaryUntil: null } };
   const accounts = staff.map((draft) => ({ draft: { ...draft, id: randomUUID() }, password }));
 
   await enterSchool(parts, { institution, user: accounts[0].draft }).transaction(async (school) => {

@@ -1,8 +1,8 @@
-import { signAccessToken, startSignIn } from "@chalkbell/backend/auth/sign-ins.js";
+import { accessTokenFor, startSignIn } from "@chalkbell/backend/auth/sign-ins.js";
 import supertest from "supertest";
 
 /** The body of a reply that set-up code expects to succeed. */
-export async function bodyOf(request) {
+export async function okBody(request) {
   const response = await request;
   if (!response.ok)
     throw new Error(`${request.method} ${request.url}: ${response.status} ${response.text}`);
@@ -13,9 +13,9 @@ export async function bodyOf(request) {
  * Calls the API as this user. Each method gives a supertest request, with a token that is
  * fresh by the backend's clock, so tests may move that clock freely.
  */
-export async function clientFor({ url, parts }, user) {
+export async function apiClientAs({ url, parts }, user) {
   const { signInId } = await startSignIn(parts, user);
-  const token = () => signAccessToken(parts, { user, signInId });
+  const token = () => accessTokenFor(parts, { user, signInId });
   const call = (method, path) =>
     supertest(url)[method](`/api${path}`).auth(token(), { type: "bearer" });
 

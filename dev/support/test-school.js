@@ -3,13 +3,13 @@ import { randomText } from "@chalkbell/backend/auth/secrets.js";
 import { enterSchool } from "@chalkbell/backend/services/school-context.js";
 import { dateAfter, dateIn, instantAt } from "@chalkbell/shared/time.js";
 import { range } from "es-toolkit";
-import { bodyOf, clientFor } from "./api-client.js";
+import { okBody, apiClientAs } from "./api-client.js";
 
 /** Builders that fill in whatever a test does not care about. */
 function builders({ admin, store, at }) {
   let serial = 0;
   const next = () => (serial += 1);
-  const create = (path, fields) => bodyOf(admin.post(path, fields));
+  const create = (path, fields) => okBody(admin.post(path, fields));
 
   const addRoom = (fields) =>
     create("/rooms", { name: `Room ${next()}`, rows: 5, cols: 6, ...fields });
@@ -107,7 +107,7 @@ export async function openTestSchool(backend, fields) {
       externalSubject: randomUUID(),
       ...userFields,
     };
-    return clientFor(backend, await store.users.insert(draft));
+    return apiClientAs(backend, await store.users.insert(draft));
   }
 
   /** A time on the school's clocks, today or some days from today. */

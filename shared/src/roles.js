@@ -1,6 +1,6 @@
-export const ROLES = ["admin", "manager", "teacher"];
+export const STAFF_ROLES = ["admin", "manager", "teacher"];
 
-const EVERYONE = ROLES;
+const EVERYONE = STAFF_ROLES;
 const LEADERS = ["admin", "manager"];
 const ADMINS = ["admin"];
 

@@ -11,15 +11,15 @@ export const newTemporaryPassword = () => [randomText(4), randomText(4), randomT
 
 export const newSecret = () => randomBytes(32).toString("base64url");
 
-/** For random secrets only. A password needs hashPassword. */
+/** For random secrets only. A password needs slowHash. */
 export const digest = (secret) => createHash("sha256").update(secret).digest("base64url");
 
 // Keyboards differ in whether they send "ğ" as one code point or two.
-export const hashPassword = (password) => hash(password.normalize("NFC"));
+export const slowHash = (password) => hash(password.normalize("NFC"));
 
 /** Takes as long when there is no hash, so that timing does not reveal which usernames exist. */
 export async function passwordMatches(password, storedHash) {
   if (storedHash) return verify(storedHash, password.normalize("NFC"));
-  await hashPassword(password);
+  await slowHash(password);
   return false;
 }

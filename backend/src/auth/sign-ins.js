@@ -6,7 +6,7 @@ import { ACCESS_TOKEN, findClaims, signToken } from "./signed-tokens.js";
 
 const REFRESH_TOKEN_MS = 30 * DAY_MS;
 
-export const signAccessToken = (parts, { user, signInId }) =>
+export const accessTokenFor = (parts, { user, signInId }) =>
   signToken(parts, ACCESS_TOKEN, { sub: user.externalSubject, sid: signInId });
 
 function newTokens(parts, account, parentHash) {
@@ -18,7 +18,7 @@ function newTokens(parts, account, parentHash) {
     parentHash,
     expiresAt: instantAfter(parts.now(), REFRESH_TOKEN_MS),
   };
-  return { tokens: { accessToken: signAccessToken(parts, account), refreshToken }, stored };
+  return { tokens: { accessToken: accessTokenFor(parts, account), refreshToken }, stored };
 }
 
 async function findLiveAccount({ database }, signInId) {

@@ -1,6 +1,6 @@
 import { openTestSchool } from "../../../dev/support/test-school.js";
 
-export { bodyOf } from "../../../dev/support/api-client.js";
+export { okBody } from "../../../dev/support/api-client.js";
 
 /** Thursday 7 January 2027, 08:00 in the test school's zone. Each test starts then. */
 export const TEST_START = "2027-01-07T05:00:00.000Z";

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import supertest from "supertest";
 import { hiddenFields } from "../../../dev/support/sign-in-form.js";
-import { backend, bodyOf } from "./backend.js";
+import { backend, okBody } from "./backend.js";
 
 export const VERIFIER = "a-code-verifier-that-is-at-least-43-characters-long";
 export const PASSWORD = "a password of my own";
@@ -50,7 +50,7 @@ export const refresh = (tokens) =>
   requestTokens({ grant_type: "refresh_token", refresh_token: tokens.refresh_token });
 
 export const signIn = async (school, login) =>
-  bodyOf(exchangeCode(await submitPassword(school, login)));
+  okBody(exchangeCode(await submitPassword(school, login)));
 
 export const withToken = (request, tokens) => request.auth(tokens.access_token, { type: "bearer" });
 
@@ -58,7 +58,7 @@ export const whoAmI = (tokens) => withToken(browser().get("/api/me"), tokens);
 
 export async function addNewcomer(school) {
   const draft = { displayName: "Nil Işık", username: "nil", role: "teacher" };
-  const user = await bodyOf(school.admin.post("/users", draft));
+  const user = await okBody(school.admin.post("/users", draft));
   return { ...user, password: user.temporaryPassword };
 }
 

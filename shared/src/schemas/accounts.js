@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LANGUAGES } from "../languages.js";
-import { ROLES } from "../roles.js";
+import { STAFF_ROLES } from "../roles.js";
 import { foldForSearch } from "../text.js";
 import { line, listQuery, refusedAs, search } from "./fields.js";
 
@@ -44,14 +44,14 @@ export const institutionCodeSchema = z.object({ code: institutionCode });
 export const userSchema = z.object({
   displayName: line(120),
   username,
-  role: z.enum(ROLES),
+  role: z.enum(STAFF_ROLES),
   active: z.boolean().default(true),
 });
 
 export const userQuery = listQuery({
   search,
   archived: z.stringbool(),
-  role: z.enum(ROLES),
+  role: z.enum(STAFF_ROLES),
   active: z.stringbool(),
 });
 

@@ -3,7 +3,7 @@ import { listClasses, removeClass, saveClass } from "../../services/school/class
 import { removeOutcome, saveOutcome } from "../../services/school/outcomes.service.js";
 import { removeRoom, saveRoom } from "../../services/school/rooms.service.js";
 import {
-  getStudent,
+  getVisibleStudent,
   listStudents,
   removeStudent,
   saveStudent,
@@ -33,7 +33,7 @@ export const schoolRoutes = [
     schema: schemas.studentSchema,
     query: schemas.studentQuery,
     list: listStudents,
-    get: getStudent,
+    get: getVisibleStudent,
     save: saveStudent,
     remove: removeStudent,
   }),

@@ -1,6 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { DAY_MS, instantAfter } from "@chalkbell/shared/time.js";
-import { hashPassword, newTemporaryPassword, passwordMatches } from "../../auth/secrets.js";
+import { slowHash, newTemporaryPassword, passwordMatches } from "../../auth/secrets.js";
 
 const TEMPORARY_PASSWORD_MS = 7 * DAY_MS;
 
@@ -10,7 +10,7 @@ export async function prepareTemporaryPassword(now) {
   const temporaryUntil = instantAfter(now, TEMPORARY_PASSWORD_MS);
   return {
     temporaryPassword,
-    stored: { hash: await hashPassword(temporaryPassword), temporaryUntil },
+    stored: { hash: await slowHash(temporaryPassword), temporaryUntil },
   };
 }
 
@@ -31,7 +31,7 @@ export async function resetPassword(school, userId) {
 export async function choosePassword(school, newPassword) {
   const old = await school.store.passwords.findForUser(school.user.id);
   if (await passwordMatches(newPassword, old.hash)) throw new Refusal("password_unchanged");
-  const hash = await hashPassword(newPassword);
+  const hash = await slowHash(newPassword);
   await storePassword(school, school.user.id, { hash, temporaryUntil: null });
 }
 

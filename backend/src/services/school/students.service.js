@@ -9,7 +9,7 @@ const visibleTo = (user) => (overseesSchool(user) ? {} : { knownTo: user.id });
 export const listStudents = ({ store, user }, query) =>
   pageOf(store.students, { ...query, ...visibleTo(user) });
 
-export async function getStudent({ store, user }, id) {
+export async function getVisibleStudent({ store, user }, id) {
   const student = await store.students.getById(id);
   if ((await store.students.count({ id, ...visibleTo(user) })) === 0) {
     throw new Refusal("not_permitted");

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, clock, newSchool } from "../../support/backend.js";
+import { okBody, clock, newSchool } from "../../support/backend.js";
 import {
   addNewcomer,
   addSettledUser,
@@ -143,7 +143,7 @@ test("a password reset lifts the limit on guesses", async () => {
   const user = await addNewcomer(school);
   await guessTenTimes(school, user);
 
-  const reset = await bodyOf(school.admin.post(`/users/${user.id}/password-reset`));
+  const reset = await okBody(school.admin.post(`/users/${user.id}/password-reset`));
 
   const page = await submitPassword(school, { ...user, password: reset.temporaryPassword });
   expect(page.status).toBe(200);

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, clock, newSchool } from "../../support/backend.js";
+import { okBody, clock, newSchool } from "../../support/backend.js";
 import {
   addSettledUser,
   browser,
@@ -33,7 +33,7 @@ test("a refresh gives a working access token", async () => {
   const { tokens } = await signedInUser();
   clock.advance({ days: 29 });
 
-  expect((await whoAmI(await bodyOf(refresh(tokens)))).status).toBe(200);
+  expect((await whoAmI(await okBody(refresh(tokens)))).status).toBe(200);
 });
 
 test("a refresh token expires after 30 days unused", async () => {
@@ -52,7 +52,7 @@ test("a refresh whose reply was lost can be repeated", async () => {
 
 test("a refresh token ends once its successor is used", async () => {
   const { tokens } = await signedInUser();
-  await refresh(await bodyOf(refresh(tokens)));
+  await refresh(await okBody(refresh(tokens)));
 
   expect((await refresh(tokens)).body.error).toBe("invalid_grant");
 });

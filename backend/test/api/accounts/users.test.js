@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, clock, newSchool } from "../../support/backend.js";
+import { okBody, clock, newSchool } from "../../support/backend.js";
 
 const change = (admin, user, changes) => admin.put(`/users/${user.id}`, { ...user, ...changes });
 
@@ -49,7 +49,7 @@ test("a username is unique whatever its letter case", async () => {
 test("a teacher sees only the names of colleagues", async () => {
   const { admin, teacher } = await newSchool();
 
-  const { items } = await bodyOf(teacher.get("/users"));
+  const { items } = await okBody(teacher.get("/users"));
 
   expect(items[0]).toEqual({ id: admin.id, displayName: admin.displayName });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, clock, newSchool } from "../../support/backend.js";
+import { okBody, clock, newSchool } from "../../support/backend.js";
 
 async function sessionForAda() {
   const school = await newSchool();
@@ -8,15 +8,15 @@ async function sessionForAda() {
   const session = await school.addSession({ classIds: [classId] });
 
   async function roster() {
-    const { items } = await bodyOf(school.manager.get(`/sessions/${session.id}/roster`));
+    const { items } = await okBody(school.manager.get(`/sessions/${session.id}/roster`));
     return items.map((entry) => `${entry.fullName} ${entry.className}`);
   }
   const moveAda = async () =>
-    bodyOf(
+    okBody(
       school.admin.put(`/students/${ada.id}`, { ...ada, classId: (await school.addClass()).id }),
     );
   const change = (changes) =>
-    bodyOf(school.manager.put(`/sessions/${session.id}`, { ...session, ...changes }));
+    okBody(school.manager.put(`/sessions/${session.id}`, { ...session, ...changes }));
 
   return { ...school, classId, ada, session, roster, moveAda, change };
 }

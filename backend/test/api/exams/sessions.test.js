@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, clock, newSchool } from "../../support/backend.js";
+import { okBody, clock, newSchool } from "../../support/backend.js";
 
 /** A session tomorrow from 09:00 to 10:00, and a way to schedule another that day. */
 async function schoolWithSession() {
@@ -108,7 +108,7 @@ test("the date filters follow the school's zone, not UTC", async () => {
   const { id } = await addSession({ start: at("00:30", { inDays: 1 }) });
   await addSession({ start: at("23:30") });
 
-  const { items } = await bodyOf(
+  const { items } = await okBody(
     teacher.get("/sessions", { from: "2027-01-08", to: "2027-01-08" }),
   );
 
@@ -129,7 +129,7 @@ test("of 50 saves for one room at once, exactly one succeeds", async () => {
 
 test("an exam keeps a class that one of its sessions has", async () => {
   const { manager, session, addClass } = await schoolWithSession();
-  const exam = await bodyOf(manager.get(`/exams/${session.examId}`));
+  const exam = await okBody(manager.get(`/exams/${session.examId}`));
 
   const response = await manager.put(`/exams/${exam.id}`, {
     ...exam,

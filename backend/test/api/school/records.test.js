@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, newSchool } from "../../support/backend.js";
+import { okBody, newSchool } from "../../support/backend.js";
 
 async function schoolWithStudents(names) {
   const school = await newSchool();
@@ -68,7 +68,7 @@ test("a student number belongs to one student", async () => {
 test("students are listed in Turkish alphabetical order", async () => {
   const { admin } = await schoolWithStudents(["Zeynep", "İpek", "Çağla", "Irmak", "Deniz", "Cem"]);
 
-  const page = await bodyOf(admin.get("/students"));
+  const page = await okBody(admin.get("/students"));
 
   expect(namesIn(page)).toEqual(["Cem", "Çağla", "Deniz", "Irmak", "İpek", "Zeynep"]);
 });
@@ -76,7 +76,7 @@ test("students are listed in Turkish alphabetical order", async () => {
 test("a search ignores case, accents and word order", async () => {
   const { admin } = await schoolWithStudents(["İPEK IŞIK", "Deniz Işık"]);
 
-  const page = await bodyOf(admin.get("/students", { search: "isik ipek" }));
+  const page = await okBody(admin.get("/students", { search: "isik ipek" }));
 
   expect(namesIn(page)).toEqual(["İPEK IŞIK"]);
 });
@@ -84,8 +84,8 @@ test("a search ignores case, accents and word order", async () => {
 test("the next page starts where the last ended, also between equal names", async () => {
   const { admin } = await schoolWithStudents(["Ada", "Can", "Can", "Ece"]);
 
-  const first = await bodyOf(admin.get("/students", { limit: 2 }));
-  const second = await bodyOf(admin.get("/students", { limit: 2, cursor: first.nextCursor }));
+  const first = await okBody(admin.get("/students", { limit: 2 }));
+  const second = await okBody(admin.get("/students", { limit: 2, cursor: first.nextCursor }));
 
   expect([namesIn(first), namesIn(second), second.nextCursor]).toEqual([
     ["Ada", "Can"],
@@ -101,7 +101,7 @@ test("a teacher lists the students of their own classes and duties only", async 
   await addClass({ students: 1 });
   await addSession({ classIds: [supervised.id], supervisorIds: [teacher.id] });
 
-  const { items } = await bodyOf(teacher.get("/students"));
+  const { items } = await okBody(teacher.get("/students"));
 
   expect(items.map((student) => student.id)).toEqual([...own.studentIds, ...supervised.studentIds]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyOf, clock, newSchool } from "../../support/backend.js";
+import { okBody, clock, newSchool } from "../../support/backend.js";
 
 async function roomWithPastSession() {
   const school = await newSchool();
@@ -61,7 +61,7 @@ test("a room that a past session used leaves the list but stays readable", async
 test("asking what a removal would do changes nothing", async () => {
   const { admin, room, path } = await roomWithPastSession();
 
-  const removal = await bodyOf(admin.get(`${path}/removal`));
+  const removal = await okBody(admin.get(`${path}/removal`));
 
   expect(removal).toEqual({ outcome: "archived" });
   expect((await admin.get(path)).body).toEqual(room);

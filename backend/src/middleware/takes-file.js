@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 const ROOM_FOR_FIELDS = 2 * MEGABYTE;
 
 /** Reads one multipart file into `req.file.buffer`, and the other fields into `req.body`. */
-export function upload(field, { megabytes }) {
+export function takesFile(field, { megabytes }) {
   const fileSize = megabytes * MEGABYTE;
   const limits = { fileSize, files: 1, fields: 20, fieldSize: ROOM_FOR_FIELDS };
   const read = multer({ limits }).single(field);
