@@ -1,0 +1,61 @@
+import { byId, countPairs, unseatedStudents } from "@chalkbell/shared/seating.js";
+import { partition, sortBy, uniq } from "es-toolkit";
+import { seededRandom } from "../random.js";
+import { deal } from "./deal.js";
+import { chequeredBlocks, freeDesks } from "./floor.js";
+import { openings } from "./openings.js";
+import { bringForward, improveBySwaps } from "./swaps.js";
+
+/** The swaps compare classes and papers all the time, and numbers compare faster than ids. */
+function withGroupNumbers(students) {
+  const numbering = (field) =>
+    new Map(uniq(students.map((student) => student[field])).map((id, number) => [id, number]));
+  const classNumbers = numbering("classId");
+  const paperNumbers = numbering("paperId");
+
+  return students.map(({ id, classId, paperId, needsFrontSeat }) => ({
+    id,
+    classNo: classNumbers.get(classId),
+    paperNo: paperNumbers.get(paperId),
+    needsFrontSeat,
+  }));
+}
+
+const toSeat = ({ room, row, col, student }) => ({
+  roomId: room.id,
+  row,
+  col,
+  studentId: student.id,
+  pinned: false,
+});
+
+/**
+ * Gives the plan's `seats`, unmoved, and a seat for each other student for whom there is room.
+ *
+ * Students are dealt onto the rooms as onto a chessboard, which keeps even the largest group
+ * apart, and swaps then clear the pairs that are left. The best of a few such tries wins.
+ */
+export default function autoSeat({ rooms, students, seats, seed }) {
+  const random = seededRandom(seed);
+  const shuffled = withGroupNumbers(random.shuffled(students));
+  const studentsById = byId(shuffled);
+  const kept = seats.map((seat) => ({ ...seat, student: studentsById.get(seat.studentId) }));
+  const desks = freeDesks(rooms, kept);
+
+  const unseated = unseatedStudents({ students: shuffled, seats });
+  const frontFirst = partition(unseated, (student) => student.needsFrontSeat).flat();
+  const toPlace = frontFirst.slice(0, desks.length);
+  if (toPlace.length === 0) return seats;
+
+  const blocks = random.shuffled(chequeredBlocks(desks)).map(random.shuffled);
+  const tries = openings(blocks, toPlace).map((opening) => {
+    for (const desk of desks) desk.student = null;
+    deal(opening, random);
+    bringForward(desks, random);
+    improveBySwaps(desks, random);
+
+    const allSeats = [...seats, ...desks.filter((desk) => desk.student).map(toSeat)];
+    return { allSeats, ...countPairs({ students, seats: allSeats }) };
+  });
+  return sortBy(tries, ["sameClass", "samePaper", "all"])[0].allSeats;
+}
