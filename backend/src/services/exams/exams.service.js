@@ -1,5 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { difference } from "es-toolkit";
+import { refuseDroppingResults } from "../marking/key-checks.service.js";
 import { requireLive } from "../references.js";
 
 export const listExams = ({ store }, { classId, subjectId, ...query }) =>
@@ -25,6 +26,8 @@ export const saveExam = (school, draft, id) =>
     if (!before) return store.exams.insert({ ...draft, createdBy: user.id });
 
     await refuseDroppingScheduledClass(school, id, draft.classIds);
+    const droppedIds = difference(before.classIds, draft.classIds);
+    await refuseDroppingResults(school, { examId: id, classId: droppedIds });
     if (draft.title !== before.title) await store.wakeBoards();
     return store.exams.update(id, draft);
   });
@@ -32,7 +35,10 @@ export const saveExam = (school, draft, id) =>
 /** What deleting the exam would take with it. */
 export async function countExamContents({ store }, examId) {
   await store.exams.getById(examId);
-  return { sessionCount: await store.sessions.count({ examId }) };
+  return {
+    sessionCount: await store.sessions.count({ examId }),
+    resultCount: await store.results.count({ examId }),
+  };
 }
 
 export const removeExam = (school, id) =>

@@ -1,0 +1,43 @@
+import { withVersion } from "@chalkbell/shared/schemas/fields.js";
+import { resultQuery, resultSchema } from "@chalkbell/shared/schemas/marking.js";
+import { allow } from "../../middleware/allow.js";
+import { takes } from "../../middleware/takes.js";
+import {
+  getResult,
+  listEarlierResults,
+  listResults,
+} from "../../services/marking/result-reading.service.js";
+import { addResult, removeResult, replaceResult } from "../../services/marking/results.service.js";
+import { apiRouter } from "../router.js";
+
+export const router = apiRouter();
+
+router.get("/results", allow("results.read"), takes({ query: resultQuery }), async (req, res) => {
+  res.json(await listResults(req.school, req.input.query));
+});
+
+router.post("/results", allow("results.write"), takes({ body: resultSchema }), async (req, res) => {
+  res.status(201).json(await addResult(req.school, req.input.body));
+});
+
+router.get("/results/:id", allow("results.read"), async (req, res) => {
+  res.json(await getResult(req.school, req.params.id));
+});
+
+router.put(
+  "/results/:id",
+  allow("results.write"),
+  takes({ body: withVersion(resultSchema) }),
+  async (req, res) => {
+    res.json(await replaceResult(req.school, req.params.id, req.input.body));
+  },
+);
+
+router.delete("/results/:id", allow("results.write"), async (req, res) => {
+  await removeResult(req.school, req.params.id);
+  res.status(204).end();
+});
+
+router.get("/results/:id/history", allow("results.read"), async (req, res) => {
+  res.json({ items: await listEarlierResults(req.school, req.params.id), nextCursor: null });
+});

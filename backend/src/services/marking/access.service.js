@@ -1,0 +1,107 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { coversClass } from "@chalkbell/shared/papers.js";
+import { overseesSchool } from "@chalkbell/shared/roles.js";
+import { hasStarted, sessionStatus, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
+import { groupBy, orderBy, uniq } from "es-toolkit";
+
+/** What the user may do in one exam. `sessions` are those of its sessions that are not cancelled. */
+export function rightsIn({ user, now }, sessions) {
+  const oversees = overseesSchool(user);
+  const isMarker = (session) => session.markerIds.includes(user.id);
+  const onDuty = sessions.filter((session) => supervisesOrMarks(user, session));
+  const marking = onDuty.filter((session) => isMarker(session) || hasStarted(session, now()));
+  const markingSessionIds = marking.map((session) => session.id);
+  const mayEditKeys = oversees || sessions.some(isMarker);
+  const isOver = sessions.every((session) => sessionStatus(session, now()) === "finished");
+
+  const isSatIn = (paper) => (session) => session.classIds.some((id) => coversClass(paper, id));
+  const seesCorrect = (paper) => mayEditKeys || marking.some(isSatIn(paper));
+
+  return {
+    markingSessionIds,
+    mayEditKeys,
+    mayMarkSomeone: oversees || marking.length > 0,
+    seesQuestions: (paper) => mayEditKeys || onDuty.some(isSatIn(paper)),
+    seesCorrect,
+
+    // Beside their scores, students' answers give the key away while others have yet to sit it.
+    seesStudentAnswers: (paper) => isOver || seesCorrect(paper),
+
+    /** Takes a student's entries on the rosters of these sessions. */
+    mayMark(entries) {
+      if (entries.length === 0) return mayEditKeys;
+      return oversees || entries.some((entry) => markingSessionIds.includes(entry.sessionId));
+    },
+  };
+}
+
+/** The exam, its sessions that are not cancelled, and the user's rights in it. */
+export async function getExamAccess(school, examId) {
+  const exam = await school.store.exams.getById(examId);
+  const sessions = await school.store.sessions.all({ examId, cancelled: false });
+  return { exam, sessions, ...rightsIn(school, sessions) };
+}
+
+/** The user's rights in the exam of each of these records, by the exam's id. */
+export async function rightsByExam(school, records) {
+  const examIds = uniq(records.map((record) => record.examId));
+  const sessions = await school.store.sessions.all({ examId: examIds, cancelled: false });
+  const byExam = groupBy(sessions, (session) => session.examId);
+  return new Map(examIds.map((examId) => [examId, rightsIn(school, byExam[examId] ?? [])]));
+}
+
+/** As getExamAccess, for a user who may scan or save for at least some of the exam's students. */
+export async function getMarkingAccess(school, examId) {
+  const access = await getExamAccess(school, examId);
+  if (!access.mayMarkSomeone) throw new Refusal("not_permitted");
+  return access;
+}
+
+export async function dutySessions({ store, user }) {
+  const supervised = await store.sessions.all({ supervisorIds: user.id, cancelled: false });
+  const marked = await store.sessions.all({ markerIds: user.id, cancelled: false });
+  return [...supervised, ...marked];
+}
+
+export async function ownClassIds({ store, user }) {
+  const classes = await store.classes.all({ teacherIds: user.id });
+  return classes.map((classGroup) => classGroup.id);
+}
+
+/** Of a student's roster entries, the one for the session that they most likely sat, if any. */
+export function likeliestEntry(entries, sessions, now) {
+  const sessionOf = (entry) => sessions.find((session) => session.id === entry.sessionId);
+  const signs = [
+    (entry) => entry.attendance === "present",
+    (entry) => entry.attendance !== "absent",
+    (entry) => hasStarted(sessionOf(entry), now),
+    (entry) => sessionOf(entry).start,
+  ];
+  return orderBy(entries, signs, ["desc"])[0];
+}
+
+export const rosterEntriesOf = ({ store }, { sessions }, studentId) =>
+  store.results.rosterEntries(
+    studentId,
+    sessions.map((session) => session.id),
+  );
+
+/**
+ * A student for whom the user may scan or save, as `{ student, classId, sessionId }`: the class
+ * that they sit the exam in, and their session, which is null while the exam has none for them.
+ */
+export async function getCandidate(school, access, studentId) {
+  const student = await school.store.students.getById(studentId);
+  const entries = await rosterEntriesOf(school, access, studentId);
+  if (!access.mayMark(entries)) throw new Refusal("not_permitted");
+
+  const entry =
+    (await school.store.results.findFirst({ examId: access.exam.id, studentId })) ??
+    likeliestEntry(entries, access.sessions, school.now());
+  if (entry) return { student, classId: entry.classId, sessionId: entry.sessionId };
+
+  if (student.archived || !access.exam.classIds.includes(student.classId)) {
+    throw new Refusal("student_outside_exam");
+  }
+  return { student, classId: student.classId, sessionId: null };
+}

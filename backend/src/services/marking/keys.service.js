@@ -1,0 +1,78 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { sameLayout } from "@chalkbell/shared/papers.js";
+import { isTotalOnly, scoreOf } from "@chalkbell/shared/scoring.js";
+import { isEqual, omit, partition, uniq } from "es-toolkit";
+import { getExamAccess } from "./access.service.js";
+import { checkedKey } from "./key-checks.service.js";
+import { getKey } from "./key-reading.service.js";
+import { retally } from "./tallies.service.js";
+
+async function getEditableExam(school, examId) {
+  const { exam, mayEditKeys } = await getExamAccess(school, examId);
+  if (!mayEditKeys) throw new Refusal("not_permitted");
+  return exam;
+}
+
+const markScheme = (key) =>
+  key.questions.map((question) => omit(question, ["subjectId", "outcomeId"]));
+
+/** The key as it would be saved, and what that would do to its results. */
+async function planChange(school, id, draft) {
+  const before = await school.store.answerKeys.getById(id);
+  const exam = await getEditableExam(school, before.examId);
+  if (draft.examId !== before.examId) throw new Refusal("key_changes_exam");
+  if (draft.version !== before.version) {
+    throw new Refusal("stale_version", { current: await getKey(school, id) });
+  }
+  const key = await checkedKey(school, { draft, before, exam });
+
+  const results = await school.store.results.all({ paperId: id });
+  const [totals, answered] = partition(results, isTotalOnly);
+  return {
+    before,
+    key,
+    classIds: uniq(results.map((result) => result.classId)),
+    flaggedIds: isEqual(markScheme(before), markScheme(key)) ? [] : totals.map(({ id }) => id),
+    newScores: answered.flatMap((result) => {
+      const score = scoreOf(key.questions, result.answers);
+      return score === result.score ? [] : [{ id: result.id, score }];
+    }),
+  };
+}
+
+export const addKey = (school, draft) =>
+  school.exclusively(async (school) => {
+    const exam = await getEditableExam(school, draft.examId);
+    const { id } = await school.store.answerKeys.insert(await checkedKey(school, { draft, exam }));
+    return getKey(school, id);
+  });
+
+/** What the editor says before it saves. This refuses whatever saving would. */
+export async function previewKeyChange(school, id, draft) {
+  const { before, key, newScores, flaggedIds } = await planChange(school, id, draft);
+  return {
+    resultCount: before.resultCount,
+    changedCount: newScores.length,
+    flaggedCount: flaggedIds.length,
+    layoutChanged: !sameLayout(before.questions, key.questions),
+  };
+}
+
+export const changeKey = (school, id, draft) =>
+  school.exclusively(async (school) => {
+    const { answerKeys, results } = school.store;
+    const { key, classIds, newScores, flaggedIds } = await planChange(school, id, draft);
+    const saved = await answerKeys.update(id, key);
+    await results.setScores(newScores);
+    await results.patch({ id: flaggedIds }, { needsReview: true });
+    await retally(school, saved, classIds);
+    return getKey(school, id);
+  });
+
+export const removeKey = (school, id) =>
+  school.exclusively(async (school) => {
+    const { examId, resultCount } = await school.store.answerKeys.getById(id);
+    await getEditableExam(school, examId);
+    if (resultCount > 0) throw new Refusal("key_has_results", { count: resultCount });
+    await school.store.answerKeys.remove(id);
+  });

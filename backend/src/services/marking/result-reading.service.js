@@ -1,0 +1,73 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { overseesSchool } from "@chalkbell/shared/roles.js";
+import { isTotalOnly, pointsPerOutcome, totalPoints } from "@chalkbell/shared/scoring.js";
+import { keyBy, omit, uniq } from "es-toolkit";
+import { withoutDigests } from "../repeated-writes.js";
+import {
+  dutySessions,
+  getExamAccess,
+  ownClassIds,
+  rightsByExam,
+  rightsIn,
+  rosterEntriesOf,
+} from "./access.service.js";
+
+export function visibleAnswers(result, paper, rights) {
+  const answersHidden = !isTotalOnly(result) && !rights.seesStudentAnswers(paper);
+  return { answers: answersHidden ? [] : result.answers, answersHidden };
+}
+
+export const showResult = (result, paper, rights) => ({
+  ...withoutDigests(result),
+  ...visibleAnswers(result, paper, rights),
+  possible: totalPoints(paper.questions),
+  perOutcome: pointsPerOutcome(paper.questions, result.answers),
+});
+
+async function teacherReach(school) {
+  const sessions = await dutySessions(school);
+  const marked = sessions.filter((session) => session.markerIds.includes(school.user.id));
+  return {
+    classIds: await ownClassIds(school),
+    sessionIds: rightsIn(school, sessions).markingSessionIds,
+    examIds: marked.map((session) => session.examId),
+  };
+}
+
+export async function listResults(school, query) {
+  const { store, user } = school;
+  const within = overseesSchool(user) ? undefined : await teacherReach(school);
+  const { items, nextCursor } = await store.results.page({ ...query, within });
+
+  const rights = await rightsByExam(school, items);
+  const paperIds = uniq(items.map((result) => result.paperId));
+  const papers = keyBy(await store.answerKeys.getByIds(paperIds), (paper) => paper.id);
+  const show = (result) => showResult(result, papers[result.paperId], rights.get(result.examId));
+  return { items: items.map(show), nextCursor };
+}
+
+async function getReadable(school, id) {
+  const result = await school.store.results.getById(id);
+  const access = await getExamAccess(school, result.examId);
+  const mayRead =
+    access.mayMark(await rosterEntriesOf(school, access, result.studentId)) ||
+    (await ownClassIds(school)).includes(result.classId);
+  if (!mayRead) throw new Refusal("not_permitted");
+  return { result, access, paper: await school.store.answerKeys.getById(result.paperId) };
+}
+
+export async function getResult(school, id) {
+  const { result, paper, access } = await getReadable(school, id);
+  return showResult(result, paper, access);
+}
+
+/** What the student's result in this exam held before, newest first. */
+export async function listEarlierResults(school, id) {
+  const { result, paper, access } = await getReadable(school, id);
+  const { examId, studentId } = result;
+  const history = await school.store.earlierResults.all({ examId, studentId });
+  return history.reverse().map((earlier) => ({
+    ...omit(earlier, ["position", "version"]),
+    ...visibleAnswers(earlier, paper, access),
+  }));
+}
