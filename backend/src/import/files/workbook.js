@@ -1,0 +1,85 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { read, set_cptable as setCodePages, SSF } from "@e965/xlsx";
+import * as codePages from "@e965/xlsx/dist/cpexcel.full.mjs";
+import { decodeHTML } from "entities";
+import { requireRowsWithinLimit } from "./row-limit.js";
+import { unpackWithinLimits } from "./unpack.js";
+
+// An Excel 95 workbook names the code page of its text.
+setCodePages(codePages);
+
+// Without `raw`, the text "007" in a web page becomes 7, and the class "9-1" a date.
+const READING = { dense: true, raw: true, cellNF: true, cellFormula: false, cellHTML: false };
+
+// SheetJS drops the spaces beside a tag, which would join a first name to a last.
+const INLINE_TAG = /<\/?(a|b|i|u|em|strong|span|font)(\s[^<>]*)?>/gi;
+
+function orUnreadable(parse) {
+  try {
+    return parse();
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal("import_unreadable");
+  }
+}
+
+/** As it is shown, so that 7 formatted as 000 is "007", but never shortened or grouped. */
+function numberText({ v: value, z: format = "General", w: shown }) {
+  if (SSF.is_date(format)) {
+    return SSF.format(Number.isInteger(value) ? "yyyy-mm-dd" : "hh:mm:ss", value);
+  }
+  return !shown || /General|,|E\+/i.test(format) ? String(value) : shown;
+}
+
+function textOf(cell) {
+  if (!cell) return "";
+  if (cell.t === "e") return cell.w ?? "#N/A";
+  return (cell.t === "n" ? numberText(cell) : String(cell.v ?? "")).trim();
+}
+
+function linesOf(worksheet) {
+  const rows = new Map();
+  worksheet["!data"]?.forEach((stored, index) => {
+    const cells = Array.from(stored ?? [], textOf);
+    if (cells.some(Boolean)) rows.set(index, cells);
+  });
+
+  // A class or a day that is merged down a column belongs to each row beside it.
+  for (const { s: first, e: last } of worksheet["!merges"] ?? []) {
+    const text = rows.get(first.r)?.[first.c];
+    for (let index = first.r + 1; text && index <= last.r; index += 1) {
+      if (rows.has(index)) rows.get(index)[first.c] = text;
+    }
+  }
+  return Array.from(rows, ([index, cells]) => ({ row: index + 1, cells }));
+}
+
+function visibleSheets(data, type) {
+  const sheets = orUnreadable(() => {
+    const { SheetNames, Sheets, Workbook } = read(data, { ...READING, type });
+    return SheetNames.filter((_name, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
+      name: name.trim(),
+      lines: linesOf(Sheets[name]),
+    }));
+  });
+  requireRowsWithinLimit(sheets.flatMap((sheet) => sheet.lines).length);
+  return sheets.filter((sheet) => sheet.lines.length > 0);
+}
+
+export const binarySheets = (bytes) => visibleSheets(Buffer.from(bytes), "buffer");
+
+export const zippedSheets = (bytes) => binarySheets(orUnreadable(() => unpackWithinLimits(bytes)));
+
+export const xmlSheets = (text) => visibleSheets(text.trimStart(), "string");
+
+/** A page's tables one below the other, as Excel shows them. */
+export function htmlSheet(text) {
+  const tables = text.slice(text.search(/<table[\s>]/i)).replace(INLINE_TAG, "");
+  const lines = [];
+  for (const table of visibleSheets(tables, "string")) {
+    const rowsAbove = lines.at(-1)?.row ?? 0;
+    for (const { row, cells } of table.lines) {
+      lines.push({ row: rowsAbove + row, cells: cells.map((cell) => decodeHTML(cell).trim()) });
+    }
+  }
+  return { name: "", lines };
+}

@@ -1,0 +1,30 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { utils, write } from "@e965/xlsx";
+
+const FIXTURES = new URL("../fixtures/imports/", import.meta.url);
+
+export const sampleFile = (name) => readFileSync(new URL(name, FIXTURES));
+
+/** Each sample's `name`, with its `kind`, `fields`, `rows` and `problemRows`. */
+export const SAMPLES = readdirSync(FIXTURES)
+  .filter((name) => !name.endsWith(".json"))
+  .map((name) => ({ name, ...JSON.parse(sampleFile(`${name}.expected.json`)) }));
+
+export const textFile = (...lines) => Buffer.from(lines.join("\n"));
+
+/** Takes each sheet by name, as rows of cells or as a SheetJS worksheet. */
+export function workbookFile(sheets, bookType = "xlsx") {
+  const book = utils.book_new();
+  for (const [name, rows] of Object.entries(sheets)) {
+    utils.book_append_sheet(book, Array.isArray(rows) ? utils.aoa_to_sheet(rows) : rows, name);
+  }
+  return write(book, { type: "buffer", bookType, compression: true });
+}
+
+const asField = (value) => (typeof value === "string" ? value : JSON.stringify(value));
+
+export function sendImport(client, kind, bytes, fields = {}) {
+  const request = client.post(`/imports/${kind}`).attach("file", bytes, "upload");
+  for (const [name, value] of Object.entries(fields)) request.field(name, asField(value));
+  return request;
+}
