@@ -1,1 +1,10 @@
-export async function addSeating() {}
+import { seatAndSave } from "@chalkbell/backend/services/seating/seating.service.js";
+
+// This afternoon's exam and one of next week's are left for the developer to seat.
+const UNSEATED = ["Biology 10, exam 2", "English 10 and 12, exam 1"];
+
+export async function addSeating(school) {
+  for (const session of await school.store.sessions.all()) {
+    if (!UNSEATED.includes(session.examTitle)) await seatAndSave(school, session.id);
+  }
+}

@@ -1,4 +1,4 @@
-import { groupBy, isEqual, range, sumBy } from "es-toolkit";
+import { countBy, groupBy, isEqual, range, sumBy } from "es-toolkit";
 import { isInsideRoom, roomCapacity, seatKey } from "./rooms.js";
 
 /*
@@ -99,3 +99,34 @@ export function swapPlaces(seats, first, second) {
     return place ? { ...seat, roomId: place.roomId, row: place.row, col: place.col } : seat;
   });
 }
+
+/** Whether these rooms differ from the `layouts` that a plan was saved with. */
+export function roomsChangedSince(layouts, rooms) {
+  const roomsById = byId(rooms);
+  const isUnchanged = (layout) =>
+    roomsById.has(layout.roomId) && hasSameLayout(layout, roomsById.get(layout.roomId));
+  return layouts.length !== rooms.length || !layouts.every(isUnchanged);
+}
+
+/**
+ * Why a saved plan was marked as needing attention. `saved` is its stored `{ layouts, seats }`,
+ * and `plan` is what still holds of them.
+ */
+export function attentionReasons(plan, saved) {
+  const roomsById = byId(plan.rooms);
+  const keptLayouts = saved.layouts.filter((layout) => roomsById.has(layout.roomId));
+  const leftCount = sumBy(keptLayouts, (layout) => layout.seatedCount) - saved.seats.length;
+
+  const reasons = planShortfalls(plan);
+  if (leftCount > 0) reasons.push({ reason: "students_left", count: leftCount });
+  if (roomsChangedSince(saved.layouts, plan.rooms)) reasons.push({ reason: "rooms_changed" });
+  return reasons.length > 0 ? reasons : [{ reason: "details_changed" }];
+}
+
+/** How far the register of these students has got. */
+export const countAttendance = (students) => ({
+  present: 0,
+  absent: 0,
+  unrecorded: 0,
+  ...countBy(students, (student) => student.attendance ?? "unrecorded"),
+});

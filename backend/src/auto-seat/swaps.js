@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit";
 
 // A swap changes at most eight pairs, so no number of lesser pairs outweighs one worse pair.
-const PENALTY = { sameClass: 400, samePaper: 20, anyNeighbour: 1 };
+const PENALTY = { sameClass: 400, samePaper: 20, anyNeighbour: 2, unevenRooms: 1 };
 
 const PARTNERS_WHEN_BY_CLASSMATE = 48;
 const PARTNERS_OTHERWISE = 3;
@@ -30,12 +30,14 @@ function swap(desk, other) {
   other.student = student;
 }
 
+/** `other` may be an empty desk. */
 function gainFromSwap(desk, other) {
   const before = penaltyAt(desk) + penaltyAt(other);
   swap(desk, other);
   const after = penaltyAt(desk) + penaltyAt(other);
   swap(desk, other);
-  return before - after;
+  const unbalancesRooms = !other.student && other.room !== desk.room;
+  return before - after - (unbalancesRooms ? PENALTY.unevenRooms : 0);
 }
 
 /** Moves those who need a front seat to the front row, and when that is full to the next. */
@@ -77,8 +79,7 @@ function takeTurn(desk, shuffledDesks, random) {
     if (wouldLoseFront(desk, other) || wouldLoseFront(other, desk)) continue;
 
     const gain = gainFromSwap(desk, other);
-    const unbalancesRooms = !other.student && other.room !== desk.room;
-    if (gain < bestGain || (gain === 0 && unbalancesRooms)) continue;
+    if (gain < bestGain) continue;
     best = other;
     bestGain = gain;
   }

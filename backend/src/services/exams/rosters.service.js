@@ -1,9 +1,12 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { hasStarted, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
+import { roomsChangedSince } from "@chalkbell/shared/seating.js";
+import { hasStarted, sessionEnd, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { groupBy } from "es-toolkit";
 
 const idsOf = (entries) => entries.map((entry) => entry.studentId);
+
+export const hasEnded = (session, now) => new Date(sessionEnd(session)) <= now;
 
 /** The session, for a manager or for a teacher who supervises or marks it. */
 export async function getSessionOnDuty({ store, user }, sessionId) {
@@ -60,6 +63,13 @@ async function changeRoster(school, sessionId, { current, wanted }) {
   await flagSeating(school, { id: sessionId });
 }
 
+/** A past plan is not flagged when its rooms change, so it is checked if it comes back into use. */
+async function flagIfRoomsChanged(school, session) {
+  const layouts = await school.store.seats.layoutsForSession(session.id);
+  const rooms = await school.store.rooms.getByIds(session.roomIds);
+  if (roomsChangedSince(layouts, rooms)) await flagSeating(school, { id: session.id });
+}
+
 /** Brings the roster in line with a session that was just saved. `before` is what it replaced. */
 export async function fitRoster(school, session, before) {
   const current = before ? await school.store.rosters.forSessions([session.id]) : [];
@@ -76,6 +86,9 @@ export async function fitRoster(school, session, before) {
     wanted = [...kept, ...added];
   }
   await changeRoster(school, session.id, { current, wanted });
+
+  const isPostponed = before && hasEnded(before, school.now()) && !hasEnded(session, school.now());
+  if (isPostponed) await flagIfRoomsChanged(school, session);
 }
 
 /** After students join or leave these classes, updates each session that has yet to start. */

@@ -1,0 +1,79 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { MAX_SESSION_STUDENTS } from "@chalkbell/shared/schemas/exams.js";
+import { countPairs, totalCapacity } from "@chalkbell/shared/seating.js";
+import { pick } from "es-toolkit";
+import autoSeat from "../../auto-seat/auto-seat.js";
+import { getSessionOnDuty } from "../exams/rosters.service.js";
+import { readPlan, writePlan } from "./saved-plan.js";
+import { checkSeats, refuseOverCapacity } from "./seat-checks.js";
+
+const AUTO_SEAT = new URL("../../auto-seat/auto-seat.js", import.meta.url);
+
+const MAX_SEATS = 100_000;
+// Up to here, seating takes far less time than starting a worker thread does.
+const MAX_SEATS_ON_MAIN_THREAD = 1500;
+
+const withFigures = (plan) => ({
+  enrolled: plan.students.length,
+  capacity: totalCapacity(plan.rooms),
+  pairs: countPairs(plan),
+  ...plan,
+});
+
+const keepingPinned = (plan) => ({ ...plan, seats: plan.seats.filter((seat) => seat.pinned) });
+
+/** The plan with its unseated students seated, and nobody moved. */
+async function filled({ newSeed, workers }, plan) {
+  const capacity = totalCapacity(plan.rooms);
+  if (plan.students.length > MAX_SESSION_STUDENTS || capacity > MAX_SEATS) {
+    throw new Refusal("seating_too_large", { students: MAX_SESSION_STUDENTS, seats: MAX_SEATS });
+  }
+
+  const task = { ...pick(plan, ["rooms", "students", "seats"]), seed: newSeed() };
+  const isSmall = Math.max(capacity, plan.students.length) <= MAX_SEATS_ON_MAIN_THREAD;
+  return { ...plan, seats: isSmall ? autoSeat(task) : await workers.planning.run(AUTO_SEAT, task) };
+}
+
+/** The saved plan, or with `seats` the editor's unsaved one. */
+async function readDraft(school, sessionId, { seats }) {
+  const saved = await readPlan(school, await school.store.sessions.getById(sessionId));
+  if (!seats) return saved;
+  const draft = { ...saved, seats };
+  await checkSeats(school, draft);
+  return draft;
+}
+
+export const getSeating = async (school, sessionId) =>
+  withFigures(await readPlan(school, await getSessionOnDuty(school, sessionId)));
+
+/** An unsaved plan in which everyone but the pinned students is seated afresh. */
+export async function proposeSeating(school, sessionId, input) {
+  const draft = await readDraft(school, sessionId, input);
+  return withFigures(await filled(school, keepingPinned(draft)));
+}
+
+/** An unsaved plan in which those without a seat have one, and nobody has moved. */
+export async function proposeSeatingTheRest(school, sessionId, input) {
+  const draft = await readDraft(school, sessionId, input);
+  return withFigures(await filled(school, draft));
+}
+
+export const saveSeating = (school, sessionId, { version, seats }) =>
+  school.exclusively(async (school) => {
+    const current = await getSeating(school, sessionId);
+    if (version !== current.version) throw new Refusal("stale_version", { current });
+
+    const plan = { ...current, seats };
+    refuseOverCapacity(plan);
+    await checkSeats(school, plan);
+    await writePlan(school, sessionId, plan);
+    return getSeating(school, sessionId);
+  });
+
+/** Auto-seats a session around its pinned seats, and saves the plan. */
+export const seatAndSave = (school, sessionId) =>
+  school.exclusively(async (school) => {
+    const plan = await readPlan(school, await school.store.sessions.getById(sessionId));
+    refuseOverCapacity(plan);
+    await writePlan(school, sessionId, await filled(school, keepingPinned(plan)));
+  });
