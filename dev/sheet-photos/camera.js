@@ -6,13 +6,13 @@ import { drawDesk, drawLight } from "./scene.js";
 // A prime, so that the grain does not repeat down the photo's columns.
 const GRAIN_LENGTH = 10_007;
 
-function colourAt({ rgba, width }, x, y, channel) {
+function colourAt({ rgb, width }, x, y, channel) {
   const [right, down] = [x - (x | 0), y - (y | 0)];
-  const at = 4 * ((y | 0) * width + (x | 0)) + channel;
-  const below = at + 4 * width;
+  const at = 3 * ((y | 0) * width + (x | 0)) + channel;
+  const below = at + 3 * width;
   return (
-    (rgba[at] * (1 - right) + rgba[at + 4] * right) * (1 - down) +
-    (rgba[below] * (1 - right) + rgba[below + 4] * right) * down
+    (rgb[at] * (1 - right) + rgb[at + 3] * right) * (1 - down) +
+    (rgb[below] * (1 - right) + rgb[below + 3] * right) * down
   );
 }
 
@@ -58,6 +58,11 @@ export async function photograph(page, conditions, chance) {
   const light = await drawLight({ width, height }, shadow, chance);
 
   const exposed = expose({ page, desk, light }, conditions, chance);
-  const blurred = await sharp(exposed, { raw }).blur({ sigma: blur, minAmplitude: 0.05 }).raw().toBuffer();
-  return sharp(withGrain(blurred, grain, chance), { raw }).jpeg({ quality }).toBuffer();
+  const blurred = await sharp(exposed, { raw })
+    .blur({ sigma: blur, minAmplitude: 0.05 })
+    .raw()
+    .toBuffer();
+  return sharp(withGrain(blurred, grain, chance), { raw })
+    .jpeg({ quality })
+    .toBuffer();
 }

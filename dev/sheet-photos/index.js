@@ -14,9 +14,19 @@ export const studentIdsIn = (html) =>
  * marks.js for each letter (`{ B: "tick", C: "erased" }`). `covered` is a run of question numbers
  * in one column to hide, and `conditions` changes those of a careful photo.
  */
-export async function photographSheet({ html, studentId, marks, covered = [], conditions, seed = 1 }) {
+export async function photographSheet({
+  html,
+  studentId,
+  marks,
+  covered = [],
+  conditions,
+  seed = 1,
+}) {
   const chance = seededChance(seed);
   const all = { ...CAREFUL_PHOTO, ...conditions };
-  const page = await markedPage({ html, studentId, marks, covered, photocopied: all.photocopied }, chance);
+  const page = await markedPage(
+    { html, studentId, marks, covered, photocopied: all.photocopied },
+    chance,
+  );
   return photograph(page, all, chance);
 }

@@ -22,11 +22,14 @@ function bubblesOf(svg) {
 }
 
 const stylesByChoice = (marks) =>
-  typeof marks === "string" ? [...marks].map((choice) => [choice, "filled"]) : Object.entries(marks);
+  typeof marks === "string"
+    ? [...marks].map((choice) => [choice, "filled"])
+    : Object.entries(marks);
 
 const tonerSpecks = ({ between }) =>
   range(300).map(
-    () => `<circle cx="${between(0, PAGE.width)}" cy="${between(0, PAGE.height)}" r="${between(0.05, 0.2)}"/>`,
+    () =>
+      `<circle cx="${between(0, PAGE.width)}" cy="${between(0, PAGE.height)}" r="${between(0.05, 0.2)}"/>`,
   );
 
 /** The student's page with their marks on it, as pixels. */
@@ -53,7 +56,8 @@ export async function markedPage({ html, studentId, marks, covered, photocopied 
   ];
 
   const { data, info } = await sharp(Buffer.from(svg.flat().join("")))
+    .flatten({ background: "white" })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return { rgba: data, width: info.width, height: info.height, pixelsPerMm: PIXELS_PER_MM };
+  return { rgb: data, width: info.width, height: info.height, pixelsPerMm: PIXELS_PER_MM };
 }

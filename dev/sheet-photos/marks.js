@@ -25,7 +25,9 @@ const STYLES = {
   scribbled: (ink, chance) => strokes(ink, chance.between(0.2, 0.35), zigzag(chance)),
   overflowing: (ink, chance) => blot(ink, chance, 1.15, 1.45),
   partial: (ink, chance) =>
-    chance.happens(0.5) ? blot(ink, chance, 0.45, 0.7) : `<path d="M-1 0A1 1 0 0 1 1 0z" fill="${ink}"/>`,
+    chance.happens(0.5)
+      ? blot(ink, chance, 0.45, 0.7)
+      : `<path d="M-1 0A1 1 0 0 1 1 0z" fill="${ink}"/>`,
   faint: (_ink, chance) => blot(`rgba(0,0,0,${chance.between(0.32, 0.5)})`, chance, 0.8, 1.05),
   tick: (ink, { between }) => strokes(ink, between(0.17, 0.3), "M-0.7 -0.1L-0.2 0.5L1 -1.1"),
   cross: (ink, { between }) =>

@@ -27,7 +27,8 @@ export function drawDesk(size, { between, pick }) {
 /** How much light reaches each pixel, from 0 to 255, under the shadow of a hand. */
 export async function drawLight(size, depth, { between }) {
   const fingers = range(4).map(
-    (finger) => `<rect x="0" y="${-11 + 6 * finger}" width="${between(24, 34)}" height="4.5" rx="2.2"/>`,
+    (finger) =>
+      `<rect x="0" y="${-11 + 6 * finger}" width="${between(24, 34)}" height="4.5" rx="2.2"/>`,
   );
   const placing = `translate(${between(25, 75)} ${between(25, 75)}) rotate(${between(0, 360)})`;
   const { data, info } = await render(size, 4, [

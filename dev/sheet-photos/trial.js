@@ -4,7 +4,16 @@ import { carelessPhoto } from "./conditions.js";
 import { photographSheet } from "./index.js";
 import { specimenSheet } from "./specimen.js";
 
-const HABITS = ["filled", "filled", "scribbled", "overflowing", "partial", "faint", "tick", "cross"];
+const HABITS = [
+  "filled",
+  "filled",
+  "scribbled",
+  "overflowing",
+  "partial",
+  "faint",
+  "tick",
+  "cross",
+];
 
 /** What a student does on one row, and what they meant. A clear mark is a lone one, not faint. */
 function markRow(habit, chance) {
@@ -20,8 +29,13 @@ function markRow(habit, chance) {
 /** A careless photo of a sheet that is marked at random, with the truth about it. */
 export default async function makeTrial(seed) {
   const chance = seededChance(seed);
-  const code = range(16).map(() => chance.pick("ABCDEFGHJKMNPQRSTUVWXYZ23456789")).join("");
-  const sheet = specimenSheet({ questionCount: chance.pick([10, 20, 40, 73, 100, 120, 120]), code });
+  const code = range(16)
+    .map(() => chance.pick("ABCDEFGHJKMNPQRSTUVWXYZ23456789"))
+    .join("");
+  const sheet = specimenSheet({
+    questionCount: chance.pick([10, 20, 40, 73, 100, 120, 120]),
+    code,
+  });
   const habit = chance.pick(HABITS);
   const rows = sheet.layout.rows.map(() => markRow(habit, chance));
   const conditions = carelessPhoto(chance);

@@ -21,7 +21,10 @@ const MAX_ROUGHNESS = 0.09;
 /** Every place with a light centre, ink all round it, and paper all round that. */
 function ringLikePlaces({ pixels, width, height }, radius) {
   const offsetsAt = (share) =>
-    Int32Array.from(pointsAround(8, radius * share), (p) => Math.round(p.y) * width + Math.round(p.x));
+    Int32Array.from(
+      pointsAround(8, radius * share),
+      (p) => Math.round(p.y) * width + Math.round(p.x),
+    );
   const ink = offsetsAt(ON_INK);
   const paper = offsetsAt(ON_PAPER);
   const margin = Math.ceil(radius * ON_PAPER);
@@ -57,7 +60,9 @@ function traceRing(photo, place) {
   const spans = RAYS.map((ray) => inkAlong(photo, place, ray));
   const radius = median(spans.map((span) => span.end));
   // Tilt makes the ring an ellipse, which still reaches equally far in opposite directions.
-  const mismatches = spans.map(({ end }, index) => Math.abs(end - spans.at(index - RAYS.length / 2).end));
+  const mismatches = spans.map(({ end }, index) =>
+    Math.abs(end - spans.at(index - RAYS.length / 2).end),
+  );
   return {
     x: place.x + 2 * meanBy(spans, ({ ray, end }) => ray.x * end),
     y: place.y + 2 * meanBy(spans, ({ ray, end }) => ray.y * end),

@@ -22,7 +22,11 @@ export async function decodePhoto(file) {
 
   // Green carries most of the brightness, and costs far less than a true greyscale.
   const { data, info } = await image
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true, kernel: "linear" })
+    .resize(LONGEST_SIDE, LONGEST_SIDE, {
+      fit: "inside",
+      withoutEnlargement: true,
+      kernel: "linear",
+    })
     .flatten({ background: "white" })
     .extractChannel("green")
     .raw()

@@ -69,7 +69,11 @@ function bend(grid, rings, bubbles) {
 
 /** Moves a block's bubbles on to their printed rings, which lie about `expected` away. */
 export function fitBlock(grid, rings, bubbles, expected) {
-  const slid = slide(grid, rings, bubbles.map((bubble) => moved(bubble, expected)));
+  const slid = slide(
+    grid,
+    rings,
+    bubbles.map((bubble) => moved(bubble, expected)),
+  );
   // The first bend brings the rings at the block's edges within reach of the second.
   return bend(grid, rings, bend(grid, rings, slid));
 }

@@ -15,7 +15,10 @@ const MARGIN_IN_RADII = 5;
 export function flattenGrid({ photo, corners, layout }) {
   const rows = layout.rows.filter((row) => row.bubbles.length > 0);
   const margin = MARGIN_IN_RADII * layout.bubbleRadius;
-  const box = boxAround(rows.flatMap((row) => row.bubbles), { x: margin, y: margin });
+  const box = boxAround(
+    rows.flatMap((row) => row.bubbles),
+    { x: margin, y: margin },
+  );
   const scale = RADIUS / layout.bubbleRadius;
   const image = straighten(photo, perspectiveOf(layout.frame, corners), box, scale);
 

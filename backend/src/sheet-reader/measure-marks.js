@@ -70,7 +70,9 @@ export function measureMarks(grid, rows) {
     levels.sort();
     const darkest = meanOfQuarter(levels, levels.length - QUARTER);
     const lightest = Math.max(0, meanOfQuarter(levels, 0));
-    const [, secondDarkest] = between.map((offset) => darkness[centre + offset]).sort((a, b) => b - a);
+    const [, secondDarkest] = between
+      .map((offset) => darkness[centre + offset])
+      .sort((a, b) => b - a);
     return {
       choice,
       strength: darkest + WEIGHT_OF_UNEVENNESS * Math.max(0, darkest - lightest - GRAIN),

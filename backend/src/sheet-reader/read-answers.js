@@ -15,14 +15,20 @@ const CROP_PIXELS_PER_MM = 6;
 function refuseUnlessTrusted(rows) {
   const showing = rows.filter((row) => !row.isHidden);
   if (showing.length < rows.length / 2) throw new Refusal("photo_rows_hidden");
-  if (medianBy(showing, (row) => row.crispness) < LEAST_CRISPNESS) throw new Refusal("photo_blurred");
+  if (medianBy(showing, (row) => row.crispness) < LEAST_CRISPNESS)
+    throw new Refusal("photo_blurred");
 }
 
 /** The row's bubbles, each in the middle of an equal share of the width, as a data URI. */
 async function cropRow({ photo, corners, layout }, bubbles) {
   const { frame, pitch } = layout;
   const box = boxAround([centreOf(bubbles)], { x: (bubbles.length * pitch.x) / 2, y: pitch.x / 2 });
-  const { pixels, ...size } = straighten(photo, perspectiveOf(frame, corners), box, CROP_PIXELS_PER_MM);
+  const { pixels, ...size } = straighten(
+    photo,
+    perspectiveOf(frame, corners),
+    box,
+    CROP_PIXELS_PER_MM,
+  );
   const jpeg = await sharp(pixels, { raw: { ...size, channels: 1 } })
     .toColourspace("b-w")
     .jpeg()

@@ -32,7 +32,8 @@ export function ringGauge(grid) {
     /** How dark the ring is nearly all the way round. A mark can only add to this. */
     ink(at) {
       if (isOutside(at)) return 0;
-      for (let side = 0; side < outline.length; side += 1) levels[side] = darkness[at + outline[side]];
+      for (let side = 0; side < outline.length; side += 1)
+        levels[side] = darkness[at + outline[side]];
       return levels.sort()[GAPS_ALLOWED];
     },
   };

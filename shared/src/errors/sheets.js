@@ -2,7 +2,8 @@ export const sheetErrors = {
   sheets_need_key: {
     status: 409,
     en: ({ className }) => `Write the answer key for ${className} before printing its sheets`,
-    tr: ({ className }) => `Cevap kâğıtlarını yazdırmadan önce ${className} için cevap anahtarını hazırlayın`,
+    tr: ({ className }) =>
+      `Cevap kâğıtlarını yazdırmadan önce ${className} için cevap anahtarını hazırlayın`,
   },
   sheets_need_seating: {
     status: 409,
@@ -13,6 +14,11 @@ export const sheetErrors = {
     status: 409,
     en: "There are no students to print sheets for",
     tr: "Cevap kâğıdı yazdırılacak öğrenci yok",
+  },
+  sheets_part_missing: {
+    status: 404,
+    en: ({ partCount }) => `There is no such part. The last is part ${partCount}.`,
+    tr: ({ partCount }) => `Böyle bir bölüm yok. Toplam ${partCount} bölüm var.`,
   },
   sheet_of_another_exam: {
     status: 409,

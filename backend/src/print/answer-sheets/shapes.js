@@ -30,7 +30,13 @@ const label = (x, y, text) => html`<text x="${x}" y="${round(y, 2)}">${text}</te
 
 function bubble(no, { choice, x, y }, r) {
   const cy = round(y, 2);
-  return html`<circle data-question="${no}" data-choice="${choice}" cx="${x}" cy="${cy}" r="${r}" />`;
+  return html`<circle
+    data-question="${no}"
+    data-choice="${choice}"
+    cx="${x}"
+    cy="${cy}"
+    r="${r}"
+  />`;
 }
 
 /** The letters stand above each block, since print inside a bubble would hide a light tick. */

@@ -1,3 +1,36 @@
+import { id } from "@chalkbell/shared/schemas/fields.js";
+import { z } from "zod";
+import { allow } from "../../middleware/allow.js";
+import { takesFile } from "../../middleware/takes-file.js";
+import { takes } from "../../middleware/takes.js";
+import { getKey } from "../../services/marking/key-reading.service.js";
+import { countPrintedSheets } from "../../services/sheets/codes.service.js";
+import { countSheetsToPrint, printAnswerSheets } from "../../services/sheets/printing.service.js";
+import { scanSheet } from "../../services/sheets/scanning.service.js";
 import { apiRouter } from "../router.js";
 
-export const sheetRoutes = () => apiRouter();
+const sheetsQuery = z.object({ roomId: id, classId: id }).partial();
+const partQuery = sheetsQuery.extend({ part: z.coerce.number().int().min(1).default(1) });
+
+export function sheetRoutes() {
+  const router = apiRouter();
+
+  router.get("/sessions/:id/answer-sheets", allow("seating.read"), takes({ query: sheetsQuery }), async (req, res) => {
+    res.json(await countSheetsToPrint(req.school, req.params.id, req.input.query));
+  });
+
+  router.get("/sessions/:id/print/answer-sheets", allow("seating.read"), takes({ query: partQuery }), async (req, res) => {
+    res.send(await printAnswerSheets(req.school, req.params.id, req.input.query));
+  });
+
+  router.get("/answer-keys/:id/sheets", allow("keys.read"), async (req, res) => {
+    const paper = await getKey(req.school, req.params.id);
+    res.json({ printedSheetCount: await countPrintedSheets(req.school, paper) });
+  });
+
+  router.post("/exams/:id/scans", allow("results.write"), takesFile("photo", { megabytes: 15 }), async (req, res) => {
+    res.json(await scanSheet(req.school, req.params.id, req.file.buffer));
+  });
+
+  return router;
+}
