@@ -86,7 +86,7 @@ export default [
   },
   {
     files: ["mobile/test/**/*.js"],
-    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    languageOptions: { globals: { ...globals.jest, ...globals.node, importInNode: "readonly" } },
   },
   { files: ["dev/preview/**/*.js"], languageOptions: { globals: globals.browser } },
   ...["mobile", "backend", "board", "shared"].map(oneWayImports),

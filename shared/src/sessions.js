@@ -26,3 +26,5 @@ export function sessionWhen(session, timeZone) {
     LANGUAGES.map((language) => [language, `${wordDate(date, language)}, ${hours}`]),
   );
 }
+
+export const sessionsOverlap = (a, b) => a.start < sessionEnd(b) && b.start < sessionEnd(a);

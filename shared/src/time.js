@@ -26,6 +26,8 @@ export const dateAfter = (date, days) => format(addDays(parseISO(date), days), "
 /** 0 is Sunday. */
 export const weekdayOf = (date) => parseISO(date).getDay();
 
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 export const mondayOf = (date) => dateAfter(date, -((weekdayOf(date) + 6) % 7));
 
 export const wordDate = (date, language, pattern = "d MMMM yyyy") =>

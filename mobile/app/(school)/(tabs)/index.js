@@ -1,0 +1,61 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { PlusButton } from "../../../src/components/BigButton.js";
+import { EveryExam } from "../../../src/components/exams/EveryExam.js";
+import { ExamCalendar } from "../../../src/components/exams/ExamCalendar.js";
+import { Page } from "../../../src/components/Page.js";
+import { Segments } from "../../../src/components/Segments.js";
+import { useToday } from "../../../src/hooks/clock.js";
+import { useMay, useSignedIn } from "../../../src/hooks/runtime.js";
+import { useWording } from "../../../src/hooks/wording.js";
+
+const VIEWS = ["month", "week", "all"];
+
+export default function ExamsTab() {
+  const { institution } = useSignedIn();
+  const { say } = useWording();
+  const router = useRouter();
+  const mayWrite = useMay("sessions.write");
+  const today = useToday();
+  const [view, setView] = useState("month");
+  const [date = today, setDate] = useState();
+
+  const isList = view === "all";
+  const add = mayWrite
+    ? () => router.push(isList ? "/exams/new" : `/sessions/new?date=${date}`)
+    : undefined;
+  const views = (
+    <Segments
+      choices={VIEWS.map((value) => ({ value, label: say(`exams.views.${value}`) }))}
+      value={view}
+      onChange={setView}
+    />
+  );
+
+  return (
+    <Page
+      isTab
+      kind="exams"
+      icon="calendar"
+      title={say("common.tabs.exams")}
+      subtitle={institution.name}
+      floating={
+        add && (
+          <PlusButton label={say(isList ? "exams.newExam" : "exams.newSession")} onPress={add} />
+        )
+      }
+    >
+      {isList ? (
+        <EveryExam header={views} onCreate={add} />
+      ) : (
+        <ExamCalendar
+          header={views}
+          view={view}
+          date={date}
+          onDateChange={setDate}
+          onSchedule={add}
+        />
+      )}
+    </Page>
+  );
+}

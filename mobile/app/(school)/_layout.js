@@ -1,0 +1,31 @@
+import { may } from "@chalkbell/shared/roles.js";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import { useMemo } from "react";
+import { Portal } from "react-native-paper";
+import { useStore } from "zustand";
+import { SignedInContext, useRuntime } from "../../src/hooks/runtime.js";
+
+// A screen opened by a link still has the tabs to go back to.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function SignedInLayout() {
+  const { profile, workspace } = useStore(useRuntime().account.store);
+  const signedIn = useMemo(() => ({ ...profile, ...workspace }), [profile, workspace]);
+
+  if (!workspace) return null;
+  return (
+    <SignedInContext value={signedIn}>
+      <QueryClientProvider client={workspace.queryClient}>
+        <Portal.Host>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Protected guard={may(profile.user, "school.write")}>
+              <Stack.Screen name="manage" />
+            </Stack.Protected>
+          </Stack>
+        </Portal.Host>
+      </QueryClientProvider>
+    </SignedInContext>
+  );
+}

@@ -1,0 +1,91 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { BigButton } from "../../../../src/components/BigButton.js";
+import { EdgeCard, Fact } from "../../../../src/components/Cards.js";
+import { SessionCard } from "../../../../src/components/exams/SessionCard.js";
+import { Loaded } from "../../../../src/components/Loaded.js";
+import { Page } from "../../../../src/components/Page.js";
+import { Scroller } from "../../../../src/components/Scroller.js";
+import { GlyphButton } from "../../../../src/components/Tappable.js";
+import { GroupHeading, Type } from "../../../../src/components/Type.js";
+import { useNow } from "../../../../src/hooks/clock.js";
+import { useDeleteExam, useExamRecord, useExamSessions } from "../../../../src/hooks/exams.js";
+import { useMay } from "../../../../src/hooks/runtime.js";
+import { useNames } from "../../../../src/hooks/school.js";
+import { useWording } from "../../../../src/hooks/wording.js";
+
+export default function OneExamScreen() {
+  const { id } = useLocalSearchParams();
+  const { say, moment } = useWording();
+  const router = useRouter();
+  const now = useNow();
+  const mayWrite = useMay("sessions.write");
+  const examRead = useExamRecord(id);
+  const sessionsRead = useExamSessions(id);
+  const deleteExam = useDeleteExam(examRead.data);
+  const subjectName = useNames("/subjects");
+  const className = useNames("/classes");
+
+  async function deleteAndLeave() {
+    // The screens behind this one may be of the exam's own sessions.
+    if (await deleteExam()) router.dismissTo("/");
+  }
+
+  return (
+    <Page
+      kind="exams"
+      icon="document-text"
+      title={examRead.data?.title ?? say("common.exam")}
+      action={
+        mayWrite && (
+          <GlyphButton
+            icon="create-outline"
+            label={say("exams.editExam")}
+            onPress={() => router.push(`/exams/${id}/edit`)}
+          />
+        )
+      }
+      footer={
+        mayWrite && (
+          <BigButton
+            icon="add"
+            label={say("exams.scheduleSession")}
+            onPress={() => router.push(`/sessions/new?examId=${id}`)}
+          />
+        )
+      }
+    >
+      <Loaded reads={[examRead, sessionsRead]}>
+        {(exam, sessions) => (
+          <Scroller>
+            <EdgeCard>
+              <Fact icon="book-outline" label={say("common.subjects")}>
+                {exam.subjectIds.map(subjectName).join(", ") || say("common.none")}
+              </Fact>
+              <Fact icon="school-outline" label={say("common.classes")}>
+                {exam.classIds.map(className).join(", ")}
+              </Fact>
+            </EdgeCard>
+            <GroupHeading>{say("exams.sessions")}</GroupHeading>
+            {sessions.length === 0 && <Type variant="second">{say("exams.notScheduled")}</Type>}
+            {sessions.map((session) => (
+              <SessionCard
+                key={session.id}
+                session={session}
+                now={now}
+                title={moment(session.start)}
+              />
+            ))}
+            {mayWrite && (
+              <BigButton
+                tone="danger"
+                icon="trash-outline"
+                label={say("exams.deleteExam")}
+                onPress={deleteAndLeave}
+              />
+            )}
+          </Scroller>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

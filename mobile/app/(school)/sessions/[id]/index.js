@@ -1,0 +1,64 @@
+import { sessionStatus } from "@chalkbell/shared/sessions.js";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { Across } from "../../../../src/components/Across.js";
+import { SessionCancelling } from "../../../../src/components/exams/SessionCancelling.js";
+import { SessionFacts } from "../../../../src/components/exams/SessionFacts.js";
+import { SessionSteps } from "../../../../src/components/exams/SessionSteps.js";
+import { SessionStatusTag } from "../../../../src/components/exams/SessionTags.js";
+import { Loaded } from "../../../../src/components/Loaded.js";
+import { Page } from "../../../../src/components/Page.js";
+import { Scroller } from "../../../../src/components/Scroller.js";
+import { StatusTag } from "../../../../src/components/StatusTag.js";
+import { GlyphButton } from "../../../../src/components/Tappable.js";
+import { useNow } from "../../../../src/hooks/clock.js";
+import { useSessionRecord } from "../../../../src/hooks/exams.js";
+import { useMay } from "../../../../src/hooks/runtime.js";
+import { useWording } from "../../../../src/hooks/wording.js";
+
+export default function SessionScreen() {
+  const { id } = useLocalSearchParams();
+  const { say, moment } = useWording();
+  const router = useRouter();
+  const now = useNow();
+  const mayWrite = useMay("sessions.write");
+  const read = useSessionRecord(id);
+
+  return (
+    <Page
+      kind="exams"
+      icon="calendar"
+      title={read.data?.examTitle ?? say("exams.session")}
+      subtitle={read.data && moment(read.data.start)}
+      action={
+        mayWrite && (
+          <GlyphButton
+            icon="create-outline"
+            label={say("exams.editSession")}
+            onPress={() => router.push(`/sessions/${id}/edit`)}
+          />
+        )
+      }
+    >
+      <Loaded reads={[read]}>
+        {(session) => (
+          <Scroller>
+            <Across wraps gap={6}>
+              <SessionStatusTag status={sessionStatus(session, now)} />
+              <StatusTag
+                kind="brand"
+                icon="people"
+                label={say("common.studentCount", { count: session.studentCount })}
+              />
+              {session.examMode && (
+                <StatusTag kind="devices" icon="tv" label={say("exams.examMode")} />
+              )}
+            </Across>
+            <SessionSteps session={session} />
+            <SessionFacts session={session} />
+            {mayWrite && <SessionCancelling session={session} />}
+          </Scroller>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

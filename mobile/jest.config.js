@@ -1,0 +1,17 @@
+const project = (platform, testMatch) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: import.meta.dirname,
+  testMatch: [testMatch],
+  testEnvironment: "<rootDir>/test/support/environment.cjs",
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  resolver: "react-native-worklets/jest/resolver",
+});
+
+export default {
+  testTimeout: 120_000,
+  // Each file loads the whole app, so only the acceptance checks run under both presets.
+  projects: [
+    project("android", "<rootDir>/test/**/*.test.js"),
+    project("ios", "<rootDir>/test/acceptance/*.test.js"),
+  ],
+};

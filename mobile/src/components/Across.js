@@ -1,0 +1,29 @@
+import { Children } from "react";
+import { StyleSheet, View } from "react-native";
+import { sizes } from "../theme/index.js";
+
+/** Children side by side, centred on one line. */
+export function Across({ gap = sizes.gap, wraps, style, ...props }) {
+  return <View style={[styles.across, { gap }, wraps && styles.wraps, style]} {...props} />;
+}
+
+/** Takes the width that its neighbours leave, and lets its text wrap. */
+export function Grow({ style, ...props }) {
+  return <View style={[styles.grow, style]} {...props} />;
+}
+
+/** Children side by side in equal widths. */
+export function EqualColumns({ children }) {
+  return (
+    <View style={styles.columns}>
+      {Children.map(children, (child) => child && <Grow>{child}</Grow>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  across: { flexDirection: "row", alignItems: "center" },
+  wraps: { flexWrap: "wrap" },
+  grow: { flex: 1, minWidth: 0 },
+  columns: { flexDirection: "row", gap: sizes.gap },
+});

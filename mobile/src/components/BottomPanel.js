@@ -1,0 +1,72 @@
+import { useEffect } from "react";
+import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
+import { Portal } from "react-native-paper";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWording } from "../hooks/wording.js";
+import { palette, sizes } from "../theme/index.js";
+import { Across, Grow } from "./Across.js";
+import { GlyphButton } from "./Tappable.js";
+import { Type } from "./Type.js";
+
+/**
+ * A bottom sheet, open while mounted. It is drawn in a portal and not a native modal, since iOS
+ * cannot present the share sheet or camera while a modal is closing. Keep the state of any text
+ * field in a component inside it: a portal passes props on a frame late.
+ */
+export function BottomPanel({ title, isTall, onClose, children }) {
+  const { say } = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + 40 }]}
+        aria-modal
+        role="dialog"
+        onAccessibilityEscape={onClose}
+      >
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Animated.View
+          entering={FadeInDown.duration(160)}
+          style={[styles.panel, isTall && styles.tall, { paddingBottom: bottom + 12 }]}
+        >
+          <Across>
+            <Grow>
+              <Type variant="title" role="heading" numberOfLines={2}>
+                {title}
+              </Type>
+            </Grow>
+            <GlyphButton icon="close" label={say("common.close")} onPress={onClose} />
+          </Across>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: palette.scrim },
+  panel: {
+    flexShrink: 1,
+    gap: sizes.gap,
+    paddingTop: 12,
+    paddingHorizontal: sizes.gutter,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: palette.surface,
+  },
+  tall: { flex: 1 },
+});

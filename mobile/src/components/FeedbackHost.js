@@ -1,0 +1,89 @@
+import { useMemo, useState } from "react";
+import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { Dialog, Snackbar } from "react-native-paper";
+import { FeedbackContext } from "../hooks/feedback.js";
+import { useWording } from "../hooks/wording.js";
+import { palette, sizes } from "../theme/index.js";
+import { EqualColumns } from "./Across.js";
+import { BigButton } from "./BigButton.js";
+import { Type } from "./Type.js";
+
+const NOTE_MS = 3000;
+
+function Question({ title, message, action, dismissal, isDestructive, onAnswer }) {
+  const { say } = useWording();
+  return (
+    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+      <ScrollView role="alertdialog" style={styles.scroll} contentContainerStyle={styles.content}>
+        <Type variant="title" role="heading">
+          {title}
+        </Type>
+        {Boolean(message) && <Type color={palette.secondText}>{message}</Type>}
+        <EqualColumns>
+          <BigButton
+            tone="plain"
+            label={dismissal ?? say(action ? "common.cancel" : "common.ok")}
+            onPress={() => onAnswer(false)}
+          />
+          {action && (
+            <BigButton
+              tone={isDestructive ? "danger" : "main"}
+              label={action}
+              onPress={() => onAnswer(true)}
+            />
+          )}
+        </EqualColumns>
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+/** Draws the dialogs and notes of useFeedback above its children. */
+export function FeedbackHost({ children }) {
+  const { say, explain } = useWording();
+  const [question, setQuestion] = useState(null);
+  const [note, setNote] = useState(null);
+
+  const feedback = useMemo(() => {
+    function confirm(asked) {
+      Keyboard.dismiss();
+      return new Promise((resolve) => setQuestion({ ...asked, resolve }));
+    }
+    const showProblem = (problem) =>
+      problem.code === "unreachable"
+        ? confirm({ title: explain(problem), message: say("common.connectAndRetry") })
+        : confirm({ title: say("common.notDone"), message: explain(problem) });
+    return { confirm, showProblem, notify: setNote };
+  }, [say, explain]);
+
+  function answer(isAgreed) {
+    setQuestion(null);
+    question.resolve(isAgreed);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {note && (
+        <Snackbar
+          key={note}
+          visible
+          duration={NOTE_MS}
+          onDismiss={() => setNote(null)}
+          wrapperStyle={styles.note}
+        >
+          {note}
+        </Snackbar>
+      )}
+      {question && <Question {...question} onAnswer={answer} />}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: "85%", marginHorizontal: 20, borderRadius: 20 },
+  scroll: { marginTop: 0 },
+  content: { gap: sizes.gutter, padding: 20 },
+  // Clear of the tab bar and of a footer's buttons, and never in the way of a tap.
+  note: { bottom: 76, pointerEvents: "none" },
+});

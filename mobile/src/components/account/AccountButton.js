@@ -1,0 +1,79 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSignOut } from "../../hooks/account.js";
+import { useSignedIn } from "../../hooks/runtime.js";
+import { useWording } from "../../hooks/wording.js";
+import { kinds, palette, sizes } from "../../theme/index.js";
+import { BottomPanel } from "../BottomPanel.js";
+import { MenuLine } from "../MenuLine.js";
+import { Tappable } from "../Tappable.js";
+import { Type } from "../Type.js";
+import { LanguageChoice } from "./LanguageChoice.js";
+
+function monogram(name) {
+  const [first, ...rest] = name.split(" ").map(([letter]) => letter);
+  return (first + (rest.at(-1) ?? "")).toUpperCase();
+}
+
+function AccountPanel({ onClose }) {
+  const { user, institution } = useSignedIn();
+  const { say } = useWording();
+  const router = useRouter();
+  const signOut = useSignOut();
+
+  const closing = (action) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <BottomPanel title={user.displayName} onClose={onClose}>
+      <Type variant="second">{`${say(`common.roles.${user.role}`)} · ${institution.name}`}</Type>
+      <LanguageChoice />
+      <ScrollView>
+        <MenuLine
+          icon="key-outline"
+          label={say("account.changePassword")}
+          onPress={closing(() => router.push("/account/password"))}
+        />
+        <MenuLine
+          icon="log-out-outline"
+          label={say("account.signOut")}
+          onPress={closing(signOut)}
+        />
+      </ScrollView>
+    </BottomPanel>
+  );
+}
+
+export function AccountButton() {
+  const { user } = useSignedIn();
+  const { say } = useWording();
+  const [isOpen, setOpen] = useState(false);
+
+  return (
+    <>
+      <Tappable aria-label={say("account.title")} onPress={() => setOpen(true)} style={styles.disc}>
+        <Type variant="cardTitle" color={palette.brandText} maxFontSizeMultiplier={1}>
+          {monogram(user.displayName)}
+        </Type>
+      </Tappable>
+      {isOpen && <AccountPanel onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    marginRight: 6,
+    borderWidth: 1,
+    borderColor: kinds.brand.line,
+    borderRadius: sizes.touch / 2,
+    backgroundColor: palette.brandTint,
+  },
+});

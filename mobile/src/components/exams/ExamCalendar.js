@@ -1,0 +1,83 @@
+import { dateIn } from "@chalkbell/shared/time.js";
+import { groupBy } from "es-toolkit";
+import { StyleSheet } from "react-native";
+import { useNow } from "../../hooks/clock.js";
+import { useMonthSessions } from "../../hooks/exams.js";
+import { useSignedIn } from "../../hooks/runtime.js";
+import { useWording } from "../../hooks/wording.js";
+import { daysOfWeek } from "../../services/calendar.js";
+import { EdgeCard } from "../Cards.js";
+import { Loaded } from "../Loaded.js";
+import { WeekBar } from "../PeriodBar.js";
+import { CardList } from "../Scroller.js";
+import { GroupHeading } from "../Type.js";
+import { Vacancy } from "../Vacancy.js";
+import { MonthGrid } from "./MonthGrid.js";
+import { SessionCard } from "./SessionCard.js";
+
+/** The month with one day's sessions, or a whole week's. `onSchedule` is left out for teachers. */
+export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
+  const { timeZone } = useSignedIn().institution;
+  const { say, day } = useWording();
+  const now = useNow();
+  const today = dateIn(now, timeZone);
+  const sessions = useMonthSessions(date);
+
+  const sessionsByDate = groupBy(sessions.data ?? [], (session) => dateIn(session.start, timeZone));
+  const dates = view === "month" ? [date] : daysOfWeek(date);
+  const rows = dates
+    .filter((shown) => sessionsByDate[shown])
+    .flatMap((shown) => [
+      {
+        id: shown,
+        heading: shown === today ? `${say("common.today")}, ${day(shown)}` : day(shown),
+      },
+      ...sessionsByDate[shown],
+    ]);
+
+  const period =
+    view === "month" ? (
+      <MonthGrid
+        date={date}
+        today={today}
+        sessionsByDate={sessionsByDate}
+        onChange={onDateChange}
+      />
+    ) : (
+      <EdgeCard style={styles.week}>
+        <WeekBar date={date} onChange={onDateChange} />
+      </EdgeCard>
+    );
+
+  const empty = (
+    <Vacancy
+      kind="exams"
+      icon="calendar"
+      title={say("exams.noneScheduled")}
+      message={view === "month" && day(date)}
+      action={onSchedule && { label: say("exams.scheduleOne"), icon: "add", onPress: onSchedule }}
+    />
+  );
+
+  return (
+    <CardList
+      items={rows}
+      header={
+        <>
+          {header}
+          {period}
+        </>
+      }
+      empty={<Loaded reads={[sessions]}>{() => empty}</Loaded>}
+      renderItem={(row) =>
+        row.heading ? (
+          <GroupHeading>{row.heading}</GroupHeading>
+        ) : (
+          <SessionCard session={row} now={now} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ week: { padding: 4 } });

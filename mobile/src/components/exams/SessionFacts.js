@@ -1,0 +1,35 @@
+import { sessionHours } from "@chalkbell/shared/sessions.js";
+import { dateIn } from "@chalkbell/shared/time.js";
+import { useSignedIn } from "../../hooks/runtime.js";
+import { useNames } from "../../hooks/school.js";
+import { useWording } from "../../hooks/wording.js";
+import { EdgeCard, Fact } from "../Cards.js";
+
+export function SessionFacts({ session }) {
+  const { timeZone } = useSignedIn().institution;
+  const { say, day } = useWording();
+  const roomName = useNames("/rooms");
+  const className = useNames("/classes");
+  const staffName = useNames("/users");
+  const listed = (ids, nameOf) => ids.map(nameOf).join(", ") || say("common.none");
+
+  return (
+    <EdgeCard>
+      <Fact icon="time-outline" label={say("exams.when")}>
+        {`${day(dateIn(session.start, timeZone))}, ${sessionHours(session, timeZone)}`}
+      </Fact>
+      <Fact icon="school-outline" label={say("common.classes")}>
+        {listed(session.classIds, className)}
+      </Fact>
+      <Fact icon="business-outline" label={say("common.rooms")}>
+        {listed(session.roomIds, roomName)}
+      </Fact>
+      <Fact icon="eye-outline" label={say("exams.supervisors")}>
+        {listed(session.supervisorIds, staffName)}
+      </Fact>
+      <Fact icon="create-outline" label={say("exams.markers")}>
+        {listed(session.markerIds, staffName)}
+      </Fact>
+    </EdgeCard>
+  );
+}

@@ -1,0 +1,24 @@
+import { dateIn } from "@chalkbell/shared/time.js";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { useSignedIn } from "./runtime.js";
+
+/** The present moment, renewed on a timer and when the app comes back from the background. */
+export function useNow(everyMs = 15_000) {
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    const tick = () => setNow(new Date());
+    const timer = setInterval(tick, everyMs);
+    const foreground = AppState.addEventListener("change", tick);
+    return () => {
+      clearInterval(timer);
+      foreground.remove();
+    };
+  }, [everyMs]);
+
+  return now;
+}
+
+/** The date in the institution's zone, wherever the phone is. */
+export const useToday = () => dateIn(useNow(60_000), useSignedIn().institution.timeZone);

@@ -1,0 +1,9 @@
+import { createContext, use } from "react";
+
+export const FeedbackContext = createContext(null);
+
+/**
+ * `confirm({ title, message, action, isDestructive })` resolves to whether the user agreed.
+ * `notify(text)` shows a passing note. `showProblem(error)` explains a failure in a dialog.
+ */
+export const useFeedback = () => use(FeedbackContext);

@@ -1,0 +1,39 @@
+import { useNavigation, useRouter } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { useFeedback } from "./feedback.js";
+import { useWording } from "./wording.js";
+
+/** Back, or home from a screen that a link opened. */
+export function useGoBack() {
+  const router = useRouter();
+  return () => (router.canGoBack() ? router.back() : router.replace("/"));
+}
+
+/**
+ * Asks before the screen closes with changes, by the header, a swipe or Android's back button.
+ * Call the function that it gives just before leaving with the changes saved.
+ */
+export function useLeaveGuard(hasChanges) {
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const { say } = useWording();
+  const isReleased = useRef(false);
+
+  const userAgrees = () =>
+    confirm({
+      title: say("common.discardTitle"),
+      message: say("common.discardMessage"),
+      action: say("common.discard"),
+      dismissal: say("common.keepEditing"),
+      isDestructive: true,
+    });
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isReleased.current || (await userAgrees())) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isReleased.current = true;
+  };
+}

@@ -1,0 +1,26 @@
+import { dateAfter, mondayOf } from "@chalkbell/shared/time.js";
+import { range } from "es-toolkit";
+
+const firstOfMonth = (date) => `${date.slice(0, 7)}-01`;
+
+export const isSameMonth = (a, b) => firstOfMonth(a) === firstOfMonth(b);
+
+/** The first day of the next month, or of the previous one for a `step` of -1. */
+export const monthBeside = (date, step) =>
+  firstOfMonth(dateAfter(firstOfMonth(date), step > 0 ? 31 : -1));
+
+/** Monday to Sunday. */
+export const daysOfWeek = (date) => range(7).map((day) => dateAfter(mondayOf(date), day));
+
+export const weekSpan = (date) => ({ from: mondayOf(date), to: daysOfWeek(date)[6] });
+
+/** The whole weeks that cover the date's month. */
+export function weeksOfMonth(date) {
+  const weeks = range(6).map((week) => daysOfWeek(dateAfter(firstOfMonth(date), 7 * week)));
+  return weeks.filter(([monday]) => monday < monthBeside(date, 1));
+}
+
+export function monthSpan(date) {
+  const days = weeksOfMonth(date).flat();
+  return { from: days[0], to: days.at(-1) };
+}

@@ -1,0 +1,82 @@
+import { isEqual } from "es-toolkit";
+import { createStore } from "zustand";
+import { createApiClient, withBearer } from "../services/api-client.js";
+import { wipeCache } from "../services/cache-storage.js";
+import { storedJson } from "../services/stored-json.js";
+import { openWorkspace } from "../services/workspace.js";
+
+/** Who is signed in. `profile` is `{ user, institution }`, and is null with `workspace` when nobody is. */
+export function createAccountStore({ phone, server }) {
+  const store = createStore(() => ({ isLoaded: false, profile: null, workspace: null }));
+  const storedTokens = storedJson(phone.secureStorage, "tokens");
+  const storedProfile = storedJson(phone.storage, "profile");
+
+  // A late reply to an earlier sign-in must not touch the present one.
+  const isCurrent = (api) => store.getState().workspace?.api === api;
+
+  /** Picks up a changed role, school setting or licence. Offline, the saved profile stands. */
+  async function reloadProfile() {
+    const api = store.getState().workspace?.api;
+    const profile = await api?.get("/me").catch(() => undefined);
+    if (!profile || !isCurrent(api) || isEqual(profile, store.getState().profile)) return;
+    store.setState({ profile });
+    await storedProfile.write(profile);
+  }
+
+  /** Drafts stay on the phone, for when their author signs in again. */
+  async function leave() {
+    store.getState().workspace?.close();
+    store.setState({ isLoaded: true, profile: null, workspace: null });
+    await Promise.all([storedTokens.remove(), storedProfile.remove(), wipeCache(phone.storage)]);
+    phone.documents.forgetShared();
+  }
+
+  async function open(tokens, profile) {
+    const api = createApiClient(server, tokens, {
+      onTokens: (renewed) => isCurrent(api) && storedTokens.write(renewed),
+      onRefused: () => isCurrent(api) && leave(),
+      onForbidden: reloadProfile,
+    });
+    const workspace = await openWorkspace({
+      phone,
+      server,
+      api,
+      userId: profile.user.id,
+      reloadProfile,
+    });
+    store.getState().workspace?.close();
+    store.setState({ isLoaded: true, profile, workspace });
+    workspace.catchUp();
+  }
+
+  async function resume() {
+    const [tokens, profile] = await Promise.all([storedTokens.read(), storedProfile.read()]);
+    if (tokens && profile) await open(tokens, profile);
+    else store.setState({ isLoaded: true });
+  }
+
+  return {
+    store,
+    reloadProfile,
+
+    start() {
+      // A keychain that cannot be read must lead to sign-in, not to an endless splash screen.
+      resume().catch(leave);
+      return () => store.getState().workspace?.close();
+    },
+
+    async enter(tokens) {
+      const profile = await server.send(withBearer({ url: "/me" }, tokens));
+      await storedTokens.write(tokens);
+      await storedProfile.write(profile);
+      await open(tokens, profile);
+    },
+
+    async signOut() {
+      const { api } = store.getState().workspace;
+      await leave();
+      // Offline, the phone has still forgotten the tokens, and they expire unused.
+      await api.revoke().catch(() => {});
+    },
+  };
+}

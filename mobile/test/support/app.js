@@ -1,0 +1,64 @@
+import path from "node:path";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
+import { createChalkbell } from "../../src/Chalkbell.js";
+import { phoneOf } from "./phone.js";
+
+export { screen };
+
+const routes = getMockContext(path.join(__dirname, "../../app"));
+
+/** Starts the whole app on this phone. To kill it, call `screen.unmount()`. */
+export async function launch(phone) {
+  const Chalkbell = createChalkbell({ routes, phone });
+  render(<Chalkbell />);
+  await screen.findAllByRole("heading");
+}
+
+export const goTo = (href) => act(async () => router.push(href));
+
+/** Starts the app signed in as this user, at `href` if given. Gives the phone. */
+export async function openAs(user, href, standIns) {
+  const phone = await phoneOf(user, standIns);
+  await launch(phone);
+  if (href) await goTo(href);
+  return phone;
+}
+
+/** Presses what has this label or text. Of several, the last is on top, as in a dialog. */
+export async function tap(name) {
+  const target = await waitFor(() => {
+    const [found] = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].slice(-1);
+    if (!found) throw new Error(`Nothing on the screen is called ${name}`);
+    expect(found).toBeEnabled();
+    return found;
+  });
+  await act(async () => void fireEvent.press(target));
+}
+
+export async function fill(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+const openPicker = (label) => tap(new RegExp(`^${label}: `));
+
+/** Picks one option of a ChoiceEntry or ChoicePill, or several when given an array. */
+export async function choose(label, options) {
+  await openPicker(label);
+  for (const option of [options].flat()) await tap(option);
+  if (Array.isArray(options)) await tap("Done");
+}
+
+/** Picks a date ("2027-01-07") or a time ("09:30"). */
+export async function pickMoment(label, value) {
+  await openPicker(label);
+  await fill("Picker", value);
+}
+
+export const expectShown = async (text) =>
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+export const expectGone = (text) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));

@@ -1,0 +1,7 @@
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+
+// Screens wait on real HTTP requests. A passing test never waits this long.
+configure({ asyncUtilTimeout: 30_000 });
