@@ -7,11 +7,12 @@ const IDLE_MS = 60_000;
 // One core is left for the requests that must not wait, such as a lock command.
 const SPARE_CORES = Math.max(1, Math.min(4, availableParallelism() - 1));
 
-function workerPool(maxThreads) {
+function workerPool(maxThreads, resourceLimits) {
   const pool = new Piscina({
     filename: new URL("worker-thread.js", import.meta.url).href,
     minThreads: 0,
     maxThreads,
+    resourceLimits,
     idleTimeout: IDLE_MS,
   });
 
@@ -28,6 +29,11 @@ function workerPool(maxThreads) {
 
 /** A pool for each kind of heavy work, so that a long import never holds up a scan. */
 export function startWorkers() {
-  const pools = { scans: workerPool(SPARE_CORES), imports: workerPool(2), planning: workerPool(2) };
+  const pools = {
+    scans: workerPool(SPARE_CORES),
+    // A crafted workbook ends its own thread, not the server.
+    imports: workerPool(2, { maxOldGenerationSizeMb: 512 }),
+    planning: workerPool(2),
+  };
   return { ...pools, close: () => Promise.all(Object.values(pools).map((pool) => pool.close())) };
 }

@@ -14,9 +14,13 @@ function schoolStore(db, institutionId) {
       return db.transaction((transaction) => work(schoolStore(transaction, institutionId)));
     },
 
-    /** Waits for the school's lock of this name, and holds it until the transaction ends. */
-    async lock(name) {
-      await db.raw("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", [institutionId + name]);
+    /**
+     * Waits for the school's lock of this name, and holds it until the transaction ends.
+     * Those who take it `shared` do not wait for each other.
+     */
+    async lock(name, { shared = false } = {}) {
+      const take = shared ? "pg_advisory_xact_lock_shared" : "pg_advisory_xact_lock";
+      await db.raw(`SELECT ${take}(hashtextextended(?, 0))`, [institutionId + name]);
     },
 
     /** Makes these boards, or all of the school's, look for news. */

@@ -1,4 +1,5 @@
-import "react-native-gesture-handler/jestSetup";
+// Mocks the native halves of linking, gestures and animation.
+import "expo-router/testing-library";
 import { configure } from "@testing-library/react-native";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));

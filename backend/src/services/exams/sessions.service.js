@@ -54,6 +54,10 @@ export const saveSession = (school, input, id) =>
       throw new Refusal("stale_version", { current: before });
     }
     const exam = await store.exams.getById(input.examId);
+    const changesExam = before && before.examId !== exam.id;
+    if (changesExam && (await store.results.count({ examId: before.examId, sessionId: id })) > 0) {
+      throw new Refusal("session_has_results");
+    }
     const classIds = input.classIds ?? exam.classIds;
     const draft = { ...input, classIds, cancelled: input.status === "cancelled" };
 
