@@ -29,6 +29,14 @@ const toSeat = ({ room, row, col, student }) => ({
   pinned: false,
 });
 
+function playOut(opening, desks, random) {
+  for (const desk of desks) desk.student = null;
+  deal(opening, random);
+  bringForward(desks, random);
+  improveBySwaps(desks, random);
+  return desks.filter((desk) => desk.student).map(toSeat);
+}
+
 /**
  * Gives the plan's `seats`, unmoved, and a seat for each other student for whom there is room.
  *
@@ -47,15 +55,18 @@ export default function autoSeat({ rooms, students, seats, seed }) {
   const toPlace = frontFirst.slice(0, desks.length);
   if (toPlace.length === 0) return seats;
 
-  const blocks = random.shuffled(chequeredBlocks(desks)).map(random.shuffled);
-  const tries = openings(blocks, toPlace).map((opening) => {
-    for (const desk of desks) desk.student = null;
-    deal(opening, random);
-    bringForward(desks, random);
-    improveBySwaps(desks, random);
+  const hasOnePaper = students.every(({ paperId }) => paperId === students[0].paperId);
+  const hasSpareDesks = toPlace.length < desks.length;
+  const isUnbeatable = ({ sameClass, samePaper, all }) =>
+    sameClass === 0 && (hasOnePaper || samePaper === 0) && (!hasSpareDesks || all === 0);
 
-    const allSeats = [...seats, ...desks.filter((desk) => desk.student).map(toSeat)];
-    return { allSeats, ...countPairs({ students, seats: allSeats }) };
-  });
+  const blocks = random.shuffled(chequeredBlocks(desks)).map(random.shuffled);
+  const tries = [];
+  for (const opening of openings(blocks, toPlace)) {
+    const allSeats = [...seats, ...playOut(opening, desks, random)];
+    const pairs = countPairs({ students, seats: allSeats });
+    if (isUnbeatable(pairs)) return allSeats;
+    tries.push({ allSeats, ...pairs });
+  }
   return sortBy(tries, ["sameClass", "samePaper", "all"])[0].allSeats;
 }

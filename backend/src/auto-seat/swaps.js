@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit";
+import { clamp, maxBy } from "es-toolkit";
 
 // A swap changes at most eight pairs, so no number of lesser pairs outweighs one worse pair.
 const PENALTY = { sameClass: 400, samePaper: 20, anyNeighbour: 2, unevenRooms: 1 };
@@ -7,9 +7,10 @@ const PARTNERS_WHEN_BY_CLASSMATE = 48;
 const PARTNERS_OTHERWISE = 3;
 const FRONT_DESKS_COMPARED = 100;
 
-// A small plan is given more rounds, since they cost so little.
-const IDLE_TURNS = 2000;
-const MIN_IDLE_ROUNDS = 3;
+// How long to go on with no gain. A small plan is given more rounds, since they cost so little.
+const IDLE_TURNS = 8000;
+const MIN_IDLE_ROUNDS = 2;
+const MAX_IDLE_ROUNDS = 20;
 const MAX_ROUNDS = 100;
 
 function pairPenalty(student, other) {
@@ -30,14 +31,22 @@ function swap(desk, other) {
   other.student = student;
 }
 
+/** How far the penalty around `desk` falls if it has the student from `other` instead. */
+function gainAround(desk, other) {
+  let gain = 0;
+  for (const neighbour of desk.neighbours) {
+    if (neighbour === other) continue;
+    gain += pairPenalty(desk.student, neighbour.student);
+    gain -= pairPenalty(other.student, neighbour.student);
+  }
+  return gain;
+}
+
 /** `other` may be an empty desk. */
 function gainFromSwap(desk, other) {
-  const before = penaltyAt(desk) + penaltyAt(other);
-  swap(desk, other);
-  const after = penaltyAt(desk) + penaltyAt(other);
-  swap(desk, other);
+  const gain = gainAround(desk, other) + gainAround(other, desk);
   const unbalancesRooms = !other.student && other.room !== desk.room;
-  return before - after - (unbalancesRooms ? PENALTY.unevenRooms : 0);
+  return unbalancesRooms ? gain - PENALTY.unevenRooms : gain;
 }
 
 /** Moves those who need a front seat to the front row, and when that is full to the next. */
@@ -90,7 +99,7 @@ function takeTurn(desk, shuffledDesks, random) {
 /** Gives each student a turn, round after round, until the plan stops getting better. */
 export function improveBySwaps(desks, random) {
   const shuffledDesks = random.shuffled(desks);
-  const patience = Math.max(MIN_IDLE_ROUNDS, IDLE_TURNS / desks.length);
+  const patience = clamp(IDLE_TURNS / desks.length, MIN_IDLE_ROUNDS, MAX_IDLE_ROUNDS);
   let lastGainIn = 0;
 
   for (let round = 1; round <= Math.min(MAX_ROUNDS, lastGainIn + patience); round += 1) {

@@ -1,6 +1,7 @@
 import { compareNames } from "@chalkbell/shared/text.js";
 import { chunk, groupBy, sortBy, sum } from "es-toolkit";
 import { html } from "../html.js";
+import { textWidthMm } from "./text-width.js";
 
 // Each function here gives the content of as many pages as its list needs.
 
@@ -8,10 +9,10 @@ const ROWS_PER_PAGE = 40;
 const ROWS_ABOVE_SIGN_OFF = 36;
 const TABLE_WIDTH_MM = 186;
 const CELL_PADDING_MM = 3;
-const CAPITAL_WIDTH_MM = 2.4;
+const TEXT_POINTS = 10;
 
 function cell(value = "", width) {
-  const isLong = String(value).length * CAPITAL_WIDTH_MM > width - CELL_PADDING_MM;
+  const isLong = textWidthMm(String(value), TEXT_POINTS) > width - CELL_PADDING_MM;
   return isLong ? html`<td><div class="two-lines">${value}</div></td>` : html`<td>${value}</td>`;
 }
 
@@ -63,13 +64,13 @@ export function signatureList(room, { words, hasSeveralPapers }) {
   return tables(inSeatOrder, shares, words, ROWS_ABOVE_SIGN_OFF).map((table) => [table, signOff]);
 }
 
-export function paperCounts(rooms, { words, hasSeveralPapers }) {
-  const countsIn = ({ name, students }) =>
-    Object.values(groupBy(students, (student) => hasSeveralPapers && student.paperId))
-      .map((sitters) => ({ room: name, paper: sitters[0].paper, copies: sitters.length }))
+export function paperCounts({ rooms, students, words, hasSeveralPapers }) {
+  const countsIn = (room) =>
+    Object.values(groupBy(room.students, (student) => hasSeveralPapers && student.paperId))
+      .map((sitters) => ({ room: room.name, paper: sitters[0].paper, copies: sitters.length }))
       .sort((a, b) => compareNames(a.paper, b.paper));
 
-  const allRooms = { name: words.allRooms, students: rooms.flatMap((room) => room.students) };
+  const allRooms = { name: words.allRooms, students };
   const shares = { room: 4, ...(hasSeveralPapers && { paper: 4 }), copies: 1 };
   return tables([allRooms, ...rooms].flatMap(countsIn), shares, words);
 }

@@ -39,11 +39,11 @@ const forEachRoom = (rooms, heading, draw) =>
 
 /** Each section gives its handouts, as `{ heading, place, pages }`. */
 const SECTIONS = {
-  "paper-counts": ({ rooms, ...pack }) => [
+  "paper-counts": (pack) => [
     {
       heading: pack.words.paperCounts,
       place: pack.words.allRooms,
-      pages: paperCounts(rooms, pack),
+      pages: paperCounts(pack),
     },
   ],
 

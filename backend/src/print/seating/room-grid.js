@@ -1,15 +1,19 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
-import { chunk, keyBy, minBy, range } from "es-toolkit";
+import { chunk, clamp, keyBy, minBy, range } from "es-toolkit";
 import { html } from "../html.js";
+import { textWidthMm } from "./text-width.js";
 
-// The most seats that fit a page with full names in 8 point: narrow and tall, or wide and low.
+// The most seats that fit a page with full names in 8 point: narrow, tall seats or wide, low ones.
 const PAGE_SHAPES = [
   { rows: 10, cols: 8 },
   { rows: 15, cols: 6 },
 ];
 const ROOMY_SHAPE = { rows: 8, cols: 6 };
+const GRID_WIDTH_MM = 186;
 const GRID_HEIGHT_MM = 222;
 const MAX_SEAT_HEIGHT_MM = 30;
+const SEAT_EDGES_MM = 2.5;
+const NAME_POINTS = { roomy: 10, usual: 8, least: 7 };
 
 const evenRuns = (count, longest) =>
   chunk(range(1, count + 1), Math.ceil(count / Math.ceil(count / longest)));
@@ -39,13 +43,21 @@ const blockedSeat = (words) =>
 
 const emptySeat = (seat) => html`<div class="seat empty"><small>${seat}</small></div>`;
 
-const takenSeat = (student) =>
+/** Shrinks a name a little, if that saves breaking one of its words. */
+function fittedPoints(name, points, widthMm) {
+  const widest = Math.max(...name.split(" ").map((word) => textWidthMm(word, points)));
+  return clamp((points * widthMm) / widest, NAME_POINTS.least, points).toFixed(1);
+}
+
+const takenSeat = (student, { points, widthMm }) =>
   html`<div class="seat">
     <small>
       <span>${student.seat}</span>
-      <span class="one-line">${student.className} · ${student.number}</span>
+      <span class="one-line">${student.number} · ${student.className}</span>
     </small>
-    <b>${student.fullName}</b>
+    <b style="font-size: ${fittedPoints(student.fullName, points, widthMm)}pt">
+      ${student.fullName}
+    </b>
   </div>`;
 
 /** The room as its students see it, with the board at the top: the content of each page. */
@@ -54,20 +66,21 @@ export function roomGrid(room, words) {
   const blocked = new Set(room.blockedSeats);
   const parts = partsOf(room);
 
-  function drawSeat(seat) {
+  function drawSeat(seat, lettering) {
     if (blocked.has(seat)) return blockedSeat(words);
-    return sitters[seat] ? takenSeat(sitters[seat]) : emptySeat(seat);
+    return sitters[seat] ? takenSeat(sitters[seat], lettering) : emptySeat(seat);
   }
 
   return parts.map(({ rows, cols }) => {
     const isRoomy = rows.length <= ROOMY_SHAPE.rows && cols.length <= ROOMY_SHAPE.cols;
+    const lettering = {
+      points: isRoomy ? NAME_POINTS.roomy : NAME_POINTS.usual,
+      widthMm: GRID_WIDTH_MM / cols.length - SEAT_EDGES_MM,
+    };
     const height = Math.min(MAX_SEAT_HEIGHT_MM, GRID_HEIGHT_MM / rows.length);
     return html`<div class="board">${rows[0] === 1 ? words.board : words.towardsBoard}</div>
-      <div
-        class="grid ${isRoomy && "roomy"}"
-        style="--cols: ${cols.length}; --height: ${height.toFixed(2)}mm"
-      >
-        ${rows.flatMap((row) => cols.map((col) => drawSeat(seatKey({ row, col }))))}
+      <div class="grid" style="--cols: ${cols.length}; --height: ${height.toFixed(2)}mm">
+        ${rows.flatMap((row) => cols.map((col) => drawSeat(seatKey({ row, col }), lettering)))}
       </div>
       <footer class="legend">
         <span

@@ -15,12 +15,7 @@ export const PACK_STYLE = html`<style>
     grid-template-columns: repeat(var(--cols), minmax(0, 45mm));
     justify-content: center;
     gap: 0.8mm;
-    font-size: 8pt;
     line-height: 1.1;
-  }
-  .grid.roomy {
-    font-size: 9.5pt;
-    line-height: 1.2;
   }
   .seat {
     width: 100%;
@@ -38,10 +33,10 @@ export const PACK_STYLE = html`<style>
   }
   .seat small {
     display: flex;
-    flex-wrap: wrap;
     justify-content: space-between;
     column-gap: 1mm;
-    font-size: 0.9em;
+    font-size: 7pt;
+    white-space: nowrap;
   }
   .seat b {
     margin: auto 0;
