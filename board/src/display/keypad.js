@@ -39,10 +39,13 @@ export function createKeypad({ now, checkCode, onChange }) {
   async function submit(digits) {
     const checking = { ...EMPTY, digits, isChecking: true };
     update(checking);
-    const { accepted, waitSeconds } = await checkCode(digits);
-    waitUntil = waitSeconds ? Number(now()) + waitSeconds * 1000 : 0;
-    if (accepted) close();
-    else if (entry === checking) update({ ...EMPTY, isWrong: true });
+    try {
+      const { accepted, waitSeconds } = await checkCode(digits);
+      waitUntil = waitSeconds ? Number(now()) + waitSeconds * 1000 : 0;
+      if (!accepted && entry === checking) update({ ...EMPTY, isWrong: true });
+    } finally {
+      if (entry === checking) close();
+    }
   }
 
   async function press(key, codeLength) {

@@ -20,14 +20,16 @@ function readAndFree(resource, read) {
   }
 }
 
-const parsed = (svg, read) => readAndFree(new Resvg(svg, { font: { fontBuffers } }), read);
+const parsed = ({ svg, background }, read) =>
+  readAndFree(new Resvg(svg, { background, font: { fontBuffers } }), read);
 
-const rendered = (svg, read) => parsed(svg, (drawing) => readAndFree(drawing.render(), read));
+const rendered = (picture, read) =>
+  parsed(picture, (drawing) => readAndFree(drawing.render(), read));
 
 export const inkWidthOf = (svg) =>
-  parsed(svg, (drawing) => readAndFree(drawing.getBBox(), (box) => box.width));
+  parsed({ svg }, (drawing) => readAndFree(drawing.getBBox(), (box) => box.width));
 
 /** Four bytes a pixel: red, green, blue and alpha. */
-export const pixelsOf = (svg) => rendered(svg, (image) => Buffer.from(image.pixels));
+export const pixelsOf = (panel) => rendered(panel, (image) => Buffer.from(image.pixels));
 
-export const pngOf = (svg) => rendered(svg, (image) => Buffer.from(image.asPng()));
+export const pngOf = (svg) => rendered({ svg }, (image) => Buffer.from(image.asPng()));

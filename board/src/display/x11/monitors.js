@@ -1,4 +1,4 @@
-const overlap = (one, other) =>
+export const overlap = (one, other) =>
   one.x < other.x + other.width &&
   other.x < one.x + one.width &&
   one.y < other.y + other.height &&

@@ -34,7 +34,7 @@ async function answer(job) {
 /** The first drawing compiles the rasteriser, which would otherwise delay the first message. */
 function warmUp() {
   const monitor = { x: 0, y: 0, width: 640, height: 360 };
-  for (const { svg } of panelsOf({ message: { text: "Chalkbell" } }, monitor)) pixelsOf(svg);
+  for (const panel of panelsOf({ message: { text: "Chalkbell" } }, monitor)) pixelsOf(panel);
 }
 
 process.title = "chalkbell-painter";

@@ -16,8 +16,9 @@ function swapRedAndBlue(pixels) {
   return pixels;
 }
 
-async function uploadPicture({ client, screen, ask }, { width, height, svg }) {
-  const pixels = swapRedAndBlue(pixelsOf(svg));
+async function uploadPicture({ client, screen, ask }, panel) {
+  const { width, height } = panel;
+  const pixels = swapRedAndBlue(pixelsOf(panel));
   const rowBytes = width * BYTES_PER_PIXEL;
   const pixmap = client.AllocID();
   const context = client.AllocID();

@@ -1,0 +1,40 @@
+import { execFileSync } from "node:child_process";
+import { expect, onTestFinished } from "vitest";
+import { openDisplay } from "../../../src/display/index.js";
+import { stageOf } from "../../../src/display/screens/layout.js";
+import { COLOURS } from "../../../src/display/screens/theme.js";
+import { NOW } from "../../display/views.js";
+import { MONITOR, startDesktop } from "./desktop.js";
+import { openLesson } from "./programs.js";
+
+export const FAR_CORNER = { x: MONITOR.width - 1, y: MONITOR.height - 1 };
+
+/** A desktop with a lesson on it, and the board's real display. */
+export async function boardWithLesson({ now = () => NOW, serverOptions } = {}) {
+  const desktop = await startDesktop({ serverOptions });
+  const lesson = await openLesson(desktop);
+  const display = openDisplay({ now, environment: desktop.environment });
+  onTestFinished(display.close);
+  return { desktop, lesson, display };
+}
+
+/** Types a letter and touches the screen, and gives all the input that has reached the program. */
+export async function tryToUse(desktop, program) {
+  await desktop.pressKeys("a");
+  await desktop.click(badgeOf(MONITOR));
+  return program.inputSoFar();
+}
+
+/** A point on the lock screen's blue badge. A message over a lesson also covers it. */
+export function badgeOf(monitor) {
+  const { scale } = stageOf(monitor);
+  return { x: monitor.x + Math.round(108 * scale), y: monitor.y + Math.round(128 * scale) };
+}
+
+export const expectLockScreen = (desktop, monitor = MONITOR) =>
+  expect.poll(() => desktop.colourAt(badgeOf(monitor))).toBe(COLOURS.brand);
+
+export function killDrawingProcess() {
+  const ownPainter = ["--parent", String(process.pid), "--full", "chalkbell-painter"];
+  process.kill(Number(execFileSync("pgrep", ownPainter)), "SIGKILL");
+}
