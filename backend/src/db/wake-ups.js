@@ -3,6 +3,9 @@ import pg from "pg";
 const CHANNEL = "board_wake_ups";
 const RECONNECT_MS = 1000;
 
+// A listener sends nothing, so only TCP's probes can tell it that the database's host is gone.
+const SILENCE_MS = 10_000;
+
 /** Who is waiting on which key: a device's id or an institution's. */
 export function waitingRoom() {
   const waiting = new Map();
@@ -36,7 +39,12 @@ export function listenForWakeUps(databaseUrl) {
   let isClosed = false;
 
   async function listen() {
-    const connection = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    const connection = new pg.Client({
+      connectionString: databaseUrl,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: SILENCE_MS,
+      connectionTimeoutMillis: SILENCE_MS,
+    });
     client = connection;
     connection.on("notification", ({ payload }) => room.wake(payload));
     connection.on("error", () => connection.end());

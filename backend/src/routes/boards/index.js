@@ -1,5 +1,13 @@
-import { apiRouter } from "../router.js";
+import { router as commandRoutes } from "./commands.routes.js";
+import { router as deviceRecordRoutes } from "./devices.routes.js";
+import { router as ruleRoutes } from "./rules.routes.js";
+import { unlockCodeRoutes } from "./unlock-codes.routes.js";
 
-export const agentRoutes = () => apiRouter();
+export { agentRoutes } from "./agent.routes.js";
 
-export const deviceRoutes = () => [];
+export const deviceRoutes = (parts) => [
+  deviceRecordRoutes,
+  commandRoutes,
+  ruleRoutes,
+  unlockCodeRoutes(parts),
+];

@@ -1,7 +1,12 @@
 import { isEqual, pick } from "es-toolkit";
 import { flagSeating } from "../exams/rosters.service.js";
 import { requireFreeName } from "./names.js";
-import { deleteOrArchive, refuseIfBooked, refuseIfTimetabled } from "./removal.service.js";
+import {
+  deleteOrArchive,
+  refuseIfAny,
+  refuseIfBooked,
+  refuseIfTimetabled,
+} from "./removal.service.js";
 
 const layoutOf = (room) => ({
   ...pick(room, ["rows", "cols"]),
@@ -27,5 +32,6 @@ export const removeRoom = (school, id) =>
   school.exclusively(async (school) => {
     await refuseIfBooked(school, { roomIds: id });
     await refuseIfTimetabled(school, { roomId: id });
+    await refuseIfAny(school.store.devices, { roomId: id }, "room_has_boards");
     return deleteOrArchive(school.store.rooms, id);
   });

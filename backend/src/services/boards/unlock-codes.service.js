@@ -1,0 +1,73 @@
+import { createHmac } from "node:crypto";
+import { PRINTED_CODES_PER_BOARD, unlockCode } from "@chalkbell/shared/boards/unlock-codes.js";
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { omit, range } from "es-toolkit";
+import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
+import { byRoomAndName, canBeReached } from "./devices.service.js";
+
+const signerWith = (key) => (text) => createHmac("sha256", key).update(text).digest("hex");
+
+// The key needs the server's secret, so a copy of the database opens no board.
+const keyOf = (device, secret) => signerWith(secret)(`unlock codes ${device.credentialHash}`);
+
+const countsOf = (device) => ({ app: 0, printed: 0, ...device.codeCounts });
+
+/** What a board checks codes with. Earlier app codes lapse, as do all but the latest printed page. */
+export function keypadSetup(device, secret) {
+  const { app, printed } = countsOf(device);
+  return {
+    key: keyOf(device, secret),
+    firstSerials: { app, printed: Math.max(0, printed - PRINTED_CODES_PER_BOARD) },
+  };
+}
+
+async function issueCodes({ store, user, now }, device, { kind, count, secret }) {
+  const counts = countsOf(device);
+  const codes = range(counts[kind], counts[kind] + count).map((serial) => ({
+    deviceId: device.id,
+    kind,
+    serial,
+    issuedBy: user.id,
+    issuedAt: now().toISOString(),
+  }));
+  await store.unlockCodes.insertMany(codes);
+  const codeCounts = { ...counts, [kind]: counts[kind] + count };
+  await store.devices.patch({ id: device.id }, { codeCounts });
+  return codes.map((code) => unlockCode(signerWith(keyOf(device, secret)), code));
+}
+
+export const issueAppCode = (school, deviceId, secret) =>
+  inBoardsTurn(school, async (school) => {
+    const device = await school.store.devices.getById(deviceId);
+    await requireControl(school, [device]);
+    if (!device.credentialHash) throw new Refusal("device_not_paired");
+    if (canBeReached(device, school.now())) throw new Refusal("device_online");
+
+    const [code] = await issueCodes(school, device, { kind: "app", count: 1, secret });
+    return { deviceId, code };
+  });
+
+/** Gives `{ name, roomName, codes }` for each of the chosen boards that is paired. */
+export const issuePrintedCodes = (school, targets, secret) =>
+  inBoardsTurn(school, async (school) => {
+    const devices = (await getTargets(school, targets)).filter((device) => device.credentialHash);
+    if (devices.length === 0) throw new Refusal("device_not_paired");
+
+    const boards = [];
+    const order = { kind: "printed", count: PRINTED_CODES_PER_BOARD, secret };
+    for (const device of devices.sort(byRoomAndName)) {
+      const codes = await issueCodes(school, device, order);
+      boards.push({ name: device.name, roomName: device.roomName, codes });
+    }
+    await school.store.wakeBoards();
+    return boards;
+  });
+
+export async function listIssuedCodes({ store }, deviceId, query) {
+  await store.devices.getById(deviceId);
+  const page = await store.unlockCodes.pageForDevice(deviceId, query);
+  return {
+    ...page,
+    items: page.items.map((code) => omit(code, ["institutionId", "position", "serial"])),
+  };
+}

@@ -1,0 +1,25 @@
+import { getTimezoneOffset } from "date-fns-tz";
+import { MINUTE_MS } from "../time.js";
+
+export const PRESENCE_MS = 2 * MINUTE_MS;
+const CLOCK_TOLERANCE_SECONDS = 60;
+
+/** "online", "locked", "off" or "offline". `state` is what the board last said, if anything. */
+export function deviceState({ state, lastSeen }, now) {
+  if (state === "off") return "off";
+  return state && now - new Date(lastSeen) <= PRESENCE_MS ? state : "offline";
+}
+
+export const isReachable = ({ state }) => state === "online" || state === "locked";
+
+/** Why the board's rules would run at the wrong time: any of "clock" and "zone". */
+export function clockWarnings({ clockSkewSeconds, timeZone }, institution, now) {
+  // Zones are compared by offset, since one zone can go by several names.
+  const zonesDiffer =
+    timeZone !== institution.timeZone &&
+    getTimezoneOffset(timeZone, now) !== getTimezoneOffset(institution.timeZone, now);
+  return [
+    Math.abs(clockSkewSeconds) > CLOCK_TOLERANCE_SECONDS && "clock",
+    zonesDiffer && "zone",
+  ].filter(Boolean);
+}
