@@ -7,8 +7,8 @@ export const commandFailures = {
   },
   command_overtaken: {
     status: 409,
-    en: "A rule or an exam started before this reached the board. Send it again if you still want it.",
-    tr: "Bu komut tahtaya ulaşmadan bir kural veya sınav başladı. Hâlâ gerekliyse yeniden gönderin.",
+    en: "A rule, an exam or an unlock code took over before this reached the board. Send it again if you still want it.",
+    tr: "Bu komut tahtaya ulaşmadan bir kural, sınav veya kilit açma kodu devreye girdi. Hâlâ gerekliyse yeniden gönderin.",
   },
   shutdown_refused: {
     status: 409,

@@ -17,7 +17,7 @@ const WORDS = {
     title: "Tahta kilit açma kodları",
     subtitle: "Bu sayfayı öğrencilerin göremeyeceği bir yerde saklayın",
     advice:
-      "Kilitli tahtada “Kodla aç” düğmesine dokunup o tahtanın kodlarından birini girin. Ağ bağlantısı gerekmez. Her kod bir kez geçerlidir; kullandığınız kodun üstünü çizin. Bir tahtanın kodları yeniden yazdırılınca buradakiler geçersiz olur.",
+      "Kilitli tahtada “Kilidi kodla aç” düğmesine dokunup o tahtanın kodlarından birini girin. Ağ bağlantısı gerekmez. Her kod bir kez geçerlidir; kullandığınız kodun üstünü çizin. Bir tahtanın kodları yeniden yazdırılınca buradakiler geçersiz olur.",
   },
 };
 

@@ -27,6 +27,8 @@ export async function recordBoardReport(parts, board, { clock, events, ...status
     { id: board.id, credentialHash: board.credentialHash },
     { lastReport: { ...status, clockSkewSeconds } },
   );
+  // A second shutdown would otherwise be waiting for whoever switches the board back on.
+  if (status.state === "off") await store.commands.expirePending([board.id], ["shutdown"]);
   for (const event of events) {
     await RECORDERS[event.type]({ store, deviceId: board.id, now: now.toISOString() }, event);
   }

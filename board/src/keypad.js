@@ -1,0 +1,53 @@
+import { createHmac } from "node:crypto";
+import { UNLOCK_CODE_KINDS, unlockCode } from "@chalkbell/shared/boards/unlock-codes.js";
+import { unlockByHand } from "./actions.js";
+
+// An offline board cannot know how many codes were given out and never typed.
+const LOOK_AHEAD = 50;
+
+// The wait does not grow, or a student could keep the teacher out for a lesson by guessing.
+const FREE_GUESSES = 5;
+const WAIT_SECONDS = 60;
+
+function findCode({ setup, usedCodes }, digits) {
+  const { key, firstSerials } = setup.keypad;
+  const sign = (text) => createHmac("sha256", key).update(text).digest("hex");
+
+  for (const kind of UNLOCK_CODE_KINDS) {
+    const last = Math.max(firstSerials[kind], ...usedCodes[kind]) + LOOK_AHEAD;
+    for (let serial = firstSerials[kind]; serial <= last; serial += 1) {
+      const code = { kind, serial };
+      if (!usedCodes[kind].includes(serial) && unlockCode(sign, code) === digits) return code;
+    }
+  }
+  return undefined;
+}
+
+function secondsToWait({ count, lastAt }, now) {
+  if (count < FREE_GUESSES) return 0;
+  // Measured either way, so that a clock set back by a year does not shut the keypad for a year.
+  const waited = Math.abs(now - new Date(lastAt)) / 1000;
+  return Math.max(0, Math.ceil(WAIT_SECONDS - waited));
+}
+
+/** Checks digits typed on the lock screen, with no network. Gives `{ accepted, waitSeconds? }`. */
+export async function tryCode(board, digits) {
+  const { state, clock } = board;
+  const refusal = () => {
+    const waitSeconds = secondsToWait(state.wrongGuesses, clock.now());
+    return waitSeconds > 0 ? { accepted: false, waitSeconds } : { accepted: false };
+  };
+  if (!state.setup || refusal().waitSeconds) return refusal();
+
+  const code = findCode(state, digits);
+  if (code) {
+    state.usedCodes[code.kind].push(code.serial);
+    state.events.push({ type: "codeUsed", ...code, at: clock.schoolNow().toISOString() });
+    state.lastLocalChangeAt = clock.now().toISOString();
+    unlockByHand(board);
+  } else {
+    state.wrongGuesses = { count: state.wrongGuesses.count + 1, lastAt: clock.now().toISOString() };
+  }
+  await board.save();
+  return code ? { accepted: true } : refusal();
+}
