@@ -11,13 +11,13 @@ export const displayErrors = {
   },
   display_missing: {
     status: 409,
-    en: "The board's agent has no display. Start it inside the desktop session.",
-    tr: "Tahta yazılımı ekran bulamadı. Yazılımı masaüstü oturumunun içinde başlatın.",
+    en: "The board's agent has no display. Start it with DISPLAY set.",
+    tr: "Tahta yazılımı ekran bulamadı. Yazılımı DISPLAY ayarıyla başlatın.",
   },
   display_unreachable: {
     status: 409,
-    en: "The board's display does not answer. Check that its desktop is running.",
-    tr: "Tahtanın ekranı yanıt vermiyor. Masaüstünün açık olduğunu kontrol edin.",
+    en: "The board's display does not answer. Check that someone is logged in to its desktop.",
+    tr: "Tahtanın ekranı yanıt vermiyor. Masaüstü oturumunun açık olduğunu kontrol edin.",
   },
   display_input_busy: {
     status: 409,
