@@ -37,8 +37,10 @@ export const NAME_HEADERS = {
 export const personIn = ({ fullName, firstName, middleName, lastName }) =>
   fullName || [firstName, middleName, lastName].filter(Boolean).join(" ");
 
-const headerKey = (cell) =>
-  cell.length > MAX_HEADER_LENGTH ? "" : spellingKey(cell.replace(/\(.*\)/, ""));
+// Every line is tried as a header, so the cells that cannot be one are passed over cheaply.
+const mayBeHeader = (cell) => cell.length <= MAX_HEADER_LENGTH && /^\D/.test(cell);
+
+const headerKey = (cell) => (mayBeHeader(cell) ? spellingKey(cell.replace(/\(.*\)/, "")) : "");
 
 /** The column of each field as `{ field: index }`, if these cells are the layout's header. */
 export function findColumns(cells, layout) {

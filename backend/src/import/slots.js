@@ -9,8 +9,8 @@ const DAY_NAMES = [
   "0 7 sunday sun su pazar paz pz",
   "1 monday mon mo pazartesi pzt pts pt",
   "2 tuesday tues tue tu sali sal",
-  "3 wednesday wed we carsamba car crs ca",
-  "4 thursday thurs thur thu th persembe per prs pe",
+  "3 wednesday wed we carsamba cars car crs ca",
+  "4 thursday thurs thur thu th persembe pers per prs pe",
   "5 friday fri fr cuma cum cu",
   "6 saturday sat cumartesi cmt cts ct",
 ].map((names) => names.split(" "));

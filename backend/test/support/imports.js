@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { utils, write } from "@e965/xlsx";
+import { okBody } from "../../../dev/support/api-client.js";
 
 const FIXTURES = new URL("../fixtures/imports/", import.meta.url);
 
@@ -28,3 +29,14 @@ export function sendImport(client, kind, bytes, fields = {}) {
   for (const [name, value] of Object.entries(fields)) request.field(name, asField(value));
   return request;
 }
+
+/** What a worker reads from the file, with its `rows` drawn out. */
+export async function readAs(kind, bytes, options) {
+  const { default: read } = await import(`../../src/import/kinds/${kind}.js`);
+  const reading = await read({ bytes, ...options });
+  return { ...reading, rows: reading.entries.map((entry) => entry.row) };
+}
+
+/** Gives `save(client, lines, fields)`, which imports these lines of CSV below the header. */
+export const importerOf = (kind, header) => (client, lines, fields) =>
+  okBody(sendImport(client, kind, textFile(header, ...lines), { apply: true, ...fields }));

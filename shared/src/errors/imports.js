@@ -125,6 +125,12 @@ const rowProblems = {
     ({ value }) => `The grade must be from 1 to 12, not "${value}"`,
     ({ value }) => `Sınıf düzeyi 1 ile 12 arasında olmalıdır: "${value}"`,
   ),
+  import_class_without_grade: aboutRow(
+    ({ name }) =>
+      `The class ${name} does not start with a grade from 1 to 12. Give one in a Grade column.`,
+    ({ name }) =>
+      `${name} sınıfının adı 1 ile 12 arasında bir düzeyle başlamıyor. Sınıf Düzeyi sütununda belirtin.`,
+  ),
   import_grade_differs: aboutRow(
     ({ name, grade, row }) => `Row ${row} already puts class ${name} in grade ${grade}`,
     ({ name, grade, row }) => `${name} sınıfının düzeyi ${row}. satırda ${grade} olarak verilmiş`,

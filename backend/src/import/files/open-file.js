@@ -16,7 +16,8 @@ export async function openUpload({ bytes, encoding }, layout) {
   const start = String.fromCharCode(...bytes.subarray(0, 4));
   if (start === "%PDF") throw new Refusal("import_unreadable");
   if (start === "PK\x03\x04") return { sheets: (await workbooks()).zippedSheets(bytes) };
-  if (start === "\xD0\xCF\x11\xE0") return { sheets: (await workbooks()).binarySheets(bytes) };
+  if (start === "\xD0\xCF\x11\xE0")
+    return { sheets: await (await workbooks()).binarySheets(bytes) };
 
   const text = decodeText(bytes, encoding);
   if (!text.trimStart().startsWith("<")) return { sheets: [separatedSheet(text, layout)] };

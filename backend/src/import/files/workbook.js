@@ -1,12 +1,8 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { read, set_cptable as setCodePages, SSF } from "@e965/xlsx";
-import * as codePages from "@e965/xlsx/dist/cpexcel.full.mjs";
+import { CFB, read, set_cptable as setCodePages, SSF } from "@e965/xlsx";
 import { decodeHTML } from "entities";
 import { requireRowsWithinLimit } from "./row-limit.js";
 import { unpackWithinLimits } from "./unpack.js";
-
-// An Excel 95 workbook names the code page of its text.
-setCodePages(codePages);
 
 // Without `raw`, the text "007" in a web page becomes 7, and the class "9-1" a date.
 const READING = { dense: true, raw: true, cellNF: true, cellFormula: false, cellHTML: false };
@@ -65,9 +61,17 @@ function visibleSheets(data, type) {
   return sheets.filter((sheet) => sheet.lines.length > 0);
 }
 
-export const binarySheets = (bytes) => visibleSheets(Buffer.from(bytes), "buffer");
+export async function binarySheets(bytes) {
+  const buffer = Buffer.from(bytes);
+  // Only Excel 95, whose stream is called "Book", needs the code pages, which are slow to load.
+  if (orUnreadable(() => CFB.find(CFB.read(buffer, { type: "buffer" }), "Book"))) {
+    setCodePages(await import("@e965/xlsx/dist/cpexcel.full.mjs"));
+  }
+  return visibleSheets(buffer, "buffer");
+}
 
-export const zippedSheets = (bytes) => binarySheets(orUnreadable(() => unpackWithinLimits(bytes)));
+export const zippedSheets = (bytes) =>
+  visibleSheets(Buffer.from(orUnreadable(() => unpackWithinLimits(bytes))), "buffer");
 
 export const xmlSheets = (text) => visibleSheets(text.trimStart(), "string");
 

@@ -1,15 +1,15 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { studentSchema } from "@chalkbell/shared/schemas/school.js";
-import { foldForSearch, nameKey } from "@chalkbell/shared/text.js";
-import { classInTitle, isGrade, storableClassName } from "../class-names.js";
+import { classInTitle } from "../class-names.js";
 import { CLASS_HEADERS, headed, NAME_HEADERS, personIn, SECTION_HEADERS } from "../columns.js";
-import { badValue, interpretRecords, present, storable, storableName } from "../entries.js";
+import { badValue, interpretRecords, storable, storableName } from "../entries.js";
 import { openUpload } from "../files/open-file.js";
-import { leadingNumber } from "../names.js";
 import { isRemark, isSummary } from "../remarks.js";
+import { classFinder, withClassesFromTitles } from "../student-classes.js";
 import { tableRecords } from "../table.js";
 
-const LIST_TITLE = /subesi|listesi|\blist\b/;
+// 2106 as a spreadsheet may show it: "2106,00" or "2.106".
+const FORMATTED_NUMBER = /^(\d+|[1-9]\d{0,2}(?:[., ]\d{3})+)(?:[.,]00?)?$/;
 
 function isStudent(values, cells) {
   const { number } = values;
@@ -49,53 +49,10 @@ const LAYOUT = {
   isRecord: isStudent,
 };
 
-/** In a table with no class column, a title names the class of the block below it. */
-function withClassesFromTitles(records) {
-  let block;
-  return records.map((record, index) => {
-    const { titles, values, sheetName } = record;
-    const titled = titles.map(classInTitle).findLast(Boolean);
-    if (sheetName !== records[index - 1]?.sheetName) block = titled ?? classInTitle(sheetName);
-    // A block such as a nursery class, whose title has no grade, must not join the one above.
-    else if (titled || titles.some((title) => LIST_TITLE.test(foldForSearch(title))))
-      block = titled;
-
-    return "class" in values ? record : { ...record, values: { ...block, ...values } };
-  });
-}
-
-function gradeIn(text) {
-  const grade = leadingNumber(present("grade", text));
-  if (!isGrade(grade)) throw badValue("import_bad_grade", "grade", String(grade ?? text));
-  return grade;
-}
-
-const namesSection = (text) => !/^\d*\.? ?(sinif)?$/.test(foldForSearch(text));
-
-function classOf({ class: typed = "", grade, section }, { chosenClass, knownGrades }) {
-  if (!typed && !section && chosenClass) return chosenClass;
-
-  // Beside "Şube", the column "Sınıf" holds the grade. Either may also hold the whole name.
-  const isWholeInSection = /^\d+\D/.test(section);
-  if (section && !isWholeInSection && !namesSection(typed)) {
-    const number = gradeIn(grade || typed);
-    const name = `${number}/${section.replace(/ şubes[iİ]$/iu, "")}`;
-    return { name: storableClassName(name), grade: number };
-  }
-  if (section === "" && !namesSection(typed)) present("section", section);
-
-  const name = storableClassName(isWholeInSection ? section : typed);
-  if (grade || isGrade(leadingNumber(name))) return { name, grade: gradeIn(grade || name) };
-  return {
-    name,
-    grade: knownGrades.get(nameKey(name)) ?? gradeIn(leadingNumber(name)?.toString()),
-  };
-}
-
 function numberIn(text) {
-  storable("number", text, studentSchema.shape.number);
+  const number = storable("number", text.normalize("NFKC"), studentSchema.shape.number);
   if (/^[\d.,]+E\+\d+$/i.test(text)) throw badValue("import_value_converted", "number", text);
-  return text.replace(/^(\d+)[.,]00?$/, "$1");
+  return FORMATTED_NUMBER.exec(number)?.[1].replace(/\D/g, "") ?? number;
 }
 
 /**
@@ -110,10 +67,11 @@ export default async function readStudents({ chosenClass, knownGrades = new Map(
 
   const numbers = new Map();
   const classes = new Map();
+  const classIn = classFinder({ chosenClass, knownGrades });
   const reading = interpretRecords({ ...table, records }, ({ place, values }) => {
     const fullName = storableName("name", personIn(values), studentSchema.shape.fullName);
     const number = numberIn(values.number);
-    const { name, grade } = classOf(values, { chosenClass, knownGrades });
+    const { name, grade, classKey } = classIn(values);
     if (numbers.has(number)) {
       throw new Refusal("import_repeated", {
         field: "number",
@@ -121,7 +79,6 @@ export default async function readStudents({ chosenClass, knownGrades = new Map(
         ...numbers.get(number),
       });
     }
-    const classKey = nameKey(name);
     const first = classes.get(classKey) ?? { name, grade, row: place.row };
     if (first.grade !== grade) throw new Refusal("import_grade_differs", first);
 

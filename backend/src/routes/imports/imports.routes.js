@@ -50,7 +50,8 @@ export function importRoutes() {
     allow("school.write"),
     takes({ body: passwordSlipsSchema }),
     async (req, res) => {
-      res.type("html").send(await printPasswordSlips(req.school, req.input.body.accounts));
+      const page = await printPasswordSlips(req.school, req.input.body.accounts);
+      res.type("html").send(page);
     },
   );
 
