@@ -1,0 +1,64 @@
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
+import { sumBy } from "es-toolkit";
+import { makeWay } from "./make-way.js";
+import { findBooking } from "./rules.js";
+import { improveEach, tryRebooking } from "./week.js";
+
+// What two exams cost a class, by the days between them.
+const STRAIN_BY_DAYS_APART = [200, 9, 3, 1];
+const STRAIN_WITHOUT_REST = 250;
+const REST_MS = minutesToMilliseconds(30);
+const MAX_SWAPPED = 3;
+
+function strainBetween(a, b) {
+  const rest = Math.max(a.start - b.end, b.start - a.end);
+  if (rest < REST_MS) return STRAIN_WITHOUT_REST;
+  const daysApart = Math.abs(a.day - b.day);
+  return daysApart < STRAIN_BY_DAYS_APART.length ? STRAIN_BY_DAYS_APART[daysApart] : 0;
+}
+
+function strainAt(exam, slot, ignored = []) {
+  let strain = 0;
+  for (const [other, classCount] of exam.sharedClasses) {
+    if (!other.booking || ignored.includes(other)) continue;
+    strain += classCount * strainBetween(slot, other.booking.slot);
+  }
+  return strain;
+}
+
+/** Counts a pair from within the group once. */
+const strainOfGroup = (exams) =>
+  sumBy(exams, (exam) => strainAt(exam, exam.booking.slot, exams.slice(0, exams.indexOf(exam))));
+
+function easierSlots(exam) {
+  const present = strainAt(exam, exam.booking.slot);
+  return exam.slots
+    .map((slot) => ({ slot, strain: strainAt(exam, slot) }))
+    .filter(({ strain }) => strain < present)
+    .sort((a, b) => a.strain - b.strain)
+    .map(({ slot }) => slot);
+}
+
+/** Moves the exam to the slot, and any exams in its way to the start time that it leaves. */
+function trySwap(week, exam, slot) {
+  const { booking } = exam;
+  exam.booking = null;
+  const way = makeWay(week, exam, slot, { examPrice: () => 1, priceLimit: MAX_SWAPPED + 1 });
+  exam.booking = booking;
+  if (!way) return false;
+
+  const moving = [exam, ...way.leaving];
+  return tryRebooking(moving, {
+    rebook(mover) {
+      const target =
+        mover === exam ? slot : mover.slots.find(({ start }) => start === booking.slot.start);
+      return target ? findBooking(week, mover, target) : null;
+    },
+    totalCost: () => strainOfGroup(moving),
+  });
+}
+
+/** Moves and swaps booked exams, so that each class's lie far apart. */
+export function spreadExams(week) {
+  improveEach(week, (exam) => easierSlots(exam).some((slot) => trySwap(week, exam, slot)));
+}
