@@ -1,0 +1,75 @@
+import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
+import { difference, groupBy, uniq } from "es-toolkit";
+import { classTimetablePages } from "../../print/weeks/class-timetable.js";
+import { dutyRosterPages } from "../../print/weeks/duty-roster.js";
+
+/** The live sessions of these dates in time order, and a way to name their rooms. */
+async function readRange({ store, institution }, { from, to }, filter) {
+  const midnight = (date) => instantAt(date, "00:00", institution.timeZone);
+  const sessions = await store.sessions.all({
+    ...filter,
+    cancelled: false,
+    startsFrom: midnight(from),
+    startsBefore: midnight(dateAfter(to, 1)),
+  });
+  const rooms = await store.rooms.getByIds(uniq(sessions.flatMap((session) => session.roomIds)));
+  const names = new Map(rooms.map((room) => [room.id, room.name]));
+  return { sessions, nameRooms: (roomIds) => roomIds.map((id) => names.get(id)) };
+}
+
+export async function printClassTimetable(school, { classId, ...range }) {
+  const { store, institution } = school;
+  if (classId) await store.classes.getById(classId);
+  const { sessions, nameRooms } = await readRange(school, range, { classIds: classId });
+
+  const entries = sessions.flatMap((session) => {
+    const roomNames = nameRooms(session.roomIds);
+    return session.classIds.map((id) => ({ id, session, roomNames }));
+  });
+  const byClass = groupBy(entries, (entry) => entry.id);
+  const classes = await store.classes.all({ id: classId ?? Object.keys(byClass) });
+  return classTimetablePages({
+    institution,
+    range,
+    classes: classes.map(({ id, name }) => ({ name, entries: byClass[id] ?? [] })),
+  });
+}
+
+/** A supervisor with no room of their own watches all of the session's. */
+function roomIdsWatchedBy(session, supervisorId) {
+  const duty = session.duties.find((posted) => posted.supervisorId === supervisorId);
+  return duty ? [duty.roomId] : session.roomIds;
+}
+
+function unwatchedRoomIds(session) {
+  const watched = session.supervisorIds.flatMap((id) => roomIdsWatchedBy(session, id));
+  return difference(session.roomIds, watched);
+}
+
+export async function printDutyRoster(school, { supervisorId, ...range }) {
+  const { store, institution } = school;
+  if (supervisorId) await store.users.getById(supervisorId);
+  const { sessions, nameRooms } = await readRange(school, range, { supervisorIds: supervisorId });
+
+  const entries = sessions.flatMap((session) =>
+    session.supervisorIds.map((id) => ({
+      id,
+      session,
+      roomNames: nameRooms(roomIdsWatchedBy(session, id)),
+    })),
+  );
+  const bySupervisor = groupBy(entries, (entry) => entry.id);
+  const users = await store.users.all({ id: supervisorId ?? Object.keys(bySupervisor) });
+  const unwatched = sessions
+    .map((session) => ({ session, roomNames: nameRooms(unwatchedRoomIds(session)) }))
+    .filter(({ roomNames }) => roomNames.length > 0);
+  return dutyRosterPages({
+    institution,
+    range,
+    supervisors: users.map(({ id, displayName }) => ({
+      name: displayName,
+      entries: bySupervisor[id] ?? [],
+    })),
+    unwatched: supervisorId ? [] : unwatched,
+  });
+}
