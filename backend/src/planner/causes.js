@@ -14,7 +14,7 @@ export function whyUnplaced(week, exam) {
   const capacity = seatsIn(week.rooms);
   if (needed > capacity) return cause("week_rooms_too_small", { needed, capacity });
 
-  const nameOfCommonest = (classIds) => week.classes.get(mostCommon(classIds)).name;
+  const commonestClass = (classIds) => week.classes.get(mostCommon(classIds));
 
   const busyClassAt = (slot) => {
     const [other] = heldDuring(exam.neighbours, slot);
@@ -22,14 +22,14 @@ export function whyUnplaced(week, exam) {
   };
   const withClassesFree = exam.slots.filter((slot) => !busyClassAt(slot));
   if (withClassesFree.length === 0) {
-    return cause("week_class_busy", { name: nameOfCommonest(exam.slots.map(busyClassAt)) });
+    return cause("week_class_busy", { name: commonestClass(exam.slots.map(busyClassAt)).name });
   }
 
   const fullClassAt = (slot) => findClassAtLimit(week, exam, heldOnDay(exam.neighbours, slot.day));
   const withinLimit = withClassesFree.filter((slot) => !fullClassAt(slot));
   if (withinLimit.length === 0) {
-    const name = nameOfCommonest(withClassesFree.map(fullClassAt));
-    return cause("week_daily_limit", { name, limit: week.maxPerDay });
+    const { id, name } = commonestClass(withClassesFree.map(fullClassAt));
+    return cause("week_daily_limit", { name, limit: week.dailyLimitOf(id) });
   }
 
   const offers = withinLimit.map((slot) => freeDuring(week, slot));

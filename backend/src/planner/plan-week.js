@@ -5,7 +5,7 @@ import { lessonsAround } from "./lessons.js";
 import { preferOwnRooms } from "./own-rooms.js";
 import { seatsIn } from "./room-sets.js";
 import { fillGaps, searchSlots } from "./slot-search.js";
-import { spreadExams } from "./spread.js";
+import { spreadExams, withEvenDays } from "./spread.js";
 import { bookedExams, openWeek } from "./week.js";
 
 function asSession(exam, { lessons, roomOrder }) {
@@ -41,7 +41,10 @@ function asSession(exam, { lessons, roomOrder }) {
  */
 export default function planWeek(request) {
   const week = openWeek(request);
-  searchSlots(week, { random: seededRandom(request.seed), timeLimitMs: request.timeLimitMs });
+  const search = { random: seededRandom(request.seed), timeLimitMs: request.timeLimitMs / 2 };
+  searchSlots(withEvenDays(week), search);
+  // Whatever is left over may use the manager's whole daily limit.
+  searchSlots(week, search);
   fillGaps(week);
   spreadExams(week);
   preferOwnRooms(week, lessonsAround(week, request.lessons));

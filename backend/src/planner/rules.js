@@ -11,11 +11,10 @@ export const heldOnDay = (sittings, day) =>
   sittings.filter(({ booking }) => booking !== null && booking.slot.day === day);
 
 /** A class of the exam that these sittings of one day already take to the daily limit. */
-export function findClassAtLimit({ maxPerDay }, exam, sittings) {
-  if (sittings.length < maxPerDay) return undefined;
-  return [...exam.classIds].find(
-    (classId) => sittings.filter((sitting) => sitting.classIds.has(classId)).length >= maxPerDay,
-  );
+export function findClassAtLimit({ dailyLimitOf }, exam, sittings) {
+  if (sittings.length === 0) return undefined;
+  const countFor = (classId) => sittings.filter(({ classIds }) => classIds.has(classId)).length;
+  return [...exam.classIds].find((classId) => countFor(classId) >= dailyLimitOf(classId));
 }
 
 function unbooked(week, sittings, kind) {

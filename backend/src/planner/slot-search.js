@@ -29,8 +29,8 @@ const variedBooking = (exam, slot, free, random) =>
  */
 export function searchSlots(week, { random, timeLimitMs }) {
   const deadline = performance.now() + timeLimitMs;
-  const queue = week.exams.toSorted(hardestFirst);
-  const prices = new Map(queue.map((exam) => [exam, 1]));
+  const queue = week.exams.filter((exam) => !exam.booking).sort(hardestFirst);
+  const prices = new Map(week.exams.map((exam) => [exam, 1]));
   const examPrice = (exam) => prices.get(exam);
 
   function takeTurn(exam) {

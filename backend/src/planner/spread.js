@@ -1,5 +1,5 @@
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
-import { sumBy } from "es-toolkit";
+import { memoize, sumBy } from "es-toolkit";
 import { makeWay } from "./make-way.js";
 import { findBooking } from "./rules.js";
 import { improveEach, tryRebooking } from "./week.js";
@@ -56,6 +56,19 @@ function trySwap(week, exam, slot) {
     },
     totalCost: () => strainOfGroup(moving),
   });
+}
+
+/** The same week, with each class held to the fewest exams a day that would fit all of its own. */
+export function withEvenDays(week) {
+  const days = new Set(week.exams.flatMap((exam) => exam.slots.map((slot) => slot.day)));
+  const onThoseDays = week.sittings.filter(
+    ({ isSaved, booking }) => !isSaved || days.has(booking.slot.day),
+  );
+  const dailyLimitOf = memoize((classId) => {
+    const own = onThoseDays.filter((sitting) => sitting.classIds.has(classId));
+    return Math.min(week.dailyLimitOf(classId), Math.ceil(own.length / days.size));
+  });
+  return { ...week, dailyLimitOf };
 }
 
 /** Moves and swaps booked exams, so that each class's lie far apart. */

@@ -62,7 +62,7 @@ export function openWeek(request) {
 
   const sittings = [...exams, ...saved];
   linkNeighbours(exams, sittings);
-  return { exams, sittings, classes, rooms, supervisors, maxPerDay: request.maxPerDay };
+  return { exams, sittings, classes, rooms, supervisors, dailyLimitOf: () => request.maxPerDay };
 }
 
 export const bookedExams = (week) => week.exams.filter((exam) => exam.booking);

@@ -37,7 +37,8 @@ export function weekRoutes() {
     allow("sessions.read"),
     takes({ query: classTimetableQuery }),
     async (req, res) => {
-      res.type("html").send(await printClassTimetable(req.school, req.input.query));
+      const page = await printClassTimetable(req.school, req.input.query);
+      res.type("html").send(page);
     },
   );
 
@@ -46,7 +47,8 @@ export function weekRoutes() {
     allow("sessions.read"),
     takes({ query: dutyRosterQuery }),
     async (req, res) => {
-      res.type("html").send(await printDutyRoster(req.school, req.input.query));
+      const page = await printDutyRoster(req.school, req.input.query);
+      res.type("html").send(page);
     },
   );
 
