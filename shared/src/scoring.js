@@ -53,3 +53,7 @@ export function pointsPerOutcome(questions, answers) {
     (group) => ({ earned: scoreOf(group, answers), possible: totalPoints(group) }),
   );
 }
+
+/** From 0 to 100, or null when there was nothing to earn. */
+export const successOf = ({ earned, possible }) =>
+  possible > 0 ? (100 * toUnits(earned)) / toUnits(possible) : null;

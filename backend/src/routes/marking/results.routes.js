@@ -1,7 +1,8 @@
 import { withVersion } from "@chalkbell/shared/schemas/fields.js";
-import { resultQuery, resultSchema } from "@chalkbell/shared/schemas/marking.js";
+import { markingQuery, resultQuery, resultSchema } from "@chalkbell/shared/schemas/marking.js";
 import { allow } from "../../middleware/allow.js";
 import { takes } from "../../middleware/takes.js";
+import { getMarkingList } from "../../services/marking/marking-list.service.js";
 import {
   getResult,
   listEarlierResults,
@@ -41,3 +42,12 @@ router.delete("/results/:id", allow("results.write"), async (req, res) => {
 router.get("/results/:id/history", allow("results.read"), async (req, res) => {
   res.json({ items: await listEarlierResults(req.school, req.params.id), nextCursor: null });
 });
+
+router.get(
+  "/exams/:id/marking",
+  allow("results.read"),
+  takes({ query: markingQuery }),
+  async (req, res) => {
+    res.json(await getMarkingList(req.school, req.params.id, req.input.query));
+  },
+);

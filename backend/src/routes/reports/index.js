@@ -1,1 +1,4 @@
-export const reportRoutes = [];
+import { router as exportRoutes } from "./exports.routes.js";
+import { router as figureRoutes } from "./reports.routes.js";
+
+export const reportRoutes = [figureRoutes, exportRoutes];

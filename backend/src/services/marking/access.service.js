@@ -18,6 +18,7 @@ export function rightsIn({ user, now }, sessions) {
   const seesCorrect = (paper) => mayEditKeys || marking.some(isSatIn(paper));
 
   return {
+    dutySessionIds: onDuty.map((session) => session.id),
     markingSessionIds,
     mayEditKeys,
     mayMarkSomeone: oversees || marking.length > 0,

@@ -1,8 +1,8 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { coversClass, paperForClass, sameLayout } from "@chalkbell/shared/papers.js";
 import { compact, difference, uniq } from "es-toolkit";
+import { outcomesOf } from "../outcome-names.js";
 import { requireLive } from "../references.js";
-import { outcomesOf } from "./key-reading.service.js";
 
 const idsIn = (questions, field) => uniq(compact(questions.map((question) => question[field])));
 

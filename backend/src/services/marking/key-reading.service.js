@@ -1,18 +1,10 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { keyBy, omit, pick, uniq } from "es-toolkit";
+import { omit } from "es-toolkit";
+import { outcomesOf } from "../outcome-names.js";
 import { dutySessions, rightsByExam } from "./access.service.js";
 
 export const withoutCorrect = (question) => omit(question, ["correct", "alsoCorrect"]);
-
-/** The outcomes that these papers name, archived ones too, by id. */
-export async function outcomesOf({ store }, papers) {
-  const outcomes = await store.outcomes.getByIds(uniq(papers.flatMap((paper) => paper.outcomeIds)));
-  return keyBy(
-    outcomes.map((outcome) => pick(outcome, ["id", "subjectId", "code", "text"])),
-    (outcome) => outcome.id,
-  );
-}
 
 /** Those of the keys that the user may see, with as much of each as they may see. */
 export async function showKeys(school, keys) {

@@ -1,7 +1,8 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { sameLayout } from "@chalkbell/shared/papers.js";
 import { isTotalOnly, scoreOf } from "@chalkbell/shared/scoring.js";
-import { isEqual, omit, partition, uniq } from "es-toolkit";
+import { isEqual, omit, partition, uniq, xor } from "es-toolkit";
+import { flagSeating } from "../exams/rosters.service.js";
 import { getExamAccess } from "./access.service.js";
 import { checkedKey } from "./key-checks.service.js";
 import { getKey } from "./key-reading.service.js";
@@ -11,6 +12,12 @@ async function getEditableExam(school, examId) {
   const { exam, mayEditKeys } = await getExamAccess(school, examId);
   if (!mayEditKeys) throw new Refusal("not_permitted");
   return exam;
+}
+
+/** Auto-seat keeps papers apart, so coming plans need a look when classes change paper. */
+async function flagSeatingIfSplit(school, examId) {
+  if ((await school.store.answerKeys.count({ examId })) < 2) return;
+  await flagSeating(school, { examId, startsAfter: school.now().toISOString() });
 }
 
 const markScheme = (key) =>
@@ -44,6 +51,7 @@ export const addKey = (school, draft) =>
   school.exclusively(async (school) => {
     const exam = await getEditableExam(school, draft.examId);
     const { id } = await school.store.answerKeys.insert(await checkedKey(school, { draft, exam }));
+    await flagSeatingIfSplit(school, exam.id);
     return getKey(school, id);
   });
 
@@ -61,11 +69,12 @@ export async function previewKeyChange(school, id, draft) {
 export const changeKey = (school, id, draft) =>
   school.exclusively(async (school) => {
     const { answerKeys, results } = school.store;
-    const { key, classIds, newScores, flaggedIds } = await planChange(school, id, draft);
+    const { before, key, classIds, newScores, flaggedIds } = await planChange(school, id, draft);
     const saved = await answerKeys.update(id, key);
     await results.setScores(newScores);
     await results.patch({ id: flaggedIds }, { needsReview: true });
     await retally(school, saved, classIds);
+    if (xor(before.classIds, key.classIds).length > 0) await flagSeatingIfSplit(school, key.examId);
     return getKey(school, id);
   });
 
@@ -74,5 +83,6 @@ export const removeKey = (school, id) =>
     const { examId, resultCount } = await school.store.answerKeys.getById(id);
     await getEditableExam(school, examId);
     if (resultCount > 0) throw new Refusal("key_has_results", { count: resultCount });
+    await flagSeatingIfSplit(school, examId);
     await school.store.answerKeys.remove(id);
   });

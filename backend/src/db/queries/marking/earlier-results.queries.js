@@ -1,5 +1,5 @@
 import { recordQueries } from "../../record-driver.js";
-import { columnOf } from "./column-of.js";
+import { columnOf } from "../column-of.js";
 
 export const EARLIER_RESULT = {
   table: "earlierResults",

@@ -1,0 +1,45 @@
+// A report's filter has any of examId, classIds, subjectId, outcomeId, startsFrom and startsBefore.
+// These give the SQL for those that it has, and leave the values to be bound by name.
+// A "sitting" is one class in one exam, and a "part" is a sitting's sums for one outcome.
+
+const allOf = (...conditions) => conditions.filter(Boolean).join(" AND ");
+
+export const LIVE_SESSIONS = `(
+  SELECT institution_id, id AS session_id, exam_id, start, ends_at FROM sessions WHERE NOT cancelled
+) AS live`;
+
+export const ofClasses = ({ classIds }) =>
+  allOf("institution_id = :institutionId", classIds && "class_id = ANY(:classIds)");
+
+const ofExamAndClasses = (filter) => allOf(ofClasses(filter), filter.examId && "exam_id = :examId");
+
+const ofTopic = ({ subjectId, outcomeId }) =>
+  allOf(subjectId && "subject_id = :subjectId", outcomeId && "outcome_id = :outcomeId");
+
+/** A sitting is dated by its first session, so a make-up counts with the exam that it makes up. */
+export const sittingStarts = (filter) => `(
+  SELECT exam_id, class_id, min(start) AS start
+  FROM ${LIVE_SESSIONS} JOIN session_classes USING (institution_id, session_id)
+  WHERE ${ofExamAndClasses(filter)}
+  GROUP BY exam_id, class_id
+) AS starts`;
+
+const amongSittings = (source, condition) =>
+  `(exam_id, class_id) IN (SELECT exam_id, class_id FROM ${source} WHERE ${condition})`;
+
+function withinDates(filter) {
+  const dates = allOf(
+    filter.startsFrom && "start >= :startsFrom",
+    filter.startsBefore && "start < :startsBefore",
+  );
+  return dates && amongSittings(sittingStarts(filter), dates);
+}
+
+export const matchingParts = (filter) =>
+  allOf(ofExamAndClasses(filter), ofTopic(filter), withinDates(filter));
+
+export const matchingSittings = (filter) =>
+  allOf(
+    ofExamAndClasses(filter),
+    ofTopic(filter) ? amongSittings("outcome_tallies", matchingParts(filter)) : withinDates(filter),
+  );
