@@ -34,10 +34,13 @@ export function schoolRecordTables(tables) {
       references: [refersTo("users", "teacherIds", "unlink")],
       computed: { studentIds },
     }),
-    students: memoryRecords(tables, STUDENT, {
-      references: [refersTo("classes", "classId")],
-      filters: { knownTo },
-    }),
+    students: {
+      ...memoryRecords(tables, STUDENT, {
+        references: [refersTo("classes", "classId")],
+        filters: { knownTo },
+      }),
+      refreshStatistics: async () => {},
+    },
     subjects: memoryRecords(tables, SUBJECT),
     outcomes: memoryRecords(tables, OUTCOME, { references: [refersTo("subjects", "subjectId")] }),
     lessons: memoryRecords(tables, LESSON, {

@@ -1,5 +1,12 @@
 import { useEffect } from "react";
-import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,6 +28,7 @@ export function BottomPanel({ title, isTall, onClose, children }) {
   useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
       onClose();
       return true;

@@ -11,6 +11,7 @@ export function SearchEntry({ value, onChange }) {
       value={value}
       onChangeText={onChange}
       placeholder={say("common.search")}
+      placeholderTextColor={palette.faintText}
       icon="search"
       clearIcon="close"
       searchAccessibilityLabel={say("common.search")}

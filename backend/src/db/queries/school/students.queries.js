@@ -24,4 +24,11 @@ const filters = {
     ),
 };
 
-export const studentQueries = (scope) => recordQueries(scope, STUDENT, { filters });
+export const studentQueries = (scope) => ({
+  ...recordQueries(scope, STUDENT, { filters }),
+
+  /** Until it learns of a large import, the planner sorts the whole school for each page. */
+  async refreshStatistics() {
+    await scope.db.raw("ANALYZE (SKIP_LOCKED) students (institution_id, class_id, archived)");
+  },
+});
