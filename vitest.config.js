@@ -11,7 +11,10 @@ export default defineConfig({
   test: {
     projects: [
       project("unit", {
-        include: ["{shared,board}/test/**/*.test.js", "{backend,dev}/test/unit/**/*.test.js"],
+        include: [
+          "{shared,board}/test/**/*.test.js",
+          "{backend,dev,mobile}/test/unit/**/*.test.js",
+        ],
         exclude: ["board/test/x11/**"],
       }),
       project("postgres", {

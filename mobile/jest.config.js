@@ -11,7 +11,7 @@ export default {
   testTimeout: 120_000,
   // Each file loads the whole app, so only the acceptance checks run under both presets.
   projects: [
-    project("android", "<rootDir>/test/**/*.test.js"),
+    project("android", "<rootDir>/test/{acceptance,screens}/*.test.js"),
     project("ios", "<rootDir>/test/acceptance/*.test.js"),
   ],
 };
