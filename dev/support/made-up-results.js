@@ -13,8 +13,9 @@ export function madeUpExaminees(random) {
 
   function answer(question, standing) {
     const chance = 1 / (1 + Math.exp(-standing));
-    if (isWritten(question))
+    if (isWritten(question)) {
       return String(Math.round(question.points * clamp(chance + wobble() / 3, 0, 1)));
+    }
     if (random.fraction() < chance) return question.correct;
     const slip = random.fraction();
     if (slip < 0.01) return DOUBLE_MARK;
@@ -22,14 +23,18 @@ export function madeUpExaminees(random) {
   }
 
   const graspIn = memoize((_classId) =>
-    memoize((outcomeId) => 0.5 + traitOf(outcomeId) + 0.7 * wobble()),
+    memoize((outcomeId) => 0.5 * traitOf(outcomeId) + 0.7 * wobble()),
   );
+
+  // A paper starts easy and gets harder.
+  const easeOf = (question, questions) =>
+    1.5 - (2 * question.no) / questions.length + traitOf(question);
 
   return ({ studentId, classId }, questions) =>
     questions.map((question) =>
       answer(
         question,
-        2 * traitOf(studentId) + graspIn(classId)(question.outcomeId) + traitOf(question),
+        2 * traitOf(studentId) + graspIn(classId)(question.outcomeId) + easeOf(question, questions),
       ),
     );
 }

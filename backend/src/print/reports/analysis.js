@@ -7,8 +7,8 @@ import {
   CHART_STYLE,
   histogram,
   HISTOGRAM_MM,
-  OUTCOME_ROW_MM,
   outcomeRow,
+  outcomeRowMm,
   successBar,
 } from "./charts.js";
 import { reportWords } from "./words.js";
@@ -152,7 +152,7 @@ function sections(sitting, page) {
     {
       heading: heading(words.byOutcome, words.thresholdAt(words.percent(threshold))),
       strips: sitting.outcomes.map((outcome) =>
-        strip(OUTCOME_ROW_MM, outcomeRow(outcome, words.gap, page)),
+        strip(outcomeRowMm(outcome), outcomeRow(outcome, words.gap, page)),
       ),
     },
     questionSection(sitting, page),

@@ -2,7 +2,7 @@ import { html } from "../html.js";
 
 // Drawn as SVG, because a phone may print without CSS backgrounds.
 
-export const OUTCOME_ROW_MM = 5;
+const ONE_LINE_CHARACTERS = 60;
 
 export const CHART_STYLE = html`<style>
   .bar {
@@ -16,9 +16,17 @@ export const CHART_STYLE = html`<style>
     grid-template-columns: 112mm 42mm 12mm 14mm;
     gap: 2mm;
     align-items: center;
-    height: ${OUTCOME_ROW_MM}mm;
+
     font-size: 9pt;
     white-space: nowrap;
+  }
+  .outcome-name {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+    overflow: hidden;
+    line-height: 3.5mm;
+    white-space: normal;
   }
   .figure {
     text-align: right;
@@ -43,10 +51,16 @@ export const successBar = ({ success, belowThreshold }, threshold) =>
     <line x1="${threshold}%" x2="${threshold}%" y2="100%" stroke="#000" stroke-dasharray="2 1" />
   </svg>`;
 
+export const outcomeRowMm = ({ code, text }) =>
+  code.length + text.length > ONE_LINE_CHARACTERS ? 8 : 5;
+
 /** `verdict` is the word beside an outcome that is below the threshold. */
 export const outcomeRow = (outcome, verdict, { words, threshold }) =>
-  html`<div class="outcome ${outcome.belowThreshold && "below"}">
-    <span class="one-line">${outcome.code} ${outcome.text}</span>
+  html`<div
+    class="outcome ${outcome.belowThreshold && "below"}"
+    style="height: ${outcomeRowMm(outcome)}mm"
+  >
+    <span class="outcome-name">${outcome.code} ${outcome.text}</span>
     ${successBar(outcome, threshold)}
     <span class="figure">${words.percent(outcome.success)}</span>
     <span>${outcome.belowThreshold && verdict}</span>
@@ -59,21 +73,25 @@ const TALLEST_BAR_MM = 27;
 
 export function histogram(bands, words) {
   const most = Math.max(...bands.map((band) => band.count));
-  const step = CHART_WIDTH_MM / bands.length;
-  const columns = bands.map(({ from, to, count }, index) => {
+  const edges = [0, ...bands.map((band) => band.to)];
+  const step = CHART_WIDTH_MM / edges.length;
+  const scale = edges.map(
+    (score, index) =>
+      html`<text x="${(index + 0.5) * step}" y="${BASELINE_MM + 4}">${words.figure(score)}</text>`,
+  );
+  const columns = bands.map(({ count }, index) => {
     const height = (count / most) * TALLEST_BAR_MM;
-    const middle = (index + 0.5) * step;
+    const middle = (index + 1) * step;
     return html`<rect
-        x="${index * step + 2}"
+        x="${middle - step / 2}"
         y="${BASELINE_MM - height}"
-        width="${step - 4}"
+        width="${step}"
         height="${height}"
         fill="#aaa"
         stroke="#000"
         stroke-width="0.2"
       />
-      <text x="${middle}" y="${BASELINE_MM - height - 1}" font-weight="bold">${count}</text>
-      <text x="${middle}" y="${BASELINE_MM + 4}">${words.figure(from)}–${words.figure(to)}</text>`;
+      <text x="${middle}" y="${BASELINE_MM - height - 1}" font-weight="bold">${count}</text>`;
   });
   return html`<svg
     width="${CHART_WIDTH_MM}mm"
@@ -82,7 +100,7 @@ export function histogram(bands, words) {
     font-size="2.9"
     text-anchor="middle"
   >
-    ${columns}
+    ${columns} ${scale}
     <path d="M0 ${BASELINE_MM}H${CHART_WIDTH_MM}" stroke="#000" stroke-width="0.3" />
   </svg>`;
 }

@@ -1,8 +1,8 @@
 import { isWritten } from "@chalkbell/shared/scoring.js";
-import { chunk, sortBy } from "es-toolkit";
+import { chunk, sortBy, sumBy } from "es-toolkit";
 import { html } from "../html.js";
 import { paperDocument, sheet } from "../paper.js";
-import { CHART_STYLE, OUTCOME_ROW_MM, outcomeRow } from "./charts.js";
+import { CHART_STYLE, outcomeRow, outcomeRowMm } from "./charts.js";
 import { reportWords } from "./words.js";
 
 const SHEET_HEIGHT_MM = 272;
@@ -10,7 +10,7 @@ const FRAME_MM = 19;
 const QUESTION_TABLE_MM = 17;
 const QUESTIONS_PER_TABLE = 20;
 // With the most questions too, a slip of this many fills a sheet.
-const MAX_OUTCOMES = 30;
+const MAX_OUTCOMES = 18;
 
 const STYLE = html`${CHART_STYLE}<style>
     .slip {
@@ -74,7 +74,7 @@ const weakestOutcomes = ({ outcomes }) => sortBy(outcomes, ["success"]).slice(0,
 const heightOf = (slip) =>
   FRAME_MM +
   Math.ceil(slip.questions.length / QUESTIONS_PER_TABLE) * QUESTION_TABLE_MM +
-  weakestOutcomes(slip).length * OUTCOME_ROW_MM;
+  sumBy(weakestOutcomes(slip), outcomeRowMm);
 
 function slipMarkup(slip, page) {
   const { words, school, heightMm } = page;

@@ -3,6 +3,7 @@ import { sameLayout } from "@chalkbell/shared/papers.js";
 import { isTotalOnly, scoreOf } from "@chalkbell/shared/scoring.js";
 import { isEqual, omit, partition, uniq, xor } from "es-toolkit";
 import { flagSeating } from "../exams/rosters.service.js";
+import { countPrintedSheets } from "../sheets/codes.service.js";
 import { getExamAccess } from "./access.service.js";
 import { checkedKey } from "./key-checks.service.js";
 import { getKey } from "./key-reading.service.js";
@@ -58,11 +59,13 @@ export const addKey = (school, draft) =>
 /** What the editor says before it saves. This refuses whatever saving would. */
 export async function previewKeyChange(school, id, draft) {
   const { before, key, newScores, flaggedIds } = await planChange(school, id, draft);
+  const layoutChanged = !sameLayout(before.questions, key.questions);
   return {
     resultCount: before.resultCount,
     changedCount: newScores.length,
     flaggedCount: flaggedIds.length,
-    layoutChanged: !sameLayout(before.questions, key.questions),
+    layoutChanged,
+    outdatedSheetCount: layoutChanged ? await countPrintedSheets(school, before) : 0,
   };
 }
 

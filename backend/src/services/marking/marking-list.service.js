@@ -1,5 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { paperForClass } from "@chalkbell/shared/papers.js";
+import { totalPoints } from "@chalkbell/shared/scoring.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { difference, groupBy, keyBy, pick, uniq, uniqBy } from "es-toolkit";
 import { getExamAccess, likeliestEntry, ownClassIds } from "./access.service.js";
@@ -97,6 +98,7 @@ function lineFor(examinee, { access, papers, ownIds }) {
   return {
     ...pick(examinee, STUDENT_FIELDS),
     paperId: paper?.id ?? null,
+    outOf: paper ? totalPoints(paper.questions) : null,
     sessionId: entry?.sessionId ?? null,
     seat,
     status: statusOf(result, entry),

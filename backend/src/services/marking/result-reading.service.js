@@ -20,7 +20,7 @@ export function visibleAnswers(result, paper, rights) {
 export const showResult = (result, paper, rights) => ({
   ...withoutDigests(result),
   ...visibleAnswers(result, paper, rights),
-  possible: totalPoints(paper.questions),
+  outOf: totalPoints(paper.questions),
   perOutcome: pointsPerOutcome(paper.questions, result.answers),
 });
 

@@ -16,6 +16,7 @@ const BAND_COUNT = 10;
 const GROUP_SHARE = 0.27;
 // With fewer, one student's luck would decide a question's figures.
 const MIN_RESULTS_TO_COMPARE = 10;
+const MIN_TO_AGREE = 3;
 
 const sortedScores = (results) => results.map((result) => result.score).sort((a, b) => a - b);
 
@@ -73,8 +74,7 @@ export function doubtAbout(question, groups) {
   if (!groups || isWritten(question) || question.voided) return null;
   const picks = picksOf(question, groups.strongest);
   const of = groups.strongest.length;
-  const choice = CHOICES.find(
-    (letter) => !acceptsChoice(question, letter) && picks[letter] > of / 2,
-  );
+  const isAgreed = (letter) => picks[letter] > of / 2 && picks[letter] >= MIN_TO_AGREE;
+  const choice = CHOICES.find((letter) => !acceptsChoice(question, letter) && isAgreed(letter));
   return choice ? { choice, count: picks[choice], of } : null;
 }

@@ -30,7 +30,7 @@ test("each class is scored on its own paper", async () => {
 
   const result = await addResult({ examId, studentId: other.studentIds[0], marked: "EA" });
 
-  expect(result).toMatchObject({ score: 10, possible: 20 });
+  expect(result).toMatchObject({ score: 10, outOf: 20 });
 });
 
 test("a question with no outcome takes the exam's only subject", async () => {
@@ -112,9 +112,9 @@ test("another school's key is not found", async () => {
 });
 
 test.each([
-  ["another correct choice", { correct: "B" }, { score: 40, possible: 40 }],
-  ["a further accepted answer", { alsoCorrect: ["B"] }, { score: 40, possible: 40 }],
-  ["a voided question", { voided: true }, { score: 30, possible: 30 }],
+  ["another correct choice", { correct: "B" }, { score: 40, outOf: 40 }],
+  ["a further accepted answer", { alsoCorrect: ["B"] }, { score: 40, outOf: 40 }],
+  ["a voided question", { voided: true }, { score: 30, outOf: 30 }],
 ])("a marker's change to %s rescores the results", async (_change, changes, expected) => {
   const { marker, key, keyWithFirst, mark } = await schoolWithKey();
   const [result] = await mark("BBCD");
@@ -207,4 +207,25 @@ test("an outcome that a key names is archived when removed, and keeps its name t
   await okBody(admin.delete(`/outcomes/${outcome.id}`));
 
   expect((await okBody(admin.put(pathOf(key), key))).outcomes).toMatchObject([{ code: "M.9.1" }]);
+});
+
+test("a preview counts the printed sheets that a new question would put out of date", async () => {
+  const { manager, key, session } = await schoolWithKey();
+  await okBody(manager.get(`/sessions/${session.id}/print/answer-sheets`));
+  const longer = { ...key, questions: questionsFrom("ABCDE") };
+
+  const preview = await okBody(manager.post(`${pathOf(key)}/preview`, longer));
+
+  expect(preview.outdatedSheetCount).toBe(3);
+});
+
+test("a second paper marks a coming seating plan as needing attention", async () => {
+  const school = await schoolWithKey({ inDays: 1 });
+  const { manager, store, key, examId, classId, session } = school;
+  await okBody(manager.put(pathOf(key), { ...key, classIds: [classId] }));
+  await store.sessions.patch({ id: session.id }, { seatingStatus: "ready" });
+
+  await school.addKey({ examId, classIds: [(await school.addExamClass()).id] });
+
+  expect((await store.sessions.getById(session.id)).seatingStatus).toBe("attention");
 });

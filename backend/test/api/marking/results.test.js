@@ -204,6 +204,17 @@ test("a session with results cannot be deleted", async () => {
   expect(await manager.delete(`/sessions/${session.id}`)).toBeRefused(409, "session_has_results");
 });
 
+test("a session with results cannot move to another exam", async () => {
+  const { manager, mark, session, addExam } = await schoolWithKey();
+  await mark("ABCD");
+  const moved = { ...session, examId: (await addExam({ classIds: session.classIds })).id };
+
+  expect(await manager.put(`/sessions/${session.id}`, moved)).toBeRefused(
+    409,
+    "session_has_results",
+  );
+});
+
 test("an exam keeps a class that has results", async () => {
   const { manager, store, examId, classId, addExamClass, addResult } = await schoolWithKey();
   await addResult({ examId, studentId: (await addExamClass()).studentIds[0], score: 5 });
