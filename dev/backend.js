@@ -1,4 +1,5 @@
 import { createServer } from "node:http";
+import { fileURLToPath } from "node:url";
 import { createApp } from "@chalkbell/backend/app.js";
 import { openDatabase } from "@chalkbell/backend/db/database.js";
 import { serve } from "@chalkbell/backend/serve.js";
@@ -6,6 +7,7 @@ import { APP_REDIRECT_URI } from "@chalkbell/shared/oauth.js";
 import cors from "cors";
 import express from "express";
 import { BACKEND_PORT, EXPO_GO_URL, LAN_HOST, PREVIEW_ORIGINS } from "./addresses.js";
+import { startDemoBoards } from "./boards/index.js";
 import { cameraRoutes } from "./camera-routes.js";
 import { loadDemoOnce } from "./demo/index.js";
 import { faultyApp } from "./fake-api/index.js";
@@ -37,7 +39,18 @@ export async function startDevBackend({ isFake }) {
   });
   const hasDemo = await loadDemoOnce(parts);
 
-  const devRoutes = express.Router().use("/camera", cameraRoutes(parts));
+  const boards = await startDemoBoards({
+    url: `http://127.0.0.1:${BACKEND_PORT}`,
+    parts,
+    stateDir: fileURLToPath(
+      new URL(isFake ? ".state/fake-boards" : ".state/boards", import.meta.url),
+    ),
+  });
+
+  const devRoutes = express
+    .Router()
+    .use("/boards", boards.router)
+    .use("/camera", cameraRoutes(parts));
   const server = await serve(createServer(), { port: BACKEND_PORT }, parts, (serving) =>
     express()
       .use(cors({ origin: PREVIEW_ORIGINS, maxAge: 600 }))
@@ -45,5 +58,10 @@ export async function startDevBackend({ isFake }) {
       .use(isFake ? faultyApp(serving) : createApp(serving)),
   );
 
-  return { hasDemo, stop: server.stop };
+  async function stop() {
+    await boards.stop();
+    await server.stop();
+  }
+
+  return { hasDemo, stop };
 }

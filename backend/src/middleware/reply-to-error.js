@@ -14,5 +14,6 @@ export function asRefusal(error, log) {
 export const replyToError = (log) => (error, _req, res, next) => {
   if (res.headersSent) return next(error);
   const { status, code, message, details } = asRefusal(error, log);
-  return res.status(status).json({ code, message, details });
+  // The route may already have announced HTML.
+  return res.status(status).type("json").json({ code, message, details });
 };
