@@ -1,13 +1,16 @@
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
-import { memoize, sumBy } from "es-toolkit";
+import { groupBy, memoize, range, sumBy } from "es-toolkit";
 import { makeWay } from "./make-way.js";
 import { findBooking } from "./rules.js";
 import { improveEach, tryRebooking } from "./week.js";
 
 // What two exams cost a class, by the days between them.
 const STRAIN_BY_DAYS_APART = [200, 9, 3, 1];
+const NEARBY_DAYS = range(1 - STRAIN_BY_DAYS_APART.length, STRAIN_BY_DAYS_APART.length);
 const STRAIN_WITHOUT_REST = 250;
 const REST_MS = minutesToMilliseconds(30);
+
+const MAX_SLOTS_TRIED = 50;
 const MAX_SWAPPED = 3;
 
 function strainBetween(a, b) {
@@ -17,25 +20,31 @@ function strainBetween(a, b) {
   return daysApart < STRAIN_BY_DAYS_APART.length ? STRAIN_BY_DAYS_APART[daysApart] : 0;
 }
 
-function strainAt(exam, slot, ignored = []) {
-  let strain = 0;
-  for (const [other, classCount] of exam.sharedClasses) {
-    if (!other.booking || ignored.includes(other)) continue;
-    strain += classCount * strainBetween(slot, other.booking.slot);
-  }
-  return strain;
-}
+/** What the exam's classes would bear with it in this slot, from these booked neighbours. */
+const strainAt = (exam, slot, others) =>
+  sumBy(others, (other) => exam.sharedClasses.get(other) * strainBetween(slot, other.booking.slot));
 
 /** Counts a pair from within the group once. */
-const strainOfGroup = (exams) =>
-  sumBy(exams, (exam) => strainAt(exam, exam.booking.slot, exams.slice(0, exams.indexOf(exam))));
+function strainOfGroup(exams) {
+  const counted = new Set();
+  return sumBy(exams, (exam) => {
+    counted.add(exam);
+    const others = exam.neighbours.filter((other) => other.booking && !counted.has(other));
+    return strainAt(exam, exam.booking.slot, others);
+  });
+}
 
 function easierSlots(exam) {
-  const present = strainAt(exam, exam.booking.slot);
-  return exam.slots
-    .map((slot) => ({ slot, strain: strainAt(exam, slot) }))
-    .filter(({ strain }) => strain < present)
+  const booked = exam.neighbours.filter((other) => other.booking);
+  const byDay = groupBy(booked, (other) => other.booking.slot.day);
+  const near = memoize((day) => NEARBY_DAYS.flatMap((offset) => byDay[day + offset] ?? []));
+  const withStrain = (slot) => ({ slot, strain: strainAt(exam, slot, near(slot.day)) });
+
+  const present = withStrain(exam.booking.slot);
+  const easier = exam.slots.map(withStrain).filter(({ strain }) => strain < present.strain);
+  return easier
     .sort((a, b) => a.strain - b.strain)
+    .slice(0, MAX_SLOTS_TRIED)
     .map(({ slot }) => slot);
 }
 
