@@ -1,0 +1,61 @@
+import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { beforeAll, describe, expect, test } from "vitest";
+import { runExpo } from "../../support/expo-cli.js";
+import { MOBILE, PINS, RELEASE } from "./release-settings.js";
+
+// Hermes has no compiler for Linux on Arm.
+const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+
+let folder;
+
+const exportBundles = (name, env) =>
+  runExpo(["export", "--source-maps", "--output-dir", path.join(folder, name), ...BYTECODE], {
+    cwd: MOBILE,
+    env,
+  });
+
+const exported = (file) => path.join(folder, "release", file);
+const readJson = async (file) => JSON.parse(await readFile(exported(file), "utf8"));
+
+beforeAll(async () => {
+  folder = await mkdtemp(path.join(tmpdir(), "chalkbell-bundles-"));
+  await exportBundles("release", RELEASE);
+  return () => rm(folder, { recursive: true });
+});
+
+describe.each(["android", "ios"])("the %s bundle", (platform) => {
+  let sources;
+
+  beforeAll(async () => {
+    const { bundle } = (await readJson("metadata.json")).fileMetadata[platform];
+    ({ sources } = await readJson(`${bundle}.map`));
+    console.log(
+      `The ${platform} bundle is ${((await stat(exported(bundle))).size / 1e6).toFixed(1)} MB`,
+    );
+  });
+
+  test("holds the app and the shared rules, and no other part of the project", () => {
+    const own = sources.filter(
+      (source) => /^\/\w+\//.test(source) && !source.includes("node_modules"),
+    );
+
+    expect(new Set(own.map((source) => source.split("/")[1]))).toEqual(
+      new Set(["mobile", "shared"]),
+    );
+  });
+
+  test("holds nothing for the browser preview or the tests", () => {
+    expect(
+      sources.filter((source) => /\/react-native-web\/|^\/mobile\/test\//.test(source)),
+    ).toEqual([]);
+  });
+});
+
+test.each([
+  ["an http address", { API_URL: "http://chalkbell.example" }, "https API_URL"],
+  ["one pin", { API_PINS: PINS[0] }, "two different pins"],
+])("a release bundle with %s is refused", async (_case, settings, message) => {
+  await expect(exportBundles("refused", { ...RELEASE, ...settings })).rejects.toThrow(message);
+});
