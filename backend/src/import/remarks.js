@@ -2,10 +2,10 @@ import { foldForSearch } from "@chalkbell/shared/text.js";
 
 const MAX_WORDS_IN_NAME = 7;
 
-const TALLY = /^((genel |ara )?toplam|(grand |sub)?totals?|count)\b|\b(sayisi|mevcudu)\b/;
+const TALLY = /^((genel |ara )?toplam|(grand |sub)?totals?)\b|\b(sayisi|mevcudu)\b/;
 const CLASS_OFFICER = /^sinif (ogretmeni|baskan|mudur)/;
 const CAPTION =
-  /^(generated|printed|exported|prepared|created|end of|notes?|(page|sayfa) \d+)\b|\b(list|listesi|report|raporu)$/;
+  /^(generated|printed|exported|prepared|created|end of|notes?|(page|sayfa) \d+)\b|\b((class|students?|staff|teachers?) list|listesi|report|raporu)$/;
 const LABEL_DATE_OR_FOOTNOTE = /:( |$)|\d[./:-]\d|^[*#] |^[^\p{L}\p{N}]+$|^\d+ \p{L}/u;
 const EOKUL_REPORT_CODE = /^[a-z]{3}\d{5}(r\d+)?$/;
 
@@ -15,13 +15,16 @@ export function isSummary(text) {
   return TALLY.test(folded) || CLASS_OFFICER.test(folded);
 }
 
+export const isCaption = (text) => isSummary(text) || CAPTION.test(foldForSearch(text));
+
 /** Text that is no name or number, and marks a title or footer where it stands alone. */
 export function isRemark(text) {
   const folded = foldForSearch(text);
   return (
-    isSummary(text) ||
+    isCaption(text) ||
     folded.split(" ").length > MAX_WORDS_IN_NAME ||
-    [CAPTION, LABEL_DATE_OR_FOOTNOTE, EOKUL_REPORT_CODE].some((pattern) => pattern.test(folded))
+    LABEL_DATE_OR_FOOTNOTE.test(folded) ||
+    EOKUL_REPORT_CODE.test(folded)
   );
 }
 

@@ -23,7 +23,7 @@ function separatorOf(text, layout) {
 const unguarded = (cell) => cell.trim().replace(/^="(.*)"$|^'(?=\d)/, "$1");
 
 export function separatedSheet(source, layout) {
-  const text = source.replace(/\r\n?/g, "\n").replace(SEPARATOR_HINT, "");
+  const text = source.trimEnd().replace(/\r\n?/g, "\n").replace(SEPARATOR_HINT, "");
   const lines = [];
   let row = 0;
 

@@ -10,6 +10,9 @@ const READING = { dense: true, raw: true, cellNF: true, cellFormula: false, cell
 // SheetJS drops the spaces beside a tag, which would join a first name to a last.
 const INLINE_TAG = /<\/?(a|b|i|u|em|strong|span|font)(\s[^<>]*)?>/gi;
 
+// As wide as an .xls. One stray cell in the last column would otherwise cost 16,384 in its row.
+const MAX_COLUMNS = 256;
+
 function orUnreadable(parse) {
   try {
     return parse();
@@ -34,15 +37,17 @@ function textOf(cell) {
 
 function linesOf(worksheet) {
   const rows = new Map();
-  worksheet["!data"]?.forEach((stored, index) => {
-    const cells = Array.from(stored ?? [], textOf);
+  const data = worksheet["!data"] ?? [];
+  data.forEach((stored, index) => {
+    const cells = Array.from(stored?.slice(0, MAX_COLUMNS) ?? [], textOf);
     if (cells.some(Boolean)) rows.set(index, cells);
   });
 
   // A class or a day that is merged down a column belongs to each row beside it.
   for (const { s: first, e: last } of worksheet["!merges"] ?? []) {
     const text = rows.get(first.r)?.[first.c];
-    for (let index = first.r + 1; text && index <= last.r; index += 1) {
+    const end = Math.min(last.r, data.length);
+    for (let index = first.r + 1; text && index <= end; index += 1) {
       if (rows.has(index)) rows.get(index)[first.c] = text;
     }
   }

@@ -5,7 +5,7 @@ import { headed, SUBJECT_HEADERS } from "../columns.js";
 import { interpretRecords, storable, storableName } from "../entries.js";
 import { openUpload } from "../files/open-file.js";
 import { spellingKey } from "../names.js";
-import { isRemark, isSummary, standsAlone } from "../remarks.js";
+import { isCaption, isSummary } from "../remarks.js";
 import { tableRecords } from "../table.js";
 
 // "FİZ.9.1.1", "E9.1.L1" or "9.1.1", but neither a measure such as 2.5 nor a date.
@@ -20,15 +20,19 @@ const LETTERED_STEPS = /\n *a\).*/s;
 const WEEK_WITHOUT_OUTCOME =
   /tatil|bayram|sinav|\byazili\b|okul temelli|sosyal etkinlik|genel tekrar|\b(holidays?|break|half.term|exams?|revision)\b/;
 
-function isOutcome({ code, outcome = "", text = "" }, cells) {
+function isOutcome({ code, outcome = "", text = "" }) {
   const wording = outcome || text;
   if (code && wording) return !isSummary(code);
   if (LEADING_CODE.test(code || outcome.replace(SPACED_PREFIX, "$1"))) return true;
 
-  const half = code === undefined ? outcome : code || wording;
-  if (!half || WEEK_WITHOUT_OUTCOME.test(foldForSearch(half))) return false;
-  if (standsAlone(cells)) return !cells[0] && !isSummary(half);
-  return !(code && cells.some(isRemark));
+  if (code) return /^\S*\d\S*$/.test(code);
+
+  const uncoded = code === undefined ? outcome : wording;
+  return (
+    /\p{L}/u.test(uncoded) &&
+    !isCaption(uncoded) &&
+    !WEEK_WITHOUT_OUTCOME.test(foldForSearch(uncoded))
+  );
 }
 
 const LAYOUT = {

@@ -1,6 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { MAX_PASSWORDS_AT_ONCE } from "@chalkbell/shared/schemas/imports.js";
-import { pick, range, Semaphore } from "es-toolkit";
+import { pick, range, Semaphore, union } from "es-toolkit";
 import { noteAt } from "../../import/entries.js";
 import { prepareTemporaryPassword } from "../accounts/passwords.service.js";
 import { canSignIn, insertAccounts } from "../accounts/users.service.js";
@@ -77,7 +77,9 @@ async function planStaff(school, entries, renewPasswords) {
   });
 
   const waiting = await withTemporaryPasswords(school, known);
-  const renewed = renewPasswords ? waiting : [];
+  // The row may be a namesake's, so the password of someone who left must not work again.
+  const restored = known.filter((user) => user.archived);
+  const renewed = union(restored, renewPasswords ? waiting : []);
   const passwordCount = newcomers.length + renewed.length;
   if (passwordCount > MAX_PASSWORDS_AT_ONCE) {
     throw new Refusal("import_too_many_accounts", { limit: MAX_PASSWORDS_AT_ONCE });

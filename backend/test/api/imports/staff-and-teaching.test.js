@@ -71,11 +71,14 @@ describe("staff", () => {
   test.each([
     ["Tuğba Şahin,,", "restored"],
     ["Someone Else,teacher,", "added"],
-  ])("beside an archived account, the row %s is %s", async (line, action) => {
+  ])("beside an archived account, the row %s is %s with a new password", async (line, action) => {
     const { admin, store, teacher } = await newSchool();
     await store.users.update(teacher.id, { archived: true });
 
-    expect((await save(admin, [line])).effects).toMatchObject([{ action }]);
+    expect(await save(admin, [line])).toMatchObject({
+      effects: [{ action }],
+      accounts: [{ username: "teacher" }],
+    });
   });
 
   test("passwords are renewed only for those who never chose their own", async () => {
