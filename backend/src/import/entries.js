@@ -1,5 +1,5 @@
 import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
-import { requireRowsWithinLimit } from "./files/row-limit.js";
+import { requireRowsWithinLimit } from "./files/limits.js";
 
 const MAX_QUOTED_LENGTH = 60;
 

@@ -2,7 +2,7 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { tidyLine } from "@chalkbell/shared/text.js";
 import { decodeXML } from "entities";
 import { XMLParser } from "fast-xml-parser";
-import { requireRowsWithinLimit } from "./row-limit.js";
+import { requireRowsWithinLimit } from "./limits.js";
 
 const parser = new XMLParser({
   ignoreAttributes: false,

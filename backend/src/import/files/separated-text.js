@@ -1,7 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import Papa from "papaparse";
 import { findColumns } from "../columns.js";
-import { requireRowsWithinLimit } from "./row-limit.js";
+import { MAX_COLUMNS, requireRowsWithinLimit } from "./limits.js";
 
 // A list of one column gets the first, which splits no name.
 const SEPARATORS = ["\t", ";", ",", "|"];
@@ -34,7 +34,8 @@ export function separatedSheet(source, layout) {
       row += 1;
       // An open quote swallows the rows after it.
       if (errors.length > 0) throw new Refusal("import_broken_quotes", { row });
-      if (data.some((cell) => cell.trim())) lines.push({ row, cells: data.map(unguarded) });
+      const cells = data.slice(0, MAX_COLUMNS).map(unguarded);
+      if (cells.some(Boolean)) lines.push({ row, cells });
       requireRowsWithinLimit(lines.length);
     },
   });

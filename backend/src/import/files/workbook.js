@@ -1,7 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { CFB, read, set_cptable as setCodePages, SSF } from "@e965/xlsx";
 import { decodeHTML } from "entities";
-import { requireRowsWithinLimit } from "./row-limit.js";
+import { MAX_COLUMNS, requireRowsWithinLimit } from "./limits.js";
 import { unpackWithinLimits } from "./unpack.js";
 
 // Without `raw`, the text "007" in a web page becomes 7, and the class "9-1" a date.
@@ -9,9 +9,6 @@ const READING = { dense: true, raw: true, cellNF: true, cellFormula: false, cell
 
 // SheetJS drops the spaces beside a tag, which would join a first name to a last.
 const INLINE_TAG = /<\/?(a|b|i|u|em|strong|span|font)(\s[^<>]*)?>/gi;
-
-// As wide as an .xls. One stray cell in the last column would otherwise cost 16,384 in its row.
-const MAX_COLUMNS = 256;
 
 function orUnreadable(parse) {
   try {

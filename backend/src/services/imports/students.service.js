@@ -8,6 +8,8 @@ import { effectOn, namedRecords, pendingWrites, previewOrSave } from "./changes.
 import { readInWorker } from "./reading.js";
 import { matchStudents, studentsLeftOut } from "./student-matching.js";
 
+const LARGE_IMPORT = 1000;
+
 function enrol({ row, student, rival }, { classes, writes, decisions }) {
   const decision = rival && decisions[rival.id];
   if (rival && !decision) return { action: "conflict" };
@@ -110,5 +112,8 @@ export async function importClassLists(school, upload, { apply, classId, ...choi
     knownGrades: new Map(classes.map(({ name, grade }) => [nameKey(name), grade])),
   });
   const plan = (school) => planEnrolment(school, reading, choices);
-  return { reading, report: await previewOrSave(school, apply, plan) };
+  const report = await previewOrSave(school, apply, plan);
+  if (apply && reading.entries.length >= LARGE_IMPORT)
+    await school.store.students.refreshStatistics();
+  return { reading, report };
 }

@@ -5,6 +5,7 @@ import { describe, expect, test } from "vitest";
 import { templateWorkbook } from "../../../src/import/templates.js";
 import { readAs, sampleFile, SAMPLES, textFile, workbookFile } from "../../support/imports.js";
 
+const FIRST_SHEET = "xl/worksheets/sheet1.xml";
 const ALI = { class: "9/A", grade: 9, number: "007", fullName: "Ali Öz" };
 
 const list = (number) => [
@@ -54,6 +55,18 @@ describe.each(TABLES)("$name", ({ name, kind, rows, problemRows }) => {
   });
 });
 
+test("an Excel 95 workbook is read in the code page that it names", async () => {
+  // SheetJS writes "_" for a letter outside ASCII, and always names code page 1252.
+  const turkish = workbookFile({ List: list("007") }, "biff5")
+    .toString("latin1")
+    .replace("Ali _z", "Ali \xDEu")
+    .replace("\x42\0\x02\0\xE4\x04", "\x42\0\x02\0\xE6\x04");
+
+  const { rows } = await readAs("students", Buffer.from(turkish, "latin1"));
+
+  expect(rows).toMatchObject([{ fullName: "Ali Şu" }]);
+});
+
 test("an OpenDocument spreadsheet is read", async () => {
   expect((await readAs("students", workbookFile({ List: list("007") }, "ods"))).rows).toEqual([
     ALI,
@@ -88,6 +101,16 @@ test("no garbled name is read from UTF-8 that was said to be Windows-1254", asyn
   expect((await readAs("students", file, { encoding: "windows-1254" })).rows).toEqual([]);
 });
 
+test("a link that covers a whole sheet does not keep it from being read", async () => {
+  const parts = unzipSync(workbookFile({ List: list("007") }));
+  const link = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>';
+  const xml = Buffer.from(parts[FIRST_SHEET]).toString().replace("</sheetData>", `$&${link}`);
+
+  expect(
+    (await readAs("students", zipSync({ ...parts, [FIRST_SHEET]: textFile(xml) }))).rows,
+  ).toEqual([ALI]);
+});
+
 test("a hidden sheet is not read", async () => {
   const book = read(workbookFile({ Now: list("007"), Old: list("1") }));
   book.Workbook.Sheets[1].Hidden = 1;
@@ -120,7 +143,7 @@ test.each(Object.keys(FILLED_IN))(
 
 const workbookWithSheet = (xml) =>
   zipSync(
-    { ...unzipSync(sampleFile("students-grade-section.xlsx")), "xl/worksheets/sheet1.xml": xml },
+    { ...unzipSync(sampleFile("students-grade-section.xlsx")), [FIRST_SHEET]: xml },
     { level: 1 },
   );
 

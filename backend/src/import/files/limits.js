@@ -1,6 +1,9 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { MAX_IMPORT_ROWS } from "@chalkbell/shared/schemas/imports.js";
 
+// As wide as an .xls. One stray cell in the last column would otherwise cost 16,384 in its row.
+export const MAX_COLUMNS = 256;
+
 /** Takes the number of rows that are not empty, one of which is the header. */
 export function requireRowsWithinLimit(count) {
   if (count - 1 > MAX_IMPORT_ROWS) {
