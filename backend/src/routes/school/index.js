@@ -11,6 +11,7 @@ import {
 import { removeSubject, saveSubject } from "../../services/school/subjects.service.js";
 import { keptRecordRoutes } from "./kept-records.routes.js";
 import { router as lessonRoutes } from "./lessons.routes.js";
+import { router as setUpRoutes } from "./set-up.routes.js";
 
 export const schoolRoutes = [
   keptRecordRoutes({
@@ -52,4 +53,5 @@ export const schoolRoutes = [
     remove: removeOutcome,
   }),
   lessonRoutes,
+  setUpRoutes,
 ];

@@ -32,3 +32,7 @@ router.delete("/lessons/:id", allow("school.write"), async (req, res) => {
   await removeLesson(req.school, req.params.id);
   res.status(204).end();
 });
+
+router.get("/lessons/:id/removal", allow("school.write"), async (req, res) => {
+  res.json(await req.school.rehearse((school) => removeLesson(school, req.params.id)));
+});

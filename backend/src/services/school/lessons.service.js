@@ -41,4 +41,5 @@ export const saveLesson = (school, draft, id) =>
 export async function removeLesson({ store }, id) {
   await store.lessons.getById(id);
   await store.lessons.remove(id);
+  return { outcome: "deleted" };
 }

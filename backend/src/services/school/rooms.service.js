@@ -1,3 +1,6 @@
+import { parseOrRefuse } from "@chalkbell/shared/schemas/problems.js";
+import { seriesNames } from "@chalkbell/shared/schemas/room-series.js";
+import { roomSchema } from "@chalkbell/shared/schemas/school.js";
 import { isEqual, pick } from "es-toolkit";
 import { flagSeating } from "../exams/rosters.service.js";
 import { requireFreeName } from "./names.js";
@@ -26,6 +29,17 @@ export const saveRoom = (school, draft, id) =>
     }
     await school.store.wakeBoards();
     return room;
+  });
+
+/** Adds all of the rooms, or none. */
+export const addRoomSeries = (school, series) =>
+  school.exclusively(async (school) => {
+    const rooms = [];
+    for (const name of seriesNames(series)) {
+      // Numbering can take a name past its longest length.
+      rooms.push(await saveRoom(school, parseOrRefuse(roomSchema, { ...series, name })));
+    }
+    return rooms;
   });
 
 export const removeRoom = (school, id) =>
