@@ -2,15 +2,15 @@ import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
 import { roomCapacity } from "@chalkbell/shared/rooms.js";
 import { sessionEnd } from "@chalkbell/shared/sessions.js";
 import { dateAfter, dateIn, instantAt, mondayOf } from "@chalkbell/shared/time.js";
-import { clamp, difference, keyBy, memoize, partition, pick, uniq } from "es-toolkit";
+import { difference, keyBy, memoize, partition, pick, uniq } from "es-toolkit";
 import { startTime } from "../../planner/start-time.js";
 import { requireLive } from "../references.js";
 import { alreadyScheduled, savedSessionFinder } from "./scheduled-classes.js";
 
 const PLANNER = new URL("../../planner/plan-week.js", import.meta.url);
 
-/** Only a week in which some exam will not fit uses all of this. */
-const searchTimeMs = (examCount) => clamp(examCount * 10, 400, 5000);
+/** Only a week that is hard or impossible to fit uses all of this. */
+const searchTimeMs = (examCount) => Math.max(300, examCount * 7);
 
 /** Each chosen exam with its title, its chosen classes, and those of them still to be planned. */
 async function readChoices(school, choices, classes) {

@@ -1,6 +1,7 @@
 import { sessionEnd } from "@chalkbell/shared/sessions.js";
 import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
 import { memoize, range, sumBy } from "es-toolkit";
+import fc from "fast-check";
 import planWeek from "../../../src/planner/plan-week.js";
 import { startTime } from "../../../src/planner/start-time.js";
 import { seededRandom } from "../../../src/random.js";
@@ -14,7 +15,7 @@ export const at = (day, time) => instantAt(dateAfter(MONDAY, day), time, TIME_ZO
 export const startsOn = (dayCount, times) =>
   range(dayCount).flatMap((day) => times.map((time) => at(day, time)));
 
-export const named = (kind, count) => range(count).map((index) => `${kind} ${index + 1}`);
+export const numberedIds = (kind, count) => range(count).map((index) => `${kind} ${index + 1}`);
 
 export const weekWith = (fields) => ({
   saved: [],
@@ -38,12 +39,20 @@ export function plan(week, seed = 1) {
   });
 }
 
+export function forSeededWeeks(numRuns, makeWeek, check) {
+  const property = fc.property(fc.noShrink(fc.nat()), (seed) => {
+    const week = makeWeek(seed);
+    check(week, plan(week, seed));
+  });
+  fc.assert(property, { seed: 8, numRuns });
+}
+
 /** Any mix of overlapping starts, saved sessions and lessons. It often cannot all fit. */
 export function unrulyWeek(seed) {
   const { below, pick, shuffled } = seededRandom(seed);
   const some = (items, most) => shuffled(items).slice(0, 1 + below(most));
   const [classIds, roomIds, supervisorIds] = ["class", "room", "teacher"].map((kind) =>
-    named(kind, 1 + below(7)),
+    numberedIds(kind, 1 + below(7)),
   );
   const starts = startsOn(
     1 + below(3),
@@ -52,7 +61,7 @@ export function unrulyWeek(seed) {
   const sitting = () => ({ classIds: some(classIds, 3), durationMin: pick([30, 40, 60, 90, 300]) });
 
   return weekWith({
-    exams: named("exam", 1 + below(9)).map((examId) => ({ examId, ...sitting() })),
+    exams: numberedIds("exam", 1 + below(9)).map((examId) => ({ examId, ...sitting() })),
     starts,
     classes: classIds.map((id) => ({ id, name: id, size: below(36) })),
     rooms: roomIds.map((id) => ({ id, capacity: pick([0, 12, 24, 30, 36, 90]) })),
@@ -86,7 +95,7 @@ export function tightWeek(
   { dayCount, times, durations, roomCount, spareSeats = 0, spareRooms = 0 },
 ) {
   const { below, pick, shuffled } = seededRandom(seed);
-  const rooms = named("room", roomCount).map((id) => ({
+  const rooms = numberedIds("room", roomCount).map((id) => ({
     id,
     capacity: pick([20, 24, 30, 36, 60]),
   }));
@@ -117,15 +126,15 @@ export function tightWeek(
     })),
     starts,
     classes,
-    rooms: [...rooms, ...named("spare room", spareRooms).map((id) => ({ id, capacity: 15 }))],
-    supervisorIds: named("teacher", roomCount),
+    rooms: [...rooms, ...numberedIds("spare room", spareRooms).map((id) => ({ id, capacity: 15 }))],
+    supervisorIds: numberedIds("teacher", roomCount),
   });
 }
 
 /** Every class sits an exam at every start, in a room that it fills, with different company each time. */
 export function fullWeek(seed, { dayCount, classCount }) {
   const { below, shuffled } = seededRandom(seed);
-  const classes = named("class", classCount).map((id) => ({ id, name: id, size: 30 }));
+  const classes = numberedIds("class", classCount).map((id) => ({ id, name: id, size: 30 }));
   const starts = startsOn(dayCount, ["09:00", "13:00"]);
   const groups = starts.flatMap(() => {
     const waiting = shuffled(classes.map(({ id }) => id));
@@ -141,7 +150,7 @@ export function fullWeek(seed, { dayCount, classCount }) {
     })),
     starts,
     classes,
-    rooms: named("room", classCount).map((id) => ({ id, capacity: 30 })),
-    supervisorIds: named("teacher", classCount),
+    rooms: numberedIds("room", classCount).map((id) => ({ id, capacity: 30 })),
+    supervisorIds: numberedIds("teacher", classCount),
   });
 }

@@ -1,24 +1,6 @@
-import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { brokenPromises, dailyCounts, dutyGap } from "../../../../dev/support/week-checker.js";
-import {
-  at,
-  fullWeek,
-  named,
-  plan,
-  startsOn,
-  tightWeek,
-  unrulyWeek,
-  weekWith,
-} from "./made-up-weeks.js";
-
-function forSeededWeeks(numRuns, makeWeek, check) {
-  const property = fc.property(fc.noShrink(fc.nat()), (seed) => {
-    const week = makeWeek(seed);
-    check(week, plan(week, seed));
-  });
-  fc.assert(property, { seed: 8, numRuns });
-}
+import { brokenPromises, dailyCounts } from "../../../../dev/support/week-checker.js";
+import { at, forSeededWeeks, numberedIds, plan, startsOn, weekWith } from "./made-up-weeks.js";
 
 const NINE = at(0, "09:00");
 const exam = (examId, classIds, fields) => ({ examId, classIds, durationMin: 40, ...fields });
@@ -53,64 +35,14 @@ const smallWeek = (fields) =>
 
 const sessionOf = ({ sessions }, examId) => sessions.find((session) => session.examId === examId);
 
-describe("promises", () => {
-  test("no proposal breaks a promise, whether or not its exams all fit", () => {
-    forSeededWeeks(120, unrulyWeek, (week, { sessions }) => {
-      expect(brokenPromises(week, sessions)).toEqual([]);
-    });
-  });
+test("the checker finds a room that two sessions share", () => {
+  const week = smallWeek();
+  const { sessions } = plan(week);
+  const clashing = saved(at(0, "09:39"), { roomIds: sessions[0].roomIds });
 
-  test("each exam is either placed once or named as unplaced", () => {
-    const idsOf = (entries) => entries.map((entry) => entry.examId).sort();
-    forSeededWeeks(30, unrulyWeek, (week, { sessions, unplaced }) => {
-      expect(idsOf([...sessions, ...unplaced])).toEqual(idsOf(week.exams));
-    });
-  });
-
-  const overlapping = {
-    dayCount: 2,
-    times: ["09:00", "09:45", "10:30"],
-    durations: [40, 80],
-    roomCount: 6,
-    spareSeats: 3,
-  };
-  const tightWeeks = [
-    ["rooms", (seed) => tightWeek(seed, overlapping)],
-    ["supervisors", (seed) => tightWeek(seed, { ...overlapping, spareRooms: 4 })],
-    [
-      "rooms, supervisors and start times",
-      (seed) => fullWeek(seed, { dayCount: 5, classCount: 8 }),
-    ],
-  ];
-
-  test.each(tightWeeks)("a week with barely enough %s is planned in full", (_name, makeWeek) => {
-    forSeededWeeks(25, makeWeek, (week, { sessions, unplaced }) => {
-      expect([...unplaced, ...brokenPromises(week, sessions)]).toEqual([]);
-    });
-  });
-
-  test.each(tightWeeks)("duties differ by at most one with barely enough %s", (_name, makeWeek) => {
-    forSeededWeeks(25, makeWeek, (week, { sessions }) => {
-      expect(dutyGap(week.supervisorIds, sessions)).toBeLessThanOrEqual(1);
-    });
-  });
-
-  test("duties differ by at most one when no session is saved yet", () => {
-    const makeWeek = (seed) => ({ ...unrulyWeek(seed), saved: [] });
-    forSeededWeeks(80, makeWeek, (week, { sessions }) => {
-      expect(dutyGap(week.supervisorIds, sessions)).toBeLessThanOrEqual(1);
-    });
-  });
-
-  test("the checker finds a room that two sessions share", () => {
-    const week = smallWeek();
-    const { sessions } = plan(week);
-    const clashing = saved(at(0, "09:39"), { roomIds: sessions[0].roomIds });
-
-    expect(brokenPromises({ ...week, saved: [clashing] }, sessions)).toEqual([
-      "maths: no room clash",
-    ]);
-  });
+  expect(brokenPromises({ ...week, saved: [clashing] }, sessions)).toEqual([
+    "maths: no room clash",
+  ]);
 });
 
 describe("times", () => {
@@ -122,7 +54,7 @@ describe("times", () => {
 
   test("with a day for each exam, no class sits two in a day", () => {
     const exams = ["9A", "9B", "9C", "9D"].flatMap((classId) =>
-      named(classId, 10).map((id) => exam(id, [classId])),
+      numberedIds(classId, 10).map((id) => exam(id, [classId])),
     );
     const makeWeek = () =>
       smallWeek({
