@@ -1,7 +1,65 @@
-import { Page } from "../../../src/components/Page.js";
+import { institutionSchema } from "@chalkbell/shared/schemas/accounts.js";
+import { LANGUAGE_CHOICES } from "../../../src/components/account/LanguageChoice.js";
+import { LicenceWarning } from "../../../src/components/admin/LicenceWarning.js";
+import { EdgeCard, Fact } from "../../../src/components/Cards.js";
+import { EditorPage } from "../../../src/components/EditorPage.js";
+import { ChoiceEntry, SegmentsEntry } from "../../../src/components/fields/ChoiceEntry.js";
+import { NumberEntry, TextEntry } from "../../../src/components/fields/TextEntry.js";
+import { NoChoicesYet } from "../../../src/components/NoChoicesYet.js";
+import { GroupHeading } from "../../../src/components/Type.js";
+import { useSaveInstitution, useTimeZoneList } from "../../../src/hooks/admin.js";
+import { useSchemaForm } from "../../../src/hooks/forms.js";
+import { useSignedIn } from "../../../src/hooks/runtime.js";
 import { useWording } from "../../../src/hooks/wording.js";
 
+const zoneLabel = (zone) => zone.replaceAll("_", " ");
+
 export default function InstitutionScreen() {
-  const { say } = useWording();
-  return <Page kind="admin" icon="settings" title={say("common.tabs.admin")} />;
+  const { institution } = useSignedIn();
+  const { say, date } = useWording();
+  const zones = useTimeZoneList();
+  const form = useSchemaForm(institutionSchema, institution);
+  const save = useSaveInstitution();
+
+  return (
+    <EditorPage
+      kind="admin"
+      icon="options"
+      title={say("admin.institution.title")}
+      form={form}
+      save={save}
+    >
+      <TextEntry name="name" label={say("admin.name")} autoCapitalize="words" />
+      <ChoiceEntry
+        name="timeZone"
+        label={say("admin.institution.timeZone")}
+        hint={say("admin.institution.timeZoneHint")}
+        placeholder={zoneLabel(institution.timeZone)}
+        choices={(zones.data ?? []).map((zone) => ({ value: zone, label: zoneLabel(zone) }))}
+        empty={<NoChoicesYet read={zones} />}
+      />
+      <SegmentsEntry
+        name="language"
+        label={say("admin.institution.language")}
+        hint={say("admin.institution.languageHint")}
+        choices={LANGUAGE_CHOICES}
+      />
+      <NumberEntry
+        name="gapThreshold"
+        hasDecimals
+        label={say("admin.institution.gapThreshold")}
+        hint={say("admin.institution.gapThresholdHint")}
+      />
+      <GroupHeading>{say("admin.licence.title")}</GroupHeading>
+      <LicenceWarning />
+      <EdgeCard>
+        <Fact icon="ribbon-outline" label={say("admin.licence.type")}>
+          {say("admin.licence.validTo", { date: date(institution.licenceExpires) })}
+        </Fact>
+        <Fact icon="business-outline" label={say("account.institutionCode")}>
+          {institution.code}
+        </Fact>
+      </EdgeCard>
+    </EditorPage>
+  );
 }

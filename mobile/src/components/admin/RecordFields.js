@@ -1,0 +1,119 @@
+import { STAFF_ROLES } from "@chalkbell/shared/roles.js";
+import { MONDAY_FIRST } from "@chalkbell/shared/time.js";
+import { useWatch } from "react-hook-form";
+import { useWording } from "../../hooks/wording.js";
+import { EqualColumns } from "../Across.js";
+import { ChoiceEntry, SegmentsEntry } from "../fields/ChoiceEntry.js";
+import { MomentEntry } from "../fields/MomentEntry.js";
+import { SwitchEntry } from "../fields/SwitchEntry.js";
+import { NumberEntry, TextEntry } from "../fields/TextEntry.js";
+import { RecordChoice } from "./RecordChoice.js";
+
+const PROPER_NAME = { autoCapitalize: "words", autoCorrect: false };
+const CODE = { autoCapitalize: "characters", autoCorrect: false };
+
+export const roleChoices = ({ say }) =>
+  STAFF_ROLES.map((value) => ({ value, label: say(`common.roles.${value}`) }));
+
+export const weekdayChoices = ({ weekday }) =>
+  MONDAY_FIRST.map((value) => ({ value, label: weekday(value) }));
+
+export function UserFields() {
+  const wording = useWording();
+  const { say } = wording;
+  const role = useWatch({ name: "role" });
+  return (
+    <>
+      <TextEntry name="displayName" label={say("admin.fullName")} {...PROPER_NAME} />
+      <TextEntry
+        name="username"
+        label={say("admin.users.username")}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <SegmentsEntry
+        name="role"
+        label={say("admin.users.role")}
+        hint={say(`admin.users.roleHints.${role}`)}
+        choices={roleChoices(wording)}
+      />
+    </>
+  );
+}
+
+export function StudentFields() {
+  const { say } = useWording();
+  return (
+    <>
+      <TextEntry name="fullName" label={say("admin.fullName")} {...PROPER_NAME} />
+      <EqualColumns>
+        <TextEntry name="number" label={say("admin.students.number")} {...CODE} />
+        <RecordChoice name="classId" records="classes" label={say("common.class")} />
+      </EqualColumns>
+      <SwitchEntry
+        name="needsFrontSeat"
+        label={say("admin.students.needsFrontSeat")}
+        hint={say("admin.students.frontSeatHint")}
+      />
+    </>
+  );
+}
+
+export function ClassFields() {
+  const { say } = useWording();
+  return (
+    <>
+      <EqualColumns>
+        <TextEntry name="name" label={say("admin.name")} {...CODE} />
+        <NumberEntry name="grade" label={say("admin.classes.grade")} />
+      </EqualColumns>
+      <RecordChoice
+        name="teacherIds"
+        records="users"
+        label={say("admin.classes.teachers")}
+        hint={say("admin.classes.teachersHint")}
+      />
+    </>
+  );
+}
+
+export function SubjectFields() {
+  const { say } = useWording();
+  return <TextEntry name="name" label={say("admin.name")} />;
+}
+
+export function OutcomeFields() {
+  const { say } = useWording();
+  return (
+    <>
+      <RecordChoice name="subjectId" records="subjects" label={say("common.subject")} />
+      <TextEntry name="code" label={say("admin.outcomes.code")} {...CODE} />
+      <TextEntry name="text" label={say("admin.outcomes.text")} multiline />
+    </>
+  );
+}
+
+export function LessonFields() {
+  const wording = useWording();
+  const { say } = wording;
+  return (
+    <>
+      <RecordChoice name="teacherId" records="users" label={say("common.roles.teacher")} />
+      <RecordChoice name="subjectId" records="subjects" label={say("common.subject")} />
+      <EqualColumns>
+        <RecordChoice name="classId" records="classes" label={say("common.class")} />
+        <RecordChoice
+          name="roomId"
+          records="rooms"
+          label={say("common.room")}
+          first={[{ value: null, label: say("admin.lessons.noRoom") }]}
+        />
+      </EqualColumns>
+      <ChoiceEntry name="day" label={say("admin.lessons.day")} choices={weekdayChoices(wording)} />
+      <EqualColumns>
+        <MomentEntry name="startTime" mode="time" label={say("admin.lessons.start")} />
+        <MomentEntry name="endTime" mode="time" label={say("admin.lessons.end")} />
+      </EqualColumns>
+    </>
+  );
+}

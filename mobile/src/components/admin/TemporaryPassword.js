@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { usePhone, useSignedIn } from "../../hooks/runtime.js";
+import { useSharePdf } from "../../hooks/sharing.js";
+import { useWording } from "../../hooks/wording.js";
+import { sizes } from "../../theme/index.js";
+import { EqualColumns } from "../Across.js";
+import { BigButton } from "../BigButton.js";
+import { BottomPanel } from "../BottomPanel.js";
+import { EdgeCard, Fact } from "../Cards.js";
+import { Type } from "../Type.js";
+
+/** `account` is the server's reply to adding a user or resetting a password. Nothing stores it. */
+export function TemporaryPassword({ account, onClose }) {
+  const { institution } = useSignedIn();
+  const { copyText } = usePhone();
+  const { say } = useWording();
+  const [isCopied, setCopied] = useState(false);
+  const slip = useSharePdf();
+  const { id, displayName, username, temporaryPassword } = account;
+
+  const lines = [
+    { icon: "business-outline", label: say("account.institutionCode"), value: institution.code },
+    { icon: "person-outline", label: say("admin.users.username"), value: username },
+    { icon: "key-outline", label: say("admin.password.temporary"), value: temporaryPassword },
+  ];
+
+  async function copy() {
+    await copyText(lines.map(({ label, value }) => `${label}: ${value}`).join("\n"));
+    setCopied(true);
+  }
+
+  const shareSlip = () =>
+    slip.mutate({
+      path: "/password-slips",
+      body: { accounts: [{ id, temporaryPassword }] },
+      name: displayName,
+    });
+
+  return (
+    <BottomPanel title={displayName} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EdgeCard kind="staff">
+          {lines.map(({ icon, label, value }) => (
+            <Fact key={icon} icon={icon} label={label}>
+              <Type variant="title">{value}</Type>
+            </Fact>
+          ))}
+        </EdgeCard>
+        <Type variant="second">{say("admin.password.shownOnce")}</Type>
+      </ScrollView>
+      <EqualColumns>
+        <BigButton
+          tone="plain"
+          icon={isCopied ? "checkmark" : "copy-outline"}
+          label={say(isCopied ? "admin.password.copied" : "admin.password.copy")}
+          onPress={copy}
+        />
+        <BigButton
+          tone="plain"
+          icon="share-outline"
+          label={say("admin.password.shareSlip")}
+          isBusy={slip.isPending}
+          onPress={shareSlip}
+        />
+      </EqualColumns>
+      <BigButton label={say("common.done")} onPress={onClose} />
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: sizes.gap } });

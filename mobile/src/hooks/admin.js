@@ -1,0 +1,61 @@
+import { MINUTE_MS } from "@chalkbell/shared/time.js";
+import { useFeedback } from "./feedback.js";
+import { useRuntime, useSignedIn } from "./runtime.js";
+import { FLEETING, useList, useRead, useRemove, useWrite } from "./server-data.js";
+import { useWording } from "./wording.js";
+
+// Throughout, `records` names a collection of the API, such as "rooms".
+
+export const useSchoolSummary = () =>
+  useRead("/institution/summary", undefined, { refetchInterval: MINUTE_MS });
+
+export const useTimeZoneList = () => useList("/time-zones", undefined, FLEETING);
+
+/** An archived record is saved before it is restored, so that a name now taken can be changed. */
+export const useSaveRecord = (records, create) =>
+  useWrite(async (api, record) => {
+    if (create && !record.id) return create(api, record);
+    const saved = await api.save(`/${records}`, record);
+    return saved.archived ? api.post(`/${records}/${saved.id}/restore`) : saved;
+  });
+
+export const createRoomSeries = (api, series) => api.post("/room-series", series);
+
+/**
+ * Says why the record cannot go, or asks whether to delete or archive it, whichever the server
+ * would do. Resolves to whether it is gone.
+ */
+export function useRemoveRecord(records) {
+  const { api } = useSignedIn();
+  const { confirm, notify, showProblem } = useFeedback();
+  const { say } = useWording();
+  const remove = useRemove(`/${records}`);
+
+  async function askAndRemove(id, name) {
+    const { outcome } = await api.get(`/${records}/${id}/removal`);
+    const words = (part) => say(`admin.removal.${outcome}.${part}`, { name });
+    const isAgreed = await confirm({
+      title: words("title"),
+      message: words("message"),
+      action: words("action"),
+      isDestructive: true,
+    });
+    if (!isAgreed) return false;
+    await remove.mutateAsync(id);
+    notify(words("done"));
+    return true;
+  }
+
+  return (id, name) => askAndRemove(id, name).catch(showProblem);
+}
+
+export const useResetPassword = () =>
+  useWrite((api, id) => api.post(`/users/${id}/password-reset`));
+
+export function useSaveInstitution() {
+  const { reloadProfile } = useRuntime().account;
+  // Also after a refusal, which may be for a stale version.
+  return useWrite((api, institution) =>
+    api.put("/institution", institution).finally(reloadProfile),
+  );
+}
