@@ -94,13 +94,11 @@ function largestGroupOnOuterColour(blocks, queue) {
   );
 }
 
-/** Call this while the desks are empty, so that any student beside one is a kept one. */
-export function openings(blocks, students) {
+/** The desks must be empty when each is asked for, so that any student beside one is a kept one. */
+export function* openings(blocks, students) {
   const papers = groupsOf(students, "paperNo");
-  const queue = papers.flatMap((paper) => groupsOf(paper, "classNo").flat());
-  return [
-    wholeGroupsOnEachColour(blocks, queue, papers.length > 1 ? "paperNo" : "classNo"),
-    largestClassOnLargerColour(blocks, queue),
-    largestGroupOnOuterColour(blocks, queue),
-  ];
+  const queue = papers.flatMap((paper) => groupsOf(paper, "classNo")).flat();
+  yield wholeGroupsOnEachColour(blocks, queue, papers.length > 1 ? "paperNo" : "classNo");
+  yield largestClassOnLargerColour(blocks, queue);
+  yield largestGroupOnOuterColour(blocks, queue);
 }

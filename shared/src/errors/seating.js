@@ -9,9 +9,9 @@ export const seatingErrors = {
   seating_too_large: {
     status: 409,
     en: ({ students, seats }) =>
-      `Auto-seat takes at most ${students} students and ${seats} seats. Split the session.`,
+      `A seating plan holds at most ${students} students and ${seats} seats. Split the session.`,
     tr: ({ students, seats }) =>
-      `Otomatik yerleştirme en fazla ${students} öğrenci ve ${seats} sırayla çalışır. Oturumu bölün.`,
+      `Bir oturma planında en fazla ${students} öğrenci ve ${seats} sıra olabilir. Oturumu bölün.`,
   },
   room_outside_session: {
     status: 400,

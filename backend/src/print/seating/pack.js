@@ -72,7 +72,7 @@ const SECTIONS = {
 };
 
 /** The whole print pack, or one `section` of it. */
-export function packDocument({ institution, session, plan, supervisors, section }) {
+export default function packDocument({ institution, session, plan, supervisors, section }) {
   const { language, timeZone } = institution;
   const words = PACK_WORDS[language];
   const students = printedStudents(plan, words);

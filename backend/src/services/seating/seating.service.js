@@ -1,17 +1,13 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { MAX_SESSION_STUDENTS } from "@chalkbell/shared/schemas/exams.js";
 import { countPairs, totalCapacity } from "@chalkbell/shared/seating.js";
 import { pick } from "es-toolkit";
 import autoSeat from "../../auto-seat/auto-seat.js";
 import { getSessionOnDuty } from "../exams/rosters.service.js";
+import { needsWorker, refuseTooLarge } from "./plan-size.js";
 import { readPlan, writePlan } from "./saved-plan.js";
 import { checkSeats, refuseOverCapacity } from "./seat-checks.js";
 
 const AUTO_SEAT = new URL("../../auto-seat/auto-seat.js", import.meta.url);
-
-const MAX_SEATS = 100_000;
-// Up to here, seating takes far less time than starting a worker thread does.
-const MAX_SEATS_ON_MAIN_THREAD = 1500;
 
 const withFigures = (plan) => ({
   enrolled: plan.students.length,
@@ -24,14 +20,10 @@ const keepingPinned = (plan) => ({ ...plan, seats: plan.seats.filter((seat) => s
 
 /** The plan with its unseated students seated, and nobody moved. */
 async function filled({ newSeed, workers }, plan) {
-  const capacity = totalCapacity(plan.rooms);
-  if (plan.students.length > MAX_SESSION_STUDENTS || capacity > MAX_SEATS) {
-    throw new Refusal("seating_too_large", { students: MAX_SESSION_STUDENTS, seats: MAX_SEATS });
-  }
-
+  refuseTooLarge(plan);
   const task = { ...pick(plan, ["rooms", "students", "seats"]), seed: newSeed() };
-  const isSmall = Math.max(capacity, plan.students.length) <= MAX_SEATS_ON_MAIN_THREAD;
-  return { ...plan, seats: isSmall ? autoSeat(task) : await workers.planning.run(AUTO_SEAT, task) };
+  const seats = needsWorker(plan) ? await workers.planning.run(AUTO_SEAT, task) : autoSeat(task);
+  return { ...plan, seats };
 }
 
 /** The saved plan, or with `seats` the editor's unsaved one. */
