@@ -22,7 +22,7 @@ CREATE TABLE seats (
   "row" integer NOT NULL CHECK ("row" BETWEEN 1 AND 30),
   col integer NOT NULL CHECK (col BETWEEN 1 AND 30),
   pinned boolean NOT NULL,
-  PRIMARY KEY (institution_id, session_id, student_id),
+  PRIMARY KEY (institution_id, student_id, session_id),
   UNIQUE (institution_id, session_id, room_id, "row", col),
   FOREIGN KEY (institution_id, session_id, student_id) REFERENCES roster_entries ON DELETE CASCADE,
   FOREIGN KEY (institution_id, session_id, room_id) REFERENCES seating_layouts ON DELETE CASCADE

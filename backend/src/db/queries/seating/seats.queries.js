@@ -1,22 +1,23 @@
+import { groupBy } from "es-toolkit";
+
 export const SEAT_FIELDS = ["roomId", "row", "col", "studentId", "pinned"];
 export const LAYOUT_FIELDS = ["roomId", "rows", "cols", "blockedSeats", "seatedCount"];
 
-export const seatQueries = ({ from, insertRows, sql }) => ({
+export const seatQueries = ({ from, insertRows }) => ({
   /** The saved seats in the rooms that the session still has, by its room order, row and column. */
-  forSession: async (sessionId) =>
-    sql(
-      // Room by room, since a plain join compares every seat with every room in a new session.
-      `SELECT room_id, "row", col, student_id, pinned
-       FROM session_rooms AS room, LATERAL (
-         SELECT "row", col, student_id, pinned FROM seats
-         WHERE (institution_id, session_id, room_id)
-           = (room.institution_id, room.session_id, room.room_id)
-         ORDER BY "row", col
-       ) AS seat
-       WHERE institution_id = :institutionId AND session_id = :sessionId
-       ORDER BY position, "row", col`,
-      { sessionId },
-    ),
+  async forSession(sessionId) {
+    // Joined here, since PostgreSQL would compare every seat of a new plan with every room.
+    const rooms = await from("sessionRooms")
+      .where({ sessionId })
+      .select("roomId")
+      .orderBy("position");
+    const seats = await from("seats")
+      .where({ sessionId })
+      .select(SEAT_FIELDS)
+      .orderBy(["row", "col"]);
+    const seatsByRoom = groupBy(seats, (seat) => seat.roomId);
+    return rooms.flatMap(({ roomId }) => seatsByRoom[roomId] ?? []);
+  },
 
   /** The rooms as they were when the plan was saved. */
   layoutsForSession: async (sessionId) =>
