@@ -14,7 +14,7 @@ export const totalCapacity = (rooms) => sumBy(rooms, roomCapacity);
 
 export const isOverCapacity = ({ rooms, students }) => students.length > totalCapacity(rooms);
 
-export const byId = (records) => new Map(records.map((record) => [record.id, record]));
+export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 
 const layoutOf = ({ rows, cols, blockedSeats }) => [rows, cols, [...blockedSeats].sort()];
 
@@ -30,7 +30,9 @@ export function usableSeats({ rows, cols, blockedSeats }) {
 
 /** Gives a test of whether a seat is inside one of these rooms and not blocked. */
 export function usableIn(rooms) {
-  const layouts = byId(rooms.map((room) => ({ ...room, blocked: new Set(room.blockedSeats) })));
+  const layouts = indexById(
+    rooms.map((room) => ({ ...room, blocked: new Set(room.blockedSeats) })),
+  );
   return (seat) => {
     const room = layouts.get(seat.roomId);
     const key = seatKey(seat);
@@ -43,7 +45,7 @@ export function usableIn(rooms) {
  * before it, since classmates have the same paper.
  */
 export function countPairs({ students, seats }) {
-  const studentsById = byId(students);
+  const studentsById = indexById(students);
   const pairs = { sameClass: 0, samePaper: 0, all: 0 };
 
   for (const inRoom of Object.values(groupBy(seats, (seat) => seat.roomId))) {
@@ -72,7 +74,7 @@ export function unseatedStudents({ students, seats }) {
 
 /** The students who need a front seat, and sit behind their room's first usable row. */
 export function studentsTooFarBack({ rooms, students, seats }) {
-  const needingFront = byId(students.filter((student) => student.needsFrontSeat));
+  const needingFront = indexById(students.filter((student) => student.needsFrontSeat));
   const frontRows = new Map(rooms.map((room) => [room.id, usableSeats(room)[0]?.row]));
   return seats
     .filter((seat) => needingFront.has(seat.studentId) && seat.row > frontRows.get(seat.roomId))
@@ -102,7 +104,7 @@ export function swapPlaces(seats, first, second) {
 
 /** Whether these rooms differ from the `layouts` that a plan was saved with. */
 export function roomsChangedSince(layouts, rooms) {
-  const roomsById = byId(rooms);
+  const roomsById = indexById(rooms);
   const isUnchanged = (layout) =>
     roomsById.has(layout.roomId) && hasSameLayout(layout, roomsById.get(layout.roomId));
   return layouts.length !== rooms.length || !layouts.every(isUnchanged);
@@ -113,7 +115,7 @@ export function roomsChangedSince(layouts, rooms) {
  * and `plan` is what still holds of them.
  */
 export function attentionReasons(plan, saved) {
-  const roomsById = byId(plan.rooms);
+  const roomsById = indexById(plan.rooms);
   const keptLayouts = saved.layouts.filter((layout) => roomsById.has(layout.roomId));
   const leftCount = sumBy(keptLayouts, (layout) => layout.seatedCount) - saved.seats.length;
 

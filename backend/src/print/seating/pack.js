@@ -1,6 +1,6 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
 import { PACK_SECTIONS } from "@chalkbell/shared/schemas/seating.js";
-import { byId } from "@chalkbell/shared/seating.js";
+import { indexById } from "@chalkbell/shared/seating.js";
 import { sessionWhen } from "@chalkbell/shared/sessions.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { groupBy, keyBy } from "es-toolkit";
@@ -13,8 +13,8 @@ import { PACK_WORDS } from "./words.js";
 /** The students in name order, each with their paper, room and seat as they are printed. */
 function printedStudents(plan, words) {
   const seats = keyBy(plan.seats, (seat) => seat.studentId);
-  const rooms = byId(plan.rooms);
-  const papers = byId(plan.papers);
+  const rooms = indexById(plan.rooms);
+  const papers = indexById(plan.papers);
   return plan.students.map((student) => {
     const seat = seats[student.id];
     const place = seat && { ...seat, seat: seatKey(seat), room: rooms.get(seat.roomId).name };
@@ -24,7 +24,7 @@ function printedStudents(plan, words) {
 
 function printedRooms({ plan, session, supervisors }, students) {
   const studentsByRoom = groupBy(students, (student) => student.roomId);
-  const supervisorsById = byId(supervisors);
+  const supervisorsById = indexById(supervisors);
   return plan.rooms.map((room) => ({
     ...room,
     students: studentsByRoom[room.id] ?? [],

@@ -1,4 +1,4 @@
-import { byId, countAttendance } from "@chalkbell/shared/seating.js";
+import { indexById, countAttendance } from "@chalkbell/shared/seating.js";
 import { groupBy, pick, uniq } from "es-toolkit";
 import { hasEnded } from "../exams/rosters.service.js";
 import { readPlan } from "./saved-plan.js";
@@ -31,7 +31,7 @@ async function laterSessionIds({ store }, { examId, start }) {
 /** A new session takes students as they are today, so one who left the exam's classes is out. */
 async function stillEligible({ store }, examId, studentIds) {
   const exam = await store.exams.getById(examId);
-  return byId(
+  return indexById(
     await store.students.all({ id: studentIds, classId: exam.classIds, archived: false }),
   );
 }

@@ -1,5 +1,5 @@
 import { paperForClass } from "@chalkbell/shared/papers.js";
-import { attentionReasons, byId, usableIn } from "@chalkbell/shared/seating.js";
+import { attentionReasons, indexById, usableIn } from "@chalkbell/shared/seating.js";
 import { roomCapacity } from "@chalkbell/shared/rooms.js";
 import { countBy, keyBy, memoize, pick } from "es-toolkit";
 import { hasEnded } from "../exams/rosters.service.js";
@@ -46,7 +46,7 @@ export async function readPlan(school, session) {
 
   const isUsable = usableIn(rooms);
   // Outside a transaction, a student may leave between the reads above.
-  const enrolled = byId(students);
+  const enrolled = indexById(students);
   const seats = saved.seats.filter((seat) => isUsable(seat) && enrolled.has(seat.studentId));
   const plan = { rooms, students, seats };
 

@@ -1,7 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { seatKey } from "@chalkbell/shared/rooms.js";
 import {
-  byId,
+  indexById,
   isOverCapacity,
   placeKey,
   totalCapacity,
@@ -25,8 +25,8 @@ async function refuseOutsiders(queries, ids, members, code) {
 
 /** Refuses a plan unless each seat is a usable one of its rooms, held by one of its students alone. */
 export async function checkSeats({ store }, plan) {
-  const rooms = byId(plan.rooms);
-  const students = byId(plan.students);
+  const rooms = indexById(plan.rooms);
+  const students = indexById(plan.students);
   const roomIds = plan.seats.map((seat) => seat.roomId);
   const studentIds = plan.seats.map((seat) => seat.studentId);
   await refuseOutsiders(store.rooms, roomIds, rooms, "room_outside_session");
