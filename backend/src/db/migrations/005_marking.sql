@@ -135,7 +135,8 @@ CREATE INDEX ON outcome_tallies (institution_id, class_id, outcome_id);
 -- True while a result refers to the entry, so that a report finds a year's absentees
 -- without checking every entry against the results.
 ALTER TABLE roster_entries ADD COLUMN marked boolean;
-CREATE INDEX ON roster_entries (institution_id, session_id, class_id) WHERE marked IS NOT TRUE;
+CREATE INDEX ON roster_entries (institution_id, session_id, class_id)
+  INCLUDE (student_id, attendance) WHERE marked IS NOT TRUE;
 
 CREATE FUNCTION flag_marked_entry() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE

@@ -1,17 +1,17 @@
 import { toPoints } from "@chalkbell/shared/scoring.js";
-import { groupBy, memoize, omit } from "es-toolkit";
+import { groupBy, memoize } from "es-toolkit";
 import { truncate } from "es-toolkit/compat";
 import { averageOf, rounded, successOver, totalOf } from "./figures.js";
 import { examDate, reportFilter } from "./report-filter.service.js";
 
 // These keep a whole school's year small enough for a phone to cache.
-export const MAX_GAPS = 1000;
+const MAX_GAPS = 1000;
 const MAX_OUTCOME_TEXT = 120;
 
 const groupedBy = (rows, field) =>
-  omit(
-    groupBy(rows, (row) => row[field]),
-    ["null"],
+  groupBy(
+    rows.filter((row) => row[field] !== null),
+    (row) => row[field],
   );
 
 const figuresOf = ({ scores = [], points = [], missing = [] }, unit) => ({
@@ -27,7 +27,8 @@ async function classFigures({ store, now }, filter) {
   const unit = filter.examId ? "points" : "percent";
   const [scores, points, missing] = await Promise.all([
     store.reports.scoreSums(filter, ["classId"]),
-    store.reports.pointSums(filter, ["classId"]),
+    // Only a subject or outcome makes a class's success say more than its average.
+    filter.subjectId || filter.outcomeId ? store.reports.pointSums(filter, ["classId"]) : [],
     store.reports.missingCounts(filter, now().toISOString()),
   ]);
   const [scoresOf, pointsOf, missingOf] = [scores, points, missing].map((rows) =>

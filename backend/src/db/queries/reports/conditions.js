@@ -8,10 +8,12 @@ export const LIVE_SESSIONS = `(
   SELECT institution_id, id AS session_id, exam_id, start, ends_at FROM sessions WHERE NOT cancelled
 ) AS live`;
 
-export const ofClasses = ({ classIds }) =>
-  allOf("institution_id = :institutionId", classIds && "class_id = ANY(:classIds)");
-
-const ofExamAndClasses = (filter) => allOf(ofClasses(filter), filter.examId && "exam_id = :examId");
+const ofExamAndClasses = ({ examId, classIds }) =>
+  allOf(
+    "institution_id = :institutionId",
+    examId && "exam_id = :examId",
+    classIds && "class_id = ANY(:classIds)",
+  );
 
 const ofTopic = ({ subjectId, outcomeId }) =>
   allOf(subjectId && "subject_id = :subjectId", outcomeId && "outcome_id = :outcomeId");
@@ -24,8 +26,9 @@ export const sittingStarts = (filter) => `(
   GROUP BY exam_id, class_id
 ) AS starts`;
 
+// IS TRUE makes PostgreSQL hash the list once. As a join, it may be read again for every row.
 const amongSittings = (source, condition) =>
-  `(exam_id, class_id) IN (SELECT exam_id, class_id FROM ${source} WHERE ${condition})`;
+  `(exam_id, class_id) IN (SELECT exam_id, class_id FROM ${source} WHERE ${condition}) IS TRUE`;
 
 function withinDates(filter) {
   const dates = allOf(

@@ -1,5 +1,5 @@
 import { columnName } from "../../connection.js";
-import { matchingParts, matchingSittings, ofClasses, sittingStarts } from "./conditions.js";
+import { matchingParts, matchingSittings, sittingStarts } from "./conditions.js";
 
 const columnList = (fields) => fields.map((field) => columnName(field)).join(", ");
 
@@ -39,15 +39,12 @@ export const sumQueries = ({ sql }) => ({
          HAVING 100 * sum(earned) / sum(possible) < :threshold
          ORDER BY success, class_id, outcome_id
          LIMIT :limit
-       ), planned AS (
-         SELECT class_id, outcome_id, date
-         FROM (SELECT *, id AS plan_id FROM plans) AS plans
-         JOIN plan_outcomes USING (institution_id, plan_id)
-         WHERE ${ofClasses(filter)}
        )
-       SELECT class_id, outcome_id, success, last_start, gap_count, max(date) AS last_planned_on
-       FROM gaps LEFT JOIN planned USING (class_id, outcome_id)
-       GROUP BY success, class_id, outcome_id, last_start, gap_count
+       SELECT *, (
+         SELECT max(date) FROM plan_outcomes
+         WHERE (institution_id, class_id, outcome_id) = (:institutionId, gaps.class_id, gaps.outcome_id)
+       ) AS last_planned_on
+       FROM gaps
        ORDER BY success, class_id, outcome_id`,
       { ...filter, threshold, limit },
     ),
