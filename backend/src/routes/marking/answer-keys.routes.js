@@ -5,7 +5,7 @@ import { takes } from "../../middleware/takes.js";
 import { getKey, listKeys } from "../../services/marking/key-reading.service.js";
 import {
   addKey,
-  changeKey,
+  reviseKey,
   previewKeyChange,
   removeKey,
 } from "../../services/marking/keys.service.js";
@@ -40,7 +40,7 @@ router.put(
   allow("keys.write"),
   takes({ body: withVersion(answerKeySchema) }),
   async (req, res) => {
-    res.json(await changeKey(req.school, req.params.id, req.input.body));
+    res.json(await reviseKey(req.school, req.params.id, req.input.body));
   },
 );
 

@@ -69,7 +69,7 @@ export async function previewKeyChange(school, id, draft) {
   };
 }
 
-export const changeKey = (school, id, draft) =>
+export const reviseKey = (school, id, draft) =>
   school.exclusively(async (school) => {
     const { answerKeys, results } = school.store;
     const { before, key, classIds, newScores, flaggedIds } = await planChange(school, id, draft);

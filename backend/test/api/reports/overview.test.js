@@ -5,6 +5,13 @@ import { schoolWithKey } from "../../support/marked-exam.js";
 
 const reportFor = (user, query) => okBody(user.get("/reports", query));
 
+const lessonOn = ({ id, subjectId }) => ({
+  title: "Again",
+  date: "2027-01-11",
+  subjectId,
+  outcomeIds: [id],
+});
+
 /** An exam a week ago, of one 5-point question on a new outcome, which the first student got right. */
 async function addEarlierExam(school) {
   const outcome = await school.addOutcome({ code: "P.9.1" });
@@ -140,10 +147,19 @@ test.each([
 ])("a lesson %s the exam, on %s, makes its gap planned on %s", async (_when, date, plannedOn) => {
   const { teacher, mark, classId, outcome } = await schoolWithKey();
   await mark("A---");
-  const plan = { title: "Again", classId, subjectId: outcome.subjectId, outcomeIds: [outcome.id] };
-  await okBody(teacher.post("/plans", { ...plan, date }));
+  await okBody(teacher.post("/plans", { ...lessonOn(outcome), classId, date }));
 
   expect((await reportFor(teacher)).gaps).toMatchObject([{ plannedOn }]);
+});
+
+test("a gap is no longer planned once its lesson moves to another class", async () => {
+  const { teacher, mark, classId, outcome, addClass } = await schoolWithKey();
+  await mark("A---");
+  const plan = await okBody(teacher.post("/plans", { ...lessonOn(outcome), classId }));
+
+  await okBody(teacher.put(`/plans/${plan.id}`, { ...plan, classId: (await addClass()).id }));
+
+  expect((await reportFor(teacher)).gaps).toMatchObject([{ plannedOn: null }]);
 });
 
 test("a gap lists its questions, and the students below the threshold by number", async () => {

@@ -89,21 +89,21 @@ test("two prints at once give each student one code", async () => {
 });
 
 test("a sheet is the same whatever the correct answers are", async () => {
-  const { printed, changeKey } = await schoolWithExam();
+  const { printed, reviseKey } = await schoolWithExam();
   const before = await printed();
 
-  await changeKey("EEEEEEEEEE");
+  await reviseKey("EEEEEEEEEE");
 
   expect(await printed()).toBe(before);
 });
 
 test("a paper counts only the printed sheets that are still good", async () => {
-  const { manager, key, printed, changeKey } = await schoolWithExam();
+  const { manager, key, printed, reviseKey } = await schoolWithExam();
   const count = () => okBody(manager.get(`/answer-keys/${key.id}/sheets`));
 
   await printed();
   expect(await count()).toEqual({ printedSheetCount: 2 });
-  await changeKey("ABC");
+  await reviseKey("ABC");
   expect(await count()).toEqual({ printedSheetCount: 0 });
 });
 

@@ -74,10 +74,10 @@ describe("scanning", () => {
   });
 
   test("a sheet is scored by a key that was corrected after printing", async () => {
-    const { photograph, scan, changeKey } = await schoolWithExam({ correct: "AAA" });
+    const { photograph, scan, reviseKey } = await schoolWithExam({ correct: "AAA" });
     const photo = await photograph([..."ABC"]);
 
-    await changeKey("ABC");
+    await reviseKey("ABC");
 
     expect(await okBody(scan(photo))).toMatchObject({ score: 30 });
   });
@@ -86,10 +86,10 @@ describe("scanning", () => {
     ["is added", "ABCD"],
     ["changes kind", "AWC"],
   ])("a sheet is out of date once a question %s", async (_change, letters) => {
-    const { photograph, scan, changeKey } = await schoolWithExam({ correct: "ABC" });
+    const { photograph, scan, reviseKey } = await schoolWithExam({ correct: "ABC" });
     const photo = await photograph();
 
-    await changeKey(letters);
+    await reviseKey(letters);
 
     expect(await scan(photo)).toMatchObject(refusal(409, "sheet_out_of_date"));
   });

@@ -49,7 +49,7 @@ export async function schoolWithExam({
       }),
     scan: (photo, user = manager, id = examId) =>
       user.post(`/exams/${id}/scans`).attach("photo", photo, "sheet.jpg"),
-    changeKey: (letters) =>
+    reviseKey: (letters) =>
       okBody(manager.put(`/answer-keys/${key.id}`, { ...key, questions: questionsFrom(letters) })),
   };
 }

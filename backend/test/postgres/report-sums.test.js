@@ -1,8 +1,8 @@
 import { sum } from "es-toolkit";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { okBody } from "../../support/backend.js";
-import { schoolWithKey } from "../../support/marked-exam.js";
+import { okBody } from "../support/backend.js";
+import { schoolWithKey } from "../support/marked-exam.js";
 
 const CLASS_SIZE = 3;
 
