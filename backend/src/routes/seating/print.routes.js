@@ -7,7 +7,8 @@ import { apiRouter } from "../router.js";
 export const router = apiRouter();
 
 router.get("/sessions/:id/print/seating-plan", allow("seating.read"), async (req, res) => {
-  res.type("html").send(await printPack(req.school, req.params.id, { section: "seating-plans" }));
+  const page = await printPack(req.school, req.params.id, { section: "seating-plans" });
+  res.type("html").send(page);
 });
 
 router.get(
@@ -15,6 +16,7 @@ router.get(
   allow("seating.read"),
   takes({ query: printPackQuery }),
   async (req, res) => {
-    res.type("html").send(await printPack(req.school, req.params.id, req.input.query));
+    const page = await printPack(req.school, req.params.id, req.input.query);
+    res.type("html").send(page);
   },
 );

@@ -205,28 +205,30 @@ describe("permissions", () => {
     "get print/pack",
   ];
 
-  async function statuses(client, path, routes) {
+  async function refusals(client, path, routes) {
     const found = {};
     for (const route of routes) {
       const [method, tail] = route.split(" ");
       const input = { version: 0, seats: [], entries: [] };
-      found[route] = (await client[method](`${path}/${tail}`, input)).status;
+      found[route] = (await client[method](`${path}/${tail}`, input)).body.code;
     }
     return found;
   }
-  const all = (routes, status) => Object.fromEntries(routes.map((route) => [route, status]));
+  const all = (routes, code) => Object.fromEntries(routes.map((route) => [route, code]));
 
   test("a supervisor may not do a manager's part", async () => {
     const { teacher, path } = await unseatedSession();
 
-    expect(await statuses(teacher, path, FOR_MANAGERS)).toEqual(all(FOR_MANAGERS, 403));
+    expect(await refusals(teacher, path, FOR_MANAGERS)).toEqual(all(FOR_MANAGERS, "not_permitted"));
   });
 
   test("a teacher who is not on duty may not read, print or take the register", async () => {
     const { addStaff, path } = await unseatedSession();
     const offDuty = await addStaff("teacher");
 
-    expect(await statuses(offDuty, path, FOR_STAFF_ON_DUTY)).toEqual(all(FOR_STAFF_ON_DUTY, 403));
+    expect(await refusals(offDuty, path, FOR_STAFF_ON_DUTY)).toEqual(
+      all(FOR_STAFF_ON_DUTY, "not_permitted"),
+    );
   });
 
   test("another school's session is not found", async () => {
@@ -234,6 +236,6 @@ describe("permissions", () => {
     const { admin } = await newSchool();
     const routes = [...FOR_MANAGERS, ...FOR_STAFF_ON_DUTY];
 
-    expect(await statuses(admin, path, routes)).toEqual(all(routes, 404));
+    expect(await refusals(admin, path, routes)).toEqual(all(routes, "not_found"));
   });
 });
