@@ -1,9 +1,10 @@
 import { LOCK_ACTIONS } from "@chalkbell/shared/boards/commands.js";
+import { COMMANDS_PER_REPLY } from "@chalkbell/shared/boards/protocol.js";
 import { putUpMessage, shutDown, unlockByHand } from "./actions.js";
 import { currentExam, showScreen } from "./screen.js";
 
-// The server repeats only unanswered commands, and sends 20 at a time.
-const REMEMBERED_COMMANDS = 100;
+// The server repeats only unanswered commands, the oldest first.
+const REMEMBERED_COMMANDS = 5 * COMMANDS_PER_REPLY;
 
 /** Whether a rule, exam or code called for the opposite while this lock or unlock was on its way. */
 function isOvertaken(board, { type, issuedAt }, serverNow) {

@@ -4,6 +4,7 @@ import {
   issuePairingCode,
   redeemPairingCode,
 } from "@chalkbell/backend/services/boards/pairing.service.js";
+import { sendCommand } from "@chalkbell/backend/services/boards/commands.service.js";
 import { byRoomAndName } from "@chalkbell/backend/services/boards/devices.service.js";
 import { enterSchool } from "@chalkbell/backend/services/school-context.js";
 import { findPairing, pairBoard } from "@chalkbell/board/pairing.js";
@@ -15,7 +16,15 @@ import { standInBoard } from "./stand-in-board.js";
 
 export { startTestBoard } from "./stand-in-board.js";
 
+const ROOMS_LOCKED_AT_FIRST = ["A103", "B104", "C102"];
 const OFF_MS = 30_000;
+
+async function findDemoSchool(parts) {
+  const institution = await parts.database.institutions.findByCode(DEMO_CODE);
+  if (!institution) return undefined;
+  const user = await parts.database.forSchool(institution.id).users.findFirst({ role: "admin" });
+  return enterSchool(parts, { institution, user });
+}
 
 /** Goes straight to the service, so that the backend need not be listening yet. */
 async function pairDirectly(parts, school, device, stateDir) {
@@ -27,6 +36,9 @@ async function startDemoBoard({ url, parts, stateDir, stopping }, school, device
   const folder = path.join(stateDir, device.roomName);
   const isPaired = device.credentialHash && (await findPairing(folder))?.deviceId === device.id;
   if (!isPaired) await pairDirectly(parts, school, device, folder);
+  if (!device.lastSeen && ROOMS_LOCKED_AT_FIRST.includes(device.roomName)) {
+    await sendCommand(school, device.id, { type: "lock" });
+  }
 
   let powerCycle;
   async function switchOffAndOn() {
@@ -58,8 +70,7 @@ async function startDemoBoard({ url, parts, stateDir, stopping }, school, device
 
 /** Runs the demo school's boards, as real agents. `router` serves the page of their screens. */
 export async function startDemoBoards({ url, parts, stateDir }) {
-  const institution = await parts.database.institutions.findByCode(DEMO_CODE);
-  const school = institution && enterSchool(parts, { institution });
+  const school = await findDemoSchool(parts);
   const devices = school ? (await school.store.devices.all()).filter(hasDemoAgent) : [];
 
   const stopping = new AbortController();

@@ -1,10 +1,8 @@
 import { digest, newSecret } from "@chalkbell/backend/auth/secrets.js";
-import { sendCommand } from "@chalkbell/backend/services/boards/commands.service.js";
 import { latestTurn } from "@chalkbell/shared/boards/rule-times.js";
 import { dateAfter, dateIn, instantAfter, instantAt, MINUTE_MS } from "@chalkbell/shared/time.js";
 
 const SCHOOL_DAYS = [1, 2, 3, 4, 5];
-const LOCKED_ROOMS = ["A103", "B104", "C102"];
 const BOARD_NAMES = { "Science lab": "Lab board", "Main hall": "Stage panel" };
 
 /** The rooms whose boards have no agent, and what those last said. */
@@ -55,7 +53,6 @@ export async function addBoards(school, { rooms }) {
   const lastEvening = instantAt(dateAfter(dateIn(now(), timeZone), -1), "17:00", timeZone);
 
   for (const { id, roomName } of devices) {
-    if (LOCKED_ROOMS.includes(roomName)) await sendCommand(school, id, { type: "lock" });
     const state = SILENT_BOARDS[roomName];
     if (!state) continue;
     await store.devices.patch(

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { historyPage } from "@chalkbell/backend/db/queries/boards/history.js";
 import { hasEnded } from "@chalkbell/shared/boards/commands.js";
+import { COMMANDS_PER_REPLY } from "@chalkbell/shared/boards/protocol.js";
 import { refersTo } from "./tables.js";
 
 let lastPosition = 0;
@@ -35,7 +36,7 @@ function historyTable(tables, name) {
 const UNSENT = { status: "pending", deliveredAt: null, endedAt: null, failure: null };
 
 export function commandTable(tables) {
-  const { select, append, find, patchWhere, pageForDevice } = historyTable(tables, "commands");
+  const { select, append, patchWhere, pageForDevice } = historyTable(tables, "commands");
   const expire = async (test) => patchWhere(test, { status: "expired" });
 
   return {
@@ -50,14 +51,25 @@ export function commandTable(tables) {
           status === "pending" && deviceIds.includes(deviceId) && types.includes(type),
       ),
     expireOpen: (deviceId) => expire((row) => row.deviceId === deviceId && !hasEnded(row)),
-    async markDelivered(ids, deliveredAt) {
-      const pendingIds = ids.filter((id) => find(id)?.status === "pending");
-      patchWhere(({ id }) => pendingIds.includes(id), { status: "delivered", deliveredAt });
-      return pendingIds;
-    },
-    end: async (command, outcome) =>
-      patchWhere(matches({ ...command, status: "delivered" }), outcome),
   };
+}
+
+export function deliverCommands(tables, deviceId, { now, issuedAfter }) {
+  const { where, put } = historyTable(tables, "commands");
+  const commands = where(
+    (row) => row.deviceId === deviceId && !hasEnded(row) && row.issuedAt > issuedAfter,
+  ).slice(0, COMMANDS_PER_REPLY);
+  commands.forEach((row) =>
+    put({ ...row, status: "delivered", deliveredAt: row.deliveredAt ?? now }),
+  );
+  return commands;
+}
+
+export function endCommands(tables, deviceId, { answers, now }) {
+  const { patchWhere } = historyTable(tables, "commands");
+  for (const { id, ...outcome } of answers) {
+    patchWhere(matches({ id, deviceId, status: "delivered" }), { ...outcome, endedAt: now });
+  }
 }
 
 export function unlockCodeTable(tables) {

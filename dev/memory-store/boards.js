@@ -1,8 +1,7 @@
 import { DEVICE } from "@chalkbell/backend/db/queries/boards/devices.queries.js";
 import { RULE } from "@chalkbell/backend/db/queries/boards/rules.queries.js";
-import { hasEnded } from "@chalkbell/shared/boards/commands.js";
 import { pick, sortBy } from "es-toolkit";
-import { commandTable, unlockCodeTable } from "./board-history.js";
+import { commandTable, deliverCommands, endCommands, unlockCodeTable } from "./board-history.js";
 import { memoryRecords } from "./records.js";
 import { refersTo } from "./tables.js";
 
@@ -46,10 +45,7 @@ function ordersFor(tables, device, { now, issuedAfter }) {
       ...session,
       title: tables.peek("exams").get(session.examId).title,
     })),
-    commands: rows("commands").filter(
-      (command) =>
-        command.deviceId === device.id && !hasEnded(command) && command.issuedAt > issuedAfter,
-    ),
+    commands: deliverCommands(tables, device.id, { now, issuedAfter }),
   };
 }
 
@@ -74,9 +70,15 @@ export function boardServerTables({ peekEverywhere, tablesOf }) {
       if (board) await patch(board, { lastSeen: now.toISOString() });
       return board;
     },
-    async findOrders(credentialHash, span) {
+    async handOverOrders(credentialHash, span) {
       const board = findBoard("credentialHash", credentialHash);
       return board && { ...board, ...ordersFor(tablesOf(board.institutionId), board, span) };
+    },
+    async saveReport(credentialHash, { status, answers, now }) {
+      const board = findBoard("credentialHash", credentialHash);
+      if (!board) return;
+      await patch(board, { lastReport: status });
+      endCommands(tablesOf(board.institutionId), board.id, { answers, now });
     },
     async findByPairingCode(codeHash, now) {
       const board = findBoard("pairingCodeHash", codeHash);

@@ -7,6 +7,7 @@ import { tidyLine } from "../text.js";
 import { UNLOCK_CODE_KINDS } from "./unlock-codes.js";
 
 export const POLL_HOLD_MS = 25_000;
+export const COMMANDS_PER_REPLY = 20;
 export const MAX_REPORTED_EVENTS = 200;
 const MAX_DETAIL_LENGTH = 300;
 

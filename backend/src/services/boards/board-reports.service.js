@@ -1,35 +1,31 @@
-// A board repeats its events until a report is answered, so recording one twice changes nothing.
-const RECORDERS = {
-  commandEnded: ({ store, deviceId, now }, { commandId, failure }) =>
-    store.commands.end(
-      { id: commandId, deviceId },
-      { status: failure ? "failed" : "done", failure, endedAt: now },
-    ),
+import { groupBy } from "es-toolkit";
 
-  // A later run stands, unless a board with a wrong clock dated it in the future.
-  ruleRan: ({ store, deviceId, now }, { ruleId, at }) =>
-    store.rules.patch(
-      { id: ruleId, deviceIds: deviceId, lastRunOutside: [at, now] },
-      { lastRun: at },
-    ),
-
-  codeUsed: ({ store, deviceId }, { kind, serial, at }) =>
-    store.unlockCodes.markUsed({ deviceId, kind, serial }, at),
-};
-
+/** A board repeats its events until a report is answered, so recording one twice changes nothing. */
 export async function recordBoardReport(parts, board, { clock, events, ...status }) {
-  const store = parts.database.forSchool(board.institutionId);
-  const now = parts.now();
-  const clockSkewSeconds = Math.round((new Date(clock) - now) / 1000);
+  const { database } = parts;
+  const now = parts.now().toISOString();
+  const clockSkewSeconds = Math.round((new Date(clock) - new Date(now)) / 1000);
+  const { commandEnded = [], ruleRan = [], codeUsed = [] } = groupBy(events, ({ type }) => type);
 
-  // The state goes first, so that whoever sees a lock as done also sees the board as locked.
-  await store.devices.patch(
-    { id: board.id, credentialHash: board.credentialHash },
-    { lastReport: { ...status, clockSkewSeconds } },
-  );
+  await database.agents.saveReport(board.credentialHash, {
+    now,
+    status: { ...status, clockSkewSeconds },
+    answers: commandEnded.map(({ commandId, failure }) => ({
+      id: commandId,
+      status: failure ? "failed" : "done",
+      failure,
+    })),
+  });
+
+  const { commands, rules, unlockCodes } = database.forSchool(board.institutionId);
   // A second shutdown would otherwise be waiting for whoever switches the board back on.
-  if (status.state === "off") await store.commands.expirePending([board.id], ["shutdown"]);
-  for (const event of events) {
-    await RECORDERS[event.type]({ store, deviceId: board.id, now: now.toISOString() }, event);
+  if (status.state === "off") await commands.expirePending([board.id], ["shutdown"]);
+  for (const { ruleId, at } of ruleRan) {
+    // A later run stands, unless a board with a wrong clock dated it in the future.
+    const filter = { id: ruleId, deviceIds: board.id, lastRunOutside: [at, now] };
+    await rules.patch(filter, { lastRun: at });
+  }
+  for (const { kind, serial, at } of codeUsed) {
+    await unlockCodes.markUsed({ deviceId: board.id, kind, serial }, at);
   }
 }

@@ -7,7 +7,6 @@ import { digest } from "../../auth/secrets.js";
 import { requireBoardInService } from "./pairing.service.js";
 import { keypadSetup } from "./unlock-codes.service.js";
 
-const COMMANDS_PER_REPLY = 20;
 const NO_NEWS = { setup: null, commands: [] };
 
 /** All that a board needs to work alone. Its version is a hash, so no change can go unnoticed. */
@@ -26,25 +25,15 @@ function setupFrom(orders, { tokenSecret }) {
 }
 
 /** A delivered command goes out again until it is answered, since a reply can be lost. */
-async function deliver({ database, now }, orders) {
-  const commands = orders.commands.slice(0, COMMANDS_PER_REPLY);
-  const pendingIds = commands.filter(({ status }) => status === "pending").map(({ id }) => id);
-  if (pendingIds.length === 0) return commands;
-
-  const store = database.forSchool(orders.institutionId);
-  const deliveredIds = await store.commands.markDelivered(pendingIds, now().toISOString());
-  return commands.filter(({ id, status }) => status === "delivered" || deliveredIds.includes(id));
-}
-
 async function findNews(parts, { credentialHash }, heldVersion) {
   const now = parts.now().toISOString();
   const issuedAfter = instantAfter(now, -COMMAND_LIFE_MS);
-  const orders = await parts.database.agents.findOrders(credentialHash, { now, issuedAfter });
+  const orders = await parts.database.agents.handOverOrders(credentialHash, { now, issuedAfter });
   await requireBoardInService(parts, credentialHash, orders);
 
   const setup = setupFrom(orders, parts.settings);
   const isSetupNew = setup.version !== heldVersion;
-  const commands = await deliver(parts, orders);
+  const { commands } = orders;
   if (!isSetupNew && commands.length === 0) return undefined;
   return {
     setup: isSetupNew ? setup : null,

@@ -1,10 +1,18 @@
 import { openDisplay } from "@chalkbell/board/display/index.js";
 import { pairBoard } from "@chalkbell/board/pairing.js";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
+import { temporaryFolder } from "../../../../board/test/support/lone-board.js";
+import { startDemoBoards } from "../../../../dev/boards/index.js";
 import { connectPlainly, standInNetwork } from "../../../../dev/boards/stand-in-network.js";
 import { setLicence } from "../../../src/services/accounts/institutions.service.js";
-import { backend, clock, okBody } from "../../support/backend.js";
-import { eventually, schoolWithAgent, secondBackend } from "../../support/boards.js";
+import { backend, clock, newSchool, okBody } from "../../support/backend.js";
+import {
+  addDevice,
+  deviceCalls,
+  eventually,
+  schoolWithAgent,
+  secondBackend,
+} from "../../support/boards.js";
 
 const shows = (board, view) => eventually(() => expect(board.display.view()).toMatchObject(view));
 
@@ -247,4 +255,14 @@ test("an exam starts by the server's time on a board whose clock is an hour slow
   clock.set(at("09:00"));
 
   await shows(board, { locked: true, exam: { end: at("10:00") } });
+});
+
+test("a demo board pairs itself and takes up its first state", async () => {
+  const school = await newSchool({ code: "DEMO" });
+  const { getDevice } = deviceCalls(school, await addDevice(school, { roomName: "A103" }));
+
+  const demo = await startDemoBoards({ ...backend, stateDir: await temporaryFolder() });
+  onTestFinished(demo.stop);
+
+  await becomes(getDevice, { paired: true, state: "locked" });
 });

@@ -1,3 +1,5 @@
+import { COMMANDS_PER_REPLY } from "@chalkbell/shared/boards/protocol.js";
+
 const BOARD_COLUMNS = `
   devices.id, devices.institution_id, devices.credential_hash,
   institutions.time_zone, institutions.licence_expires`;
@@ -7,7 +9,17 @@ const MARK_SEEN = `
   WHERE credential_hash = :credentialHash AND institutions.id = devices.institution_id
   RETURNING ${BOARD_COLUMNS}`;
 
-const FIND_ORDERS = `
+const HAND_OVER_ORDERS = `
+  WITH delivered AS (
+    UPDATE commands SET status = 'delivered', delivered_at = coalesce(delivered_at, :now)
+    WHERE status IN ('pending', 'delivered') AND (institution_id, id) IN (
+      SELECT institution_id, id FROM commands
+      WHERE device_id = (SELECT id FROM devices WHERE credential_hash = :credentialHash)
+        AND status IN ('pending', 'delivered') AND issued_at > :issuedAfter
+      ORDER BY position LIMIT ${COMMANDS_PER_REPLY}
+    )
+    RETURNING id, position, type, payload, issued_at AS "issuedAt"
+  )
   SELECT ${BOARD_COLUMNS}, code_counts, language, institutions.name AS school, rooms.name AS room,
     (
       SELECT coalesce(json_agg(rule ORDER BY id), '[]') FROM (
@@ -28,23 +40,26 @@ const FIND_ORDERS = `
           AND exam_mode AND NOT cancelled AND ends_at > :now
       ) AS sitting
     ) AS sessions,
-    (
-      SELECT coalesce(json_agg(command ORDER BY position), '[]') FROM (
-        SELECT id, position, type, payload, status, issued_at AS "issuedAt"
-        FROM commands
-        WHERE device_id = devices.id AND status IN ('pending', 'delivered')
-          AND issued_at > :issuedAfter
-      ) AS command
-    ) AS commands
+    (SELECT coalesce(json_agg(delivered ORDER BY position), '[]') FROM delivered) AS commands
   FROM devices
   JOIN institutions ON institutions.id = devices.institution_id
   JOIN rooms ON (rooms.institution_id, rooms.id) = (devices.institution_id, devices.room_id)
   WHERE credential_hash = :credentialHash`;
 
+const SAVE_REPORT = `
+  WITH device AS (
+    UPDATE devices SET last_report = :status WHERE credential_hash = :credentialHash
+    RETURNING institution_id, id
+  )
+  UPDATE commands SET status = answer.status, failure = answer.failure, ended_at = :now
+  FROM device, json_to_recordset(:answers) AS answer (id uuid, status text, failure jsonb)
+  WHERE (commands.institution_id, commands.id) = (device.institution_id, answer.id)
+    AND commands.device_id = device.id AND commands.status = 'delivered'`;
+
 /** What a board asks before its school is known. */
 export function agentQueries(db) {
   // A named statement is planned once a connection. Planning these costs more than running them.
-  async function findPrepared(name, text, bindings) {
+  async function runPrepared(name, text, bindings) {
     const [row] = await db.raw(text, bindings).options({ name });
     return row;
   }
@@ -52,11 +67,20 @@ export function agentQueries(db) {
   return {
     /** Gives the board that holds the credential, if one does. */
     markSeen: (credentialHash, now) =>
-      findPrepared("board_seen", MARK_SEEN, { credentialHash, now }),
+      runPrepared("board_seen", MARK_SEEN, { credentialHash, now }),
 
-    /** The board with all that it should know: names, rules, exam sessions and open commands. */
-    findOrders: (credentialHash, { now, issuedAfter }) =>
-      findPrepared("board_orders", FIND_ORDERS, { credentialHash, now, issuedAfter }),
+    /** The board with its names, rules, exam sessions and open commands, which become delivered. */
+    handOverOrders: (credentialHash, { now, issuedAfter }) =>
+      runPrepared("board_orders", HAND_OVER_ORDERS, { credentialHash, now, issuedAfter }),
+
+    /** Saves the two together, so that whoever sees a lock as done also sees the board as locked. */
+    saveReport: (credentialHash, { status, answers, now }) =>
+      runPrepared("board_report", SAVE_REPORT, {
+        credentialHash,
+        status,
+        now,
+        answers: JSON.stringify(answers),
+      }),
 
     async findByPairingCode(codeHash, now) {
       const [board] = await db.raw(

@@ -3,7 +3,6 @@ import { historyQueries } from "./history.js";
 export function commandQueries(scope) {
   const { from, sql } = scope;
   const { select, pageForDevice } = historyQueries(scope, "commands");
-  const pending = () => from("commands").where({ status: "pending" });
 
   return {
     pageForDevice,
@@ -20,7 +19,8 @@ export function commandQueries(scope) {
     },
 
     async expirePending(deviceIds, types) {
-      await pending()
+      await from("commands")
+        .where({ status: "pending" })
         .whereRaw("device_id = ANY(?)", [deviceIds])
         .whereIn("type", types)
         .update({ status: "expired" });
@@ -31,19 +31,6 @@ export function commandQueries(scope) {
         .where({ deviceId })
         .whereIn("status", ["pending", "delivered"])
         .update({ status: "expired" });
-    },
-
-    /** Gives the ids of those that were still pending. */
-    async markDelivered(ids, deliveredAt) {
-      const rows = await pending()
-        .whereIn("id", ids)
-        .update({ status: "delivered", deliveredAt }, ["id"]);
-      return rows.map((row) => row.id);
-    },
-
-    /** A board's first answer stands. */
-    async end({ id, deviceId }, outcome) {
-      await from("commands").where({ id, deviceId, status: "delivered" }).update(outcome);
     },
   };
 }

@@ -18,10 +18,11 @@ export async function historyPage({ cursor, limit }, selectBefore) {
 
 /** Reads a table of things that users issue to boards, each with its issuer's name. */
 export function historyQueries({ db, from }, table) {
-  const issuer = from("users")
-    .select("displayName")
-    .where("users.id", db.ref(`${table}.issuedBy`));
-  const select = (filter) => from(table).select("*", issuer.as("issuedByName")).where(filter);
+  const issuer = () =>
+    from("users")
+      .select("displayName")
+      .where("users.id", db.ref(`${table}.issuedBy`));
+  const select = (filter) => from(table).select("*", issuer().as("issuedByName")).where(filter);
 
   return {
     select,
