@@ -9,4 +9,7 @@ export function licenceDaysLeft({ licenceExpires, timeZone }, now) {
   return differenceInCalendarDays(parseISO(licenceExpires), parseISO(dateIn(now, timeZone)));
 }
 
-export const isLicenceActive = (institution, now) => licenceDaysLeft(institution, now) >= 0;
+/** No zone is a whole day ahead of UTC, which settles most requests without the cost of a zone. */
+export const isLicenceActive = (institution, now) =>
+  institution.licenceExpires > now.toISOString().slice(0, 10) ||
+  licenceDaysLeft(institution, now) >= 0;

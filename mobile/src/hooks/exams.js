@@ -1,9 +1,9 @@
-import { sessionsOverlap } from "@chalkbell/shared/sessions.js";
-import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
+import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { useQuery } from "@tanstack/react-query";
 import { monthSpan } from "../services/calendar.js";
 import { useFeedback } from "./feedback.js";
 import { useSignedIn } from "./runtime.js";
-import { FLEETING, useList, useRead, useRemove, useSave, useWrite } from "./server-data.js";
+import { FLEETING, useList, useRead, useRemove, useSave } from "./server-data.js";
 import { useWording } from "./wording.js";
 
 export const useExamList = () => useList("/exams");
@@ -13,35 +13,24 @@ export const useExamSessions = (examId) => useList("/sessions", { examId });
 export const useSessionRecord = (id) => useRead(`/sessions/${id}`);
 export const useMonthSessions = (date) => useList("/sessions", monthSpan(date));
 
-/** For each room, class and supervisor that is taken at the draft's time, the session that has it. */
-export function useTakenAt({ id, start, durationMin }) {
-  const date = dateIn(start, useSignedIn().institution.timeZone);
-  const { data: nearby = [] } = useList(
-    "/sessions",
-    { from: dateAfter(date, -1), to: dateAfter(date, 1) },
-    FLEETING,
-  );
-  // The duration may be half typed.
-  const slot = { start, durationMin: Math.min(durationMin || 1, 24 * 60) };
+export const useSupervisedSessions = () =>
+  useList("/sessions", { supervisorId: useSignedIn().user.id });
 
-  const others = nearby.filter(
-    (other) => other.id !== id && !other.cancelled && sessionsOverlap(other, slot),
-  );
-  return new Map(
-    others.flatMap((other) =>
-      [...other.roomIds, ...other.classIds, ...other.supervisorIds].map((held) => [held, other]),
-    ),
-  );
-}
-
-/** With no `examId`, first creates the exam from the draft's `title` and `subjectIds`. */
-export const useSaveSession = (onExamCreated) =>
-  useWrite(async (api, { title, subjectIds, ...session }) => {
-    if (session.examId) return api.save("/sessions", session);
-    const exam = await api.post("/exams", { title, subjectIds, classIds: session.classIds });
-    onExamCreated(exam);
-    return api.save("/sessions", { ...session, examId: exam.id });
+/** The fields of a make-up for those absent from a session, with that session's length and markers. */
+export function useMakeUpDraft(sessionId) {
+  const { api } = useSignedIn();
+  return useQuery({
+    ...FLEETING,
+    queryKey: ["make-up", sessionId],
+    enabled: Boolean(sessionId),
+    async queryFn() {
+      const { durationMin, markerIds } = await api.get(`/sessions/${sessionId}`);
+      const { makeUp } = await api.get(`/sessions/${sessionId}/absentees`);
+      if (!makeUp) throw new Refusal("no_make_up_needed");
+      return { ...makeUp, durationMin, markerIds };
+    },
   });
+}
 
 /** Asks, with the counts, then deletes. Resolves to whether the exam is gone. */
 export function useDeleteExam(exam) {

@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 /** What the phone remembers whoever is signed in. A null `chosenLanguage` follows the phone. */
 export const createPreferenceStore = (phone) =>
   createStore(
-    persist(() => ({ chosenLanguage: null, institutionCode: "" }), {
+    persist(() => ({ chosenLanguage: null, institutionCode: "", checklistHiddenFor: null }), {
       name: "preferences",
       version: 1,
       storage: createJSONStorage(() => phone.storage),

@@ -35,6 +35,11 @@ export const examErrors = {
     en: ({ name }) => `${name} has a session of this exam. Take it out of that session first.`,
     tr: ({ name }) => `${name} bu sınavın bir oturumunda. Önce o oturumdan çıkarın.`,
   },
+  no_make_up_needed: {
+    status: 409,
+    en: "Nobody from this session still needs a make-up",
+    tr: "Bu oturumda telafi bekleyen öğrenci kalmadı",
+  },
   session_has_results: {
     status: 409,
     en: "Students of this session have results, so it must keep them",

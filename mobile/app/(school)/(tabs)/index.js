@@ -1,5 +1,4 @@
-import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { PlusButton } from "../../../src/components/BigButton.js";
 import { EveryExam } from "../../../src/components/exams/EveryExam.js";
 import { ExamCalendar } from "../../../src/components/exams/ExamCalendar.js";
@@ -17,8 +16,7 @@ export default function ExamsTab() {
   const router = useRouter();
   const mayWrite = useMay("sessions.write");
   const today = useToday();
-  const [view, setView] = useState("month");
-  const [date = today, setDate] = useState();
+  const { view = "month", date = today } = useLocalSearchParams();
 
   const isList = view === "all";
   const add = mayWrite
@@ -28,7 +26,7 @@ export default function ExamsTab() {
     <Segments
       choices={VIEWS.map((value) => ({ value, label: say(`exams.views.${value}`) }))}
       value={view}
-      onChange={setView}
+      onChange={(chosen) => router.setParams({ view: chosen })}
     />
   );
 
@@ -52,7 +50,7 @@ export default function ExamsTab() {
           header={views}
           view={view}
           date={date}
-          onDateChange={setDate}
+          onDateChange={(chosen) => router.setParams({ date: chosen })}
           onSchedule={add}
         />
       )}

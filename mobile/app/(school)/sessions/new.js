@@ -1,9 +1,9 @@
-import { instantAt } from "@chalkbell/shared/time.js";
+import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
 import { SessionEditor } from "../../../src/components/exams/SessionEditor.js";
 import { LoadedPage } from "../../../src/components/LoadedPage.js";
 import { useToday } from "../../../src/hooks/clock.js";
-import { useExamList } from "../../../src/hooks/exams.js";
+import { useExamList, useMakeUpDraft } from "../../../src/hooks/exams.js";
 import { useSignedIn } from "../../../src/hooks/runtime.js";
 import { useWording } from "../../../src/hooks/wording.js";
 
@@ -20,20 +20,29 @@ const BLANK = {
 export default function NewSessionScreen() {
   const { timeZone } = useSignedIn().institution;
   const { say } = useWording();
-  const today = useToday();
-  const { date = today, examId = null } = useLocalSearchParams();
-  const header = { kind: "exams", icon: "calendar", title: say("exams.newSession") };
+  const tomorrow = dateAfter(useToday(), 1);
+  const { date = tomorrow, examId = null, makeUpFor } = useLocalSearchParams();
+  const examsRead = useExamList();
+  const makeUpRead = useMakeUpDraft(makeUpFor);
+  const header = {
+    kind: "exams",
+    icon: "calendar",
+    title: say(makeUpFor ? "exams.makeUp" : "exams.newSession"),
+  };
 
-  const draftAmong = (exams) => ({
+  const draft = (exams, makeUp) => ({
     ...BLANK,
     examId,
     start: instantAt(date, "09:00", timeZone),
     classIds: exams.find((exam) => exam.id === examId)?.classIds ?? [],
+    ...makeUp,
   });
 
   return (
-    <LoadedPage reads={[useExamList()]} {...header}>
-      {(exams) => <SessionEditor session={draftAmong(exams)} exams={exams} {...header} />}
+    <LoadedPage reads={makeUpFor ? [examsRead, makeUpRead] : [examsRead]} {...header}>
+      {(exams, makeUp) => (
+        <SessionEditor session={draft(exams, makeUp)} exams={exams} {...header} />
+      )}
     </LoadedPage>
   );
 }

@@ -12,7 +12,9 @@ import { WeekBar } from "../PeriodBar.js";
 import { CardList } from "../Scroller.js";
 import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
+import { WeekTools } from "../weeks/WeekTools.js";
 import { MonthGrid } from "./MonthGrid.js";
+import { OwnDuties } from "./OwnDuties.js";
 import { SessionCard } from "./SessionCard.js";
 
 /** The month with one day's sessions, or a whole week's. `onSchedule` is left out for teachers. */
@@ -65,7 +67,9 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
       header={
         <>
           {header}
+          <OwnDuties />
           {period}
+          {view === "week" && <WeekTools date={date} />}
         </>
       }
       empty={<Loaded reads={[sessions]}>{() => empty}</Loaded>}

@@ -1,54 +1,64 @@
-import { sessionHours } from "@chalkbell/shared/sessions.js";
-import { useWatch } from "react-hook-form";
-import { useTakenAt } from "../../hooks/exams.js";
-import { useSignedIn } from "../../hooks/runtime.js";
+import { useFormContext, useWatch } from "react-hook-form";
 import { asChoices, useClassList, useRoomList, useStaffList } from "../../hooks/school.js";
+import { useObstacleFinder } from "../../hooks/session-editor.js";
 import { useWording } from "../../hooks/wording.js";
+import { fittingDuties } from "../../services/duties.js";
+import { Callout } from "../Callout.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { NoChoicesYet } from "../NoChoicesYet.js";
+import { DutyFields } from "./DutyFields.js";
 
-/** A picker that marks the records which another session holds at the chosen time. */
-function BookingEntry({ name, label, read, records = read.data, describe, taken, note }) {
-  const { timeZone } = useSignedIn().institution;
+/** A picker that marks each record with whatever is in its way, and warns of those chosen. */
+function BookingEntry({ name, read, records = read.data, describe, findObstacle, ...entry }) {
   const { say } = useWording();
   const chosen = useWatch({ name });
 
   const choices = asChoices(records).map((choice, index) => {
-    const other = taken.get(choice.value);
-    if (!other) return { ...choice, detail: describe?.(records[index]) };
+    const obstacle = findObstacle(choice.value);
     return {
       ...choice,
-      detail: `${other.examTitle} · ${sessionHours(other, timeZone)}`,
-      tag: { kind: "bad", icon: "time", label: say("exams.busy") },
-      isDiscouraged: true,
+      obstacle,
+      detail: [describe?.(records[index]), obstacle?.reason].filter(Boolean).join(" · "),
+      tag: obstacle?.isClash && { kind: "bad", icon: "time", label: say("exams.busy") },
+      isDiscouraged: obstacle?.isClash,
     };
   });
-  const busy = choices.filter((choice) => choice.isDiscouraged && chosen.includes(choice.value));
-  const warning =
-    busy.length > 0
-      ? say("exams.busyThen", { names: busy.map((choice) => choice.label).join(", ") })
-      : undefined;
+  const troubled = choices.filter((choice) => choice.obstacle && chosen.includes(choice.value));
+  const busy = troubled.filter(({ obstacle }) => obstacle.isClash).map(({ label }) => label);
+  const notes = troubled
+    .filter(({ obstacle }) => !obstacle.isClash)
+    .map(({ label, obstacle }) => `${label}: ${obstacle.reason}`);
 
   return (
-    <ChoiceEntry
-      name={name}
-      label={label}
-      choices={choices}
-      warning={warning}
-      note={note}
-      empty={<NoChoicesYet read={read} />}
-    />
+    <>
+      <ChoiceEntry
+        name={name}
+        choices={choices}
+        warning={busy.length > 0 ? say("exams.busyThen", { names: busy.join(", ") }) : undefined}
+        empty={<NoChoicesYet read={read} />}
+        {...entry}
+      />
+      {notes.length > 0 && (
+        <Callout kind="warning" title={say("exams.worthALook")} message={notes.join("\n")} />
+      )}
+    </>
   );
 }
 
 /** With an `exam`, only its classes are on offer. */
 export function SessionBookingFields({ exam, seatSummary }) {
   const { say } = useWording();
-  const [id, start, durationMin] = useWatch({ name: ["id", "start", "durationMin"] });
-  const taken = useTakenAt({ id, start, durationMin });
+  const { getValues, setValue } = useFormContext();
+  const [id, start, durationMin, classIds] = useWatch({
+    name: ["id", "start", "durationMin", "classIds"],
+  });
+  const findObstacle = useObstacleFinder({ id, start, durationMin, classIds });
   const classes = useClassList();
   const rooms = useRoomList();
   const staff = useStaffList();
+
+  const dropLostDuties = () =>
+    setValue("duties", fittingDuties(getValues()), { shouldDirty: true });
 
   return (
     <>
@@ -62,22 +72,25 @@ export function SessionBookingFields({ exam, seatSummary }) {
         describe={(classGroup) =>
           say("common.studentCount", { count: classGroup.studentIds.length })
         }
-        taken={taken}
+        findObstacle={findObstacle}
       />
       <BookingEntry
         name="roomIds"
         label={say("common.rooms")}
         read={rooms}
         describe={(room) => say("common.seatCount", { count: room.capacity })}
-        taken={taken}
+        findObstacle={findObstacle}
         note={seatSummary}
+        onChange={dropLostDuties}
       />
       <BookingEntry
         name="supervisorIds"
         label={say("exams.supervisors")}
         read={staff}
-        taken={taken}
+        findObstacle={findObstacle}
+        onChange={dropLostDuties}
       />
+      <DutyFields />
       <ChoiceEntry
         name="markerIds"
         label={say("exams.markers")}

@@ -6,6 +6,7 @@ import { z } from "zod";
 import { useSaveSession } from "../../hooks/exams.js";
 import { useSchemaForm } from "../../hooks/forms.js";
 import { useWording } from "../../hooks/wording.js";
+import { Callout } from "../Callout.js";
 import { EditorPage } from "../EditorPage.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { SwitchEntry } from "../fields/SwitchEntry.js";
@@ -51,7 +52,7 @@ export function SessionEditor({ session, exams, ...header }) {
       save={save}
       saveLabel={say("exams.saveAndSeat")}
       summary={<SeatsAgainstStudents control={form.control} />}
-      onSaved={(saved) => router.replace(`/sessions/${saved.id}/seating`)}
+      onSaved={(saved) => router.dismissTo(`/sessions/${saved.id}/seating`)}
       {...header}
     >
       {!session.examId && exams.length > 0 && (
@@ -73,6 +74,14 @@ export function SessionEditor({ session, exams, ...header }) {
           choices={exams.map((exam) => ({ value: exam.id, label: exam.title }))}
           disabled={Boolean(session.examId)}
           onChange={(id) => set("classIds", examWith(id).classIds)}
+        />
+      )}
+      {session.studentIds.length > 0 && (
+        <Callout
+          kind="brand"
+          title={say("exams.makeUpFor", {
+            students: say("common.studentCount", { count: session.studentIds.length }),
+          })}
         />
       )}
       <SessionTimeFields />

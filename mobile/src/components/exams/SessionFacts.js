@@ -3,6 +3,7 @@ import { dateIn } from "@chalkbell/shared/time.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
+import { dutyRoomId } from "../../services/duties.js";
 import { EdgeCard, Fact } from "../Cards.js";
 
 export function SessionFacts({ session }) {
@@ -12,6 +13,11 @@ export function SessionFacts({ session }) {
   const className = useNames("/classes");
   const staffName = useNames("/users");
   const listed = (ids, nameOf) => ids.map(nameOf).join(", ") || say("common.none");
+
+  function supervisorAndRoom(id) {
+    const roomId = dutyRoomId(session, { id });
+    return roomId ? `${staffName(id)} (${roomName(roomId)})` : staffName(id);
+  }
 
   return (
     <EdgeCard>
@@ -25,7 +31,7 @@ export function SessionFacts({ session }) {
         {listed(session.roomIds, roomName)}
       </Fact>
       <Fact icon="eye-outline" label={say("exams.supervisors")}>
-        {listed(session.supervisorIds, staffName)}
+        {listed(session.supervisorIds, supervisorAndRoom)}
       </Fact>
       <Fact icon="create-outline" label={say("exams.markers")}>
         {listed(session.markerIds, staffName)}

@@ -1,7 +1,9 @@
+import { supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { BigButton } from "../../../../src/components/BigButton.js";
 import { EdgeCard, Fact } from "../../../../src/components/Cards.js";
 import { SessionCard } from "../../../../src/components/exams/SessionCard.js";
+import { StepTiles } from "../../../../src/components/exams/StepTiles.js";
 import { Loaded } from "../../../../src/components/Loaded.js";
 import { Page } from "../../../../src/components/Page.js";
 import { Scroller } from "../../../../src/components/Scroller.js";
@@ -9,13 +11,14 @@ import { GlyphButton } from "../../../../src/components/Tappable.js";
 import { GroupHeading, Type } from "../../../../src/components/Type.js";
 import { useNow } from "../../../../src/hooks/clock.js";
 import { useDeleteExam, useExamRecord, useExamSessions } from "../../../../src/hooks/exams.js";
-import { useMay } from "../../../../src/hooks/runtime.js";
+import { useMay, useSignedIn } from "../../../../src/hooks/runtime.js";
 import { useNames } from "../../../../src/hooks/school.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function OneExamScreen() {
   const { id } = useLocalSearchParams();
   const { say, moment } = useWording();
+  const { user } = useSignedIn();
   const router = useRouter();
   const now = useNow();
   const mayWrite = useMay("sessions.write");
@@ -65,6 +68,16 @@ export default function OneExamScreen() {
                 {exam.classIds.map(className).join(", ")}
               </Fact>
             </EdgeCard>
+            {(mayWrite || sessions.some((session) => supervisesOrMarks(user, session))) && (
+              <StepTiles
+                links={{
+                  key: `/exams/${id}/key`,
+                  scan: `/exams/${id}/scan`,
+                  results: `/exams/${id}/results`,
+                  report: `/reports?examId=${id}`,
+                }}
+              />
+            )}
             <GroupHeading>{say("exams.sessions")}</GroupHeading>
             {sessions.length === 0 && <Type variant="second">{say("exams.notScheduled")}</Type>}
             {sessions.map((session) => (

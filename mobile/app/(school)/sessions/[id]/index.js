@@ -1,6 +1,7 @@
-import { sessionStatus } from "@chalkbell/shared/sessions.js";
+import { sessionStatus, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { Across } from "../../../../src/components/Across.js";
+import { RecordCard } from "../../../../src/components/Cards.js";
 import { SessionCancelling } from "../../../../src/components/exams/SessionCancelling.js";
 import { SessionFacts } from "../../../../src/components/exams/SessionFacts.js";
 import { SessionSteps } from "../../../../src/components/exams/SessionSteps.js";
@@ -10,14 +11,16 @@ import { Page } from "../../../../src/components/Page.js";
 import { Scroller } from "../../../../src/components/Scroller.js";
 import { StatusTag } from "../../../../src/components/StatusTag.js";
 import { GlyphButton } from "../../../../src/components/Tappable.js";
+import { GroupHeading } from "../../../../src/components/Type.js";
 import { useNow } from "../../../../src/hooks/clock.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
-import { useMay } from "../../../../src/hooks/runtime.js";
+import { useMay, useSignedIn } from "../../../../src/hooks/runtime.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function SessionScreen() {
   const { id } = useLocalSearchParams();
   const { say, moment } = useWording();
+  const { user } = useSignedIn();
   const router = useRouter();
   const now = useNow();
   const mayWrite = useMay("sessions.write");
@@ -53,8 +56,17 @@ export default function SessionScreen() {
                 <StatusTag kind="devices" icon="tv" label={say("exams.examMode")} />
               )}
             </Across>
-            <SessionSteps session={session} />
+            {!session.cancelled && (mayWrite || supervisesOrMarks(user, session)) && (
+              <SessionSteps session={session} now={now} />
+            )}
+            <GroupHeading>{say("exams.details")}</GroupHeading>
             <SessionFacts session={session} />
+            <RecordCard
+              kind="neutral"
+              icon="document-text"
+              title={say("exams.openExam")}
+              onPress={() => router.push(`/exams/${session.examId}`)}
+            />
             {mayWrite && <SessionCancelling session={session} />}
           </Scroller>
         )}

@@ -1,0 +1,35 @@
+import { sessionStatus } from "@chalkbell/shared/sessions.js";
+import { dateIn } from "@chalkbell/shared/time.js";
+import { difference, zip } from "es-toolkit";
+
+export const dutyRoomId = (session, user) =>
+  session.duties.find((duty) => duty.supervisorId === user.id)?.roomId;
+
+/** Of a supervisor's sessions in time order: today's, and the next one if today's are over. */
+export function pressingDuties(sessions, now, timeZone) {
+  const live = sessions.filter((session) => !session.cancelled);
+  const next = live.find((session) => sessionStatus(session, now) !== "finished");
+  return live.filter(
+    (session) => session === next || dateIn(session.start, timeZone) === dateIn(now, timeZone),
+  );
+}
+
+/** Without the duties whose room or supervisor has left the session. */
+export const fittingDuties = ({ duties, roomIds, supervisorIds }) =>
+  duties.filter(
+    (duty) => roomIds.includes(duty.roomId) && supervisorIds.includes(duty.supervisorId),
+  );
+
+/** Pairs the rooms that have nobody with the supervisors who have no room. */
+export function filledDuties({ duties, roomIds, supervisorIds }) {
+  const emptyRooms = difference(
+    roomIds,
+    duties.map((duty) => duty.roomId),
+  );
+  const unposted = difference(
+    supervisorIds,
+    duties.map((duty) => duty.supervisorId),
+  );
+  const pairs = zip(emptyRooms, unposted).filter((pair) => pair.every(Boolean));
+  return [...duties, ...pairs.map(([roomId, supervisorId]) => ({ roomId, supervisorId }))];
+}
