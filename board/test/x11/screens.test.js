@@ -5,11 +5,12 @@ import { EXAM, LOCK, MESSAGE, NOTHING, NOW } from "../display/views.js";
 import {
   badgeOf,
   boardWithLesson,
+  displayFor,
   expectLockScreen,
   FAR_CORNER,
   tryToUse,
 } from "./support/board.js";
-import { MONITOR } from "./support/desktop.js";
+import { MONITOR, startDesktop } from "./support/desktop.js";
 import { openPopUp, WHITE } from "./support/programs.js";
 
 const LEFT = { x: 0, y: 0, width: 640, height: 720 };
@@ -50,8 +51,8 @@ describe("monitors", () => {
   });
 
   test("a monitor that is an X screen of its own is covered", async () => {
-    const serverOptions = ["-screen", "1", "640x360x24"];
-    const { desktop, display } = await boardWithLesson({ serverOptions });
+    const desktop = await startDesktop({ serverOptions: ["-screen", "1", "640x360x24"] });
+    const display = displayFor(desktop);
 
     await display.show(LOCK);
 

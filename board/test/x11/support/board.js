@@ -5,23 +5,29 @@ import { stageOf } from "../../../src/display/screens/layout.js";
 import { COLOURS } from "../../../src/display/screens/theme.js";
 import { NOW } from "../../display/views.js";
 import { MONITOR, startDesktop } from "./desktop.js";
-import { openLesson } from "./programs.js";
+import { desktopState, openLesson } from "./programs.js";
 
 export const FAR_CORNER = { x: MONITOR.width - 1, y: MONITOR.height - 1 };
 
-/** A desktop with a lesson on it, and the board's real display. */
-export async function boardWithLesson({ now = () => NOW, serverOptions } = {}) {
-  const desktop = await startDesktop({ serverOptions });
-  const lesson = await openLesson(desktop);
-  const display = openDisplay({ now, environment: desktop.environment });
+/** The board's real display, until the test ends. */
+export function displayFor({ environment }, now = () => NOW) {
+  const display = openDisplay({ now, environment });
   onTestFinished(display.close);
-  return { desktop, lesson, display };
+  return display;
+}
+
+export async function boardWithLesson({ now } = {}) {
+  const desktop = await startDesktop();
+  const lesson = await openLesson(desktop);
+  return { desktop, lesson, display: displayFor(desktop, now) };
 }
 
 /** Types a letter and touches the screen, and gives all the input that has reached the program. */
 export async function tryToUse(desktop, program) {
   await desktop.pressKeys("a");
   await desktop.click(badgeOf(MONITOR));
+  // The window manager sees a click first, and then passes it on.
+  await desktopState(desktop);
   return program.inputSoFar();
 }
 

@@ -43,8 +43,13 @@ export async function desktopState(desktop) {
   // The window manager works in order, so its answer to a request comes after any earlier key.
   const probe = client.AllocID();
   client.CreateWindow(probe, screen.root, 0, 0, 1, 1);
-  client.SendClientMessage(screen.root, probe, await atom("_NET_REQUEST_FRAME_EXTENTS"), 32, []);
-  await expect.poll(() => property(probe, "_NET_FRAME_EXTENTS")).toHaveLength(4);
+  const request = await atom("_NET_REQUEST_FRAME_EXTENTS");
+  function askWindowManager() {
+    // Repeated, since a request that comes as Openbox starts can lie unread until the next one.
+    client.SendClientMessage(screen.root, probe, request, 32, []);
+    return property(probe, "_NET_FRAME_EXTENTS");
+  }
+  await expect.poll(askWindowManager).toHaveLength(4);
 
   const state = {
     windows: await property(screen.root, "_NET_CLIENT_LIST"),
