@@ -39,12 +39,14 @@ export default [
   js.configs.recommended,
   {
     plugins: { "import-x": importX },
+    settings: { "import-x/ignore": ["node_modules"] },
     rules: {
       eqeqeq: ["error", "always", { null: "ignore" }],
       "no-nested-ternary": "error",
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
       "import-x/first": "error",
+      "import-x/named": "error",
       "import-x/no-duplicates": "error",
     },
   },

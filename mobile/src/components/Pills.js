@@ -8,9 +8,10 @@ import { Tappable } from "./Tappable.js";
 import { Type } from "./Type.js";
 
 /** A row of pills that scrolls sideways, out to the edges of a Scroller or CardList. */
-export function PillStrip({ children }) {
+export function PillStrip({ ref, children }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { followClasses } from "../exams/rosters.service.js";
+import { flagSeating, followClasses } from "../exams/rosters.service.js";
 import { findHolder, pageOf, requireLive, writeRecord } from "../references.js";
 import { deleteOrArchive } from "./removal.service.js";
 
@@ -29,6 +29,10 @@ export const saveStudent = (school, draft, id) =>
 
     const student = await writeRecord(students, id, draft);
     await followClasses(school, [student.classId, before?.classId].filter(Boolean));
+    if (student.needsFrontSeat && !before?.needsFrontSeat) {
+      const startsAfter = school.now().toISOString();
+      await flagSeating(school, { classIds: student.classId, startsAfter });
+    }
     return student;
   });
 

@@ -2,6 +2,10 @@ export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
   const entries = (sessionId, studentIds) =>
     from("rosterEntries").where({ sessionId }).whereRaw("student_id = ANY(?)", [studentIds]);
 
+  // As a join, this gets a poor plan until the database has statistics on a new school.
+  const className = () =>
+    from("classes").select("name").whereRaw("classes.id = roster_entries.class_id").as("className");
+
   return {
     /** The sessions' students in name order, each with the class that they sit the session in. */
     forSessions: async (sessionIds) =>
@@ -10,13 +14,9 @@ export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
           "students.institutionId": "rosterEntries.institutionId",
           "students.id": "rosterEntries.studentId",
         })
-        .join("classes", {
-          "classes.institutionId": "rosterEntries.institutionId",
-          "classes.id": "rosterEntries.classId",
-        })
         .whereIn("sessionId", sessionIds)
         .select("sessionId", "studentId", "rosterEntries.classId", "attendance")
-        .select("fullName", "number", "needsFrontSeat", "classes.name as className")
+        .select("fullName", "number", "needsFrontSeat", className())
         .orderBy(["fullName", "studentId"]),
 
     /** Takes `{ studentId, classId }` for each. */
