@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { openOutbox } from "./outbox.js";
+import { openPhotoQueue } from "./photo-queue.js";
 import { openQueryCache } from "./query-cache.js";
 import { readKey } from "./reads.js";
 
@@ -12,11 +13,13 @@ export async function openWorkspace({ phone, server, api, userId, reloadProfile 
     queryClient.setQueryData(readKey(`${path}/${record.id}`), record);
   }
   const outbox = await openOutbox({ storage: phone.storage, userId, api, onSaved });
+  const photoQueue = await openPhotoQueue({ phone, api, userId, outbox });
 
   function catchUp() {
     reloadProfile();
     queryClient.invalidateQueries();
     outbox.sync();
+    photoQueue.sync();
   }
 
   const stopWatchingServer = server.onReconnect(catchUp);
@@ -29,8 +32,9 @@ export async function openWorkspace({ phone, server, api, userId, reloadProfile 
     stopWatchingServer();
     foreground.remove();
     outbox.close();
+    photoQueue.close();
     closeCache();
   }
 
-  return { api, queryClient, outbox, catchUp, close };
+  return { api, queryClient, outbox, photoQueue, catchUp, close };
 }

@@ -1,0 +1,5 @@
+import { createStore } from "zustand";
+
+export async function openPhotoQueue() {
+  return { photos: createStore(() => []), sync() {}, close() {} };
+}
