@@ -6,63 +6,91 @@ import { drawDesk, drawLight } from "./scene.js";
 // A prime, so that the grain does not repeat down the photo's columns.
 const GRAIN_LENGTH = 10_007;
 
-function colourAt({ rgb, width }, x, y, channel) {
-  const [right, down] = [x - (x | 0), y - (y | 0)];
-  const at = 3 * ((y | 0) * width + (x | 0)) + channel;
-  const below = at + 3 * width;
-  return (
-    (rgb[at] * (1 - right) + rgb[at + 3] * right) * (1 - down) +
-    (rgb[below] * (1 - right) + rgb[below + 3] * right) * down
-  );
+// The page bends so little over this many pixels that it can be taken as straight.
+const RUN = 16;
+
+/** From a pixel of the photo to one of the printed page. */
+function viewOf(page, conditions, chance) {
+  const pose = posePage(conditions, chance);
+  const curled = curlPage(conditions.curl, chance);
+  const zoom = page.pixelsPerMm / conditions.printScale;
+  return (pixel) => {
+    const { x, y } = curled(toPhoto(pose, pixel));
+    return { x: page.width / 2 + x * zoom, y: page.height / 2 + y * zoom };
+  };
 }
 
-function expose({ page, desk, light }, conditions, chance) {
-  const { width, height, printScale, exposure, warmth } = conditions;
-  const pose = posePage(conditions, chance);
-  const { push, heightAt } = curlPage(conditions.curl, chance);
-  const tint = [1, 1 - 0.15 * warmth, 1 - 0.4 * warmth].map((share) => (share * exposure) / 255);
-  const [halfWidth, halfHeight] = [page.width / 2 - 1, page.height / 2 - 1];
-  const pixels = new Uint8Array(3 * width * height);
+/** Paints the pixels of `scene` from index `at` with the page between two of its points. */
+function paintRun(scene, { at, length, from, to }, { rgb, width, height }, border) {
+  for (let step = 0; step < length; step += 1) {
+    const x = from.x + ((to.x - from.x) * step) / length;
+    const y = from.y + ((to.y - from.y) * step) / length;
+    if (x < -border || y < -border || x > width + border || y > height + border) continue;
 
-  for (let at = 0; at < width * height; at += 1) {
-    const flat = toPhoto(pose, { x: at % width, y: (at / width) | 0 });
-    const lift = heightAt(flat.x, flat.y);
-    const x = (flat.x + push.x * lift) * page.pixelsPerMm;
-    const y = (flat.y + push.y * lift) * page.pixelsPerMm;
-    const reach = Math.max(Math.abs(x) / halfWidth, Math.abs(y) / halfHeight);
-
+    const isPrinted = x >= 0 && y >= 0 && x < width - 1 && y < height - 1;
+    const right = x - (x | 0);
+    const down = y - (y | 0);
     for (let channel = 0; channel < 3; channel += 1) {
-      let colour = reach < 1 ? 255 : desk[4 * at + channel];
-      if (reach < printScale) {
-        colour = colourAt(page, halfWidth + x / printScale, halfHeight + y / printScale, channel);
-      }
-      pixels[3 * at + channel] = colour * light[at] * tint[channel];
+      const above = 3 * ((y | 0) * width + (x | 0)) + channel;
+      const below = above + 3 * width;
+      scene[3 * (at + step) + channel] = isPrinted
+        ? (rgb[above] * (1 - right) + rgb[above + 3] * right) * (1 - down) +
+          (rgb[below] * (1 - right) + rgb[below + 3] * right) * down +
+          0.5
+        : 255;
     }
   }
-  return pixels;
 }
 
-function withGrain(pixels, deviation, { between }) {
-  const sample = () => deviation * (between(-1, 1) + between(-1, 1) + between(-1, 1));
-  const grain = Int8Array.from({ length: GRAIN_LENGTH }, () => Math.round(sample()));
-  const result = new Uint8ClampedArray(pixels.length);
-  for (let at = 0; at < pixels.length; at += 1) result[at] = pixels[at] + grain[at % GRAIN_LENGTH];
-  return result;
+function layPage(scene, page, conditions, chance) {
+  const { width, height, printScale } = conditions;
+  const view = viewOf(page, conditions, chance);
+  const border = (page.width * (1 / printScale - 1)) / 2;
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += RUN) {
+      const length = Math.min(RUN, width - x);
+      const run = {
+        at: y * width + x,
+        length,
+        from: view({ x, y }),
+        to: view({ x: x + length, y }),
+      };
+      paintRun(scene, run, page, border);
+    }
+  }
+}
+
+function expose(scene, light, { exposure, warmth, grain }, { between }) {
+  const tint = Float32Array.of(1, 1 - 0.15 * warmth, 1 - 0.4 * warmth).map(
+    (share) => (share * exposure) / 255,
+  );
+  const noise = Float32Array.from(
+    { length: GRAIN_LENGTH },
+    () => grain * (between(-1, 1) + between(-1, 1) + between(-1, 1)),
+  );
+  const exposed = new Uint8ClampedArray(scene.length);
+  for (let pixel = 0; pixel < light.length; pixel += 1) {
+    for (let channel = 0; channel < 3; channel += 1) {
+      const at = 3 * pixel + channel;
+      exposed[at] = scene[at] * light[pixel] * tint[channel] + noise[pixel % GRAIN_LENGTH];
+    }
+  }
+  return exposed;
 }
 
 /** A JPEG of the page on a desk. See conditions.js for what can go wrong with it. */
 export async function photograph(page, conditions, chance) {
-  const { width, height, shadow, blur, grain, quality } = conditions;
+  const { width, height, shadow, blur, quality } = conditions;
   const raw = { width, height, channels: 3 };
-  const desk = await drawDesk({ width, height }, chance);
-  const light = await drawLight({ width, height }, shadow, chance);
+  const scene = await drawDesk({ width, height }, chance);
+  layPage(scene, page, conditions, chance);
 
-  const exposed = expose({ page, desk, light }, conditions, chance);
-  const blurred = await sharp(exposed, { raw })
+  const blurred = await sharp(scene, { raw })
     .blur({ sigma: blur, minAmplitude: 0.05 })
     .raw()
     .toBuffer();
-  return sharp(withGrain(blurred, grain, chance), { raw })
+  const light = await drawLight({ width, height }, shadow, chance);
+  return sharp(expose(blurred, light, conditions, chance), { raw })
     .jpeg({ quality })
     .toBuffer();
 }

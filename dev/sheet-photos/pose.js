@@ -48,8 +48,9 @@ export function posePage({ width, height, turn, tilt, fill }, { between }) {
 export function curlPage(curl, { between }) {
   const along = turned({ x: (2 * Math.PI) / between(250, 600), y: 0 }, between(0, 360));
   const phase = between(0, 2 * Math.PI);
-  return {
-    push: turned({ x: curl, y: 0 }, between(0, 360)),
-    heightAt: (x, y) => Math.sin(along.x * x + along.y * y + phase),
+  const push = turned({ x: curl, y: 0 }, between(0, 360));
+  return ({ x, y }) => {
+    const lift = Math.sin(along.x * x + along.y * y + phase);
+    return { x: x + push.x * lift, y: y + push.y * lift };
   };
 }

@@ -20,6 +20,7 @@ export function drawDesk(size, { between, pick }) {
     ...range(40).map(grain),
     ...range(6).map(() => ring(between(0.5, 2))),
   ])
+    .removeAlpha()
     .raw()
     .toBuffer();
 }

@@ -1,12 +1,13 @@
 import { groupBy, median, minBy, sumBy } from "es-toolkit";
 import { cornersOf } from "../print/answer-sheets/layout.js";
+import { BLACK } from "./filters.js";
 import { fitBlock } from "./fit-block.js";
 import { RADIUS } from "./flat-grid.js";
 import { centreOf, distanceBetween } from "./geometry.js";
-import { ringGauge } from "./rings.js";
+import { RingGauge } from "./rings.js";
 
-const FAINTEST_RING = 0.03;
-const SHARE_OF_USUAL_INK = 0.45;
+const FAINTEST_RING = 0.03 * BLACK;
+const SHARE_OF_USUAL_INK = 0.3;
 const MAX_SURPRISE = 0.75 * RADIUS;
 
 /** The shift that the nearest anchors suggest for this place. */
@@ -20,14 +21,20 @@ function expectedShift(anchors, place) {
 /** The rows at their fitted places, each with how crisp its block is and whether it shows whole. */
 function inspect(grid, rings, rows, fitted) {
   const hollow = fitted.map(grid.indexOf).filter((at) => rings.hollowness(at) > FAINTEST_RING);
-  const crispness = median(hollow.map(rings.hollowness));
-  const leastInk = SHARE_OF_USUAL_INK * median(hollow.map(rings.ink));
-  const shows = (bubble) => hollow.length > 1 && rings.ink(grid.indexOf(bubble)) > leastInk;
+  const crispness = median([0, ...hollow.map((at) => rings.hollowness(at))]) / BLACK;
+  const leastInk = SHARE_OF_USUAL_INK * median(hollow.map((at) => rings.ink(at)));
+  const shows = (bubble) => hollow.length > 1 && rings.isUnbroken(grid.indexOf(bubble), leastInk);
 
   const remaining = [...fitted];
   return rows.map((row) => {
     const bubbles = remaining.splice(0, row.bubbles.length);
-    return { ...row, bubbles, crispness, isHidden: !bubbles.every(shows) };
+    return {
+      no: row.no,
+      choices: row.choices,
+      bubbles,
+      crispness,
+      isHidden: !bubbles.every(shows),
+    };
   });
 }
 
@@ -36,7 +43,7 @@ function inspect(grid, rings, rows, fitted) {
  * Gives the rows with their bubbles moved, and `isHidden` where a printed ring is not in its place.
  */
 export function alignRows(grid, frame) {
-  const rings = ringGauge(grid);
+  const rings = new RingGauge(grid);
   const anchors = cornersOf(frame).map((corner) => ({
     place: grid.fromPage(corner),
     shift: { x: 0, y: 0 },

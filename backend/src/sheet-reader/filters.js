@@ -1,77 +1,100 @@
-// These treat an image as one long line of pixels, which keeps their loops quick. Its left and
-// right edges bleed into each other, so callers leave a margin round what they need.
+// These treat an image as one long line of whole numbers, which keeps their loops quick. Its left
+// and right edges bleed into each other, so callers leave a margin round what they need.
 
-/** Averages each value with its eight neighbours `reach` pixels away. */
-export function soften(values, width, reach = 1) {
-  function averageAlong(source, stride) {
-    const result = source.slice();
-    for (let at = stride; at < source.length - stride; at += 1) {
-      result[at] = (source[at - stride] + source[at] + source[at + stride]) * (1 / 3);
-    }
-    return result;
+/** The darkness of black. That of bare paper is 0. */
+export const BLACK = 1024;
+
+/** Averages each value with the eight round it. */
+export function soften(values, width) {
+  const result = new Int16Array(values.length);
+  const end = values.length - width;
+  let left = 0;
+  let middle = 0;
+  for (let at = width; at < end; at += 1) {
+    const right = values[at - width] + values[at] + values[at + width];
+    result[at - 1] = ((left + middle + right) / 9) | 0;
+    left = middle;
+    middle = right;
   }
-  return averageAlong(averageAlong(values, reach), reach * width);
+  return result;
 }
 
-function halve({ pixels, width, height }) {
-  const half = { width: width >> 1, height: height >> 1 };
-  const halved = new Uint8Array(half.width * half.height);
-  for (let y = 0; y < half.height; y += 1) {
-    for (let x = 0; x < half.width; x += 1) {
-      const at = 2 * (y * width + x);
-      const sum = pixels[at] + pixels[at + 1] + pixels[at + width] + pixels[at + width + 1];
-      halved[y * half.width + x] = (sum + 2) >> 2;
+function sumsOfNine({ pixels, width }, smallWidth, smallHeight) {
+  const sums = new Int16Array(smallWidth * smallHeight);
+  for (let y = 0; y < 3 * smallHeight; y += 1) {
+    const line = ((y / 3) | 0) * smallWidth;
+    for (let x = 0; x < smallWidth; x += 1) {
+      const at = y * width + 3 * x;
+      sums[line + x] += pixels[at] + pixels[at + 1] + pixels[at + 2];
     }
   }
-  return { pixels: halved, ...half };
+  return sums;
 }
 
 // Math.max branches, and on a noisy photo the processor guesses that branch wrong half the time.
 const larger = (a, b) => a - ((a - b) & ((a - b) >> 31));
 
-function spreadLight(pixels, stride) {
-  const result = pixels.slice();
-  for (let at = stride; at < pixels.length - stride; at += 1) {
-    result[at] = larger(larger(pixels[at - stride], pixels[at]), pixels[at + stride]);
+/** Raises each value to the largest in the square of nine by nine round it. */
+function spreadLargest(values, width) {
+  for (const stride of [1, 3, width, 3 * width]) {
+    const before = values.slice();
+    const end = values.length - stride;
+    for (let at = stride; at < end; at += 1) {
+      values[at] = larger(larger(before[at - stride], before[at]), before[at + stride]);
+    }
   }
-  return result;
 }
 
-function negative(pixels) {
-  const result = new Uint8Array(pixels.length);
-  for (let at = 0; at < pixels.length; at += 1) result[at] = 255 - pixels[at];
-  return result;
+function negate(values) {
+  for (let at = 0; at < values.length; at += 1) values[at] = 0 - values[at];
 }
 
 /**
- * The image at half size, without whatever is dark and under 26 pixels across. Light is spread and
- * then drawn back (a morphological closing), which leaves the edge of a shadow where it was.
+ * Wipes out whatever is dark and under nine values across. Light is spread and then drawn back
+ * (a morphological closing), which leaves the edge of a shadow where it was.
  */
-function barePaper(image) {
-  const { pixels, width, height } = halve(image);
-  const strides = [1, 2, 3].flatMap((step) => [step, step * width]);
-  const spread = (source) => strides.reduce(spreadLight, source);
-  return { pixels: negative(spread(negative(spread(pixels)))), width, height };
+function wipeInk(values, width) {
+  spreadLargest(values, width);
+  negate(values);
+  spreadLargest(values, width);
+  negate(values);
 }
 
-/** Each pixel's darkness against the paper near it, from 0 for bare paper to 1 for black. */
-export function darknessOf(image) {
-  const { pixels, width, height } = image;
-  const { pixels: paper, width: paperWidth } = barePaper(image);
-  const darkness = new Float32Array(pixels.length);
-
-  for (let y = 1; y < height - 2; y += 1) {
-    const upper = ((y - 1) >> 1) * paperWidth;
-    const lowerShare = y % 2 === 1 ? 1 : 3;
-    for (let x = 1; x < width - 2; x += 1) {
-      // Each pixel lies a quarter or three quarters of the way between two of the paper's.
-      const at = upper + ((x - 1) >> 1);
-      const rightShare = 3 - 2 * (x & 1);
-      const left = paper[at] * (4 - lowerShare) + paper[at + paperWidth] * lowerShare;
-      const right = paper[at + 1] * (4 - lowerShare) + paper[at + 1 + paperWidth] * lowerShare;
-      const level = (left * (4 - rightShare) + right * rightShare) / 16;
-      darkness[y * width + x] = (level - pixels[y * width + x]) / (level + 1);
+/** Undoes sumsOfNine, blending each pixel from the four sums nearest to it. */
+function enlarge(sums, smallWidth, { width, height }) {
+  const pixels = new Uint8Array(width * height);
+  const lastLine = (3 * sums.length) / smallWidth - 2;
+  for (let y = 1; y < lastLine; y += 1) {
+    const above = (((y - 1) / 3) | 0) * smallWidth;
+    const down = (y - 1) % 3;
+    let left = sums[above] * (3 - down) + sums[above + smallWidth] * down;
+    for (let x = 1; x < smallWidth; x += 1) {
+      const right = sums[above + x] * (3 - down) + sums[above + x + smallWidth] * down;
+      const at = y * width + 3 * x;
+      pixels[at - 2] = ((3 * left) / 81) | 0;
+      pixels[at - 1] = ((2 * left + right) / 81) | 0;
+      pixels[at] = ((left + 2 * right) / 81) | 0;
+      left = right;
     }
+  }
+  return pixels;
+}
+
+/** How bright each pixel would be with nothing on the paper that is under 27 pixels across. */
+export function barePaper(image) {
+  const smallWidth = (image.width / 3) | 0;
+  const sums = sumsOfNine(image, smallWidth, (image.height / 3) | 0);
+  wipeInk(sums, smallWidth);
+  return enlarge(sums, smallWidth, image);
+}
+
+// Saves a division for each pixel. The last eight bits are a fraction.
+const BLACK_OVER = Int32Array.from({ length: 256 }, (_value, level) => (BLACK << 8) / (level + 1));
+
+export function darknessAgainst(paper, pixels) {
+  const darkness = new Int16Array(pixels.length);
+  for (let at = 0; at < pixels.length; at += 1) {
+    darkness[at] = ((paper[at] - pixels[at]) * BLACK_OVER[paper[at]]) >> 8;
   }
   return darkness;
 }

@@ -1,11 +1,9 @@
-import { range, sumBy } from "es-toolkit";
-
-const squareOf = (reach) =>
-  range(-reach, reach + 1).flatMap((y) => range(-reach, reach + 1).map((x) => ({ x, y })));
+import { distanceBetween, pixelsWithin } from "./geometry.js";
 
 // Under half the distance between rows, so that the search cannot settle on the next one.
-const BLOCK_SHIFTS = squareOf(7);
-const BUBBLE_SHIFTS = squareOf(2);
+// Every other pixel is enough, since bending takes up the rest.
+const BLOCK_SHIFTS = pixelsWithin(7.7).filter(({ x, y }) => (x + y) % 2 === 0);
+const REACH = 2;
 
 // Keeps a block of one or two rows from being stretched on little evidence.
 const STIFFNESS = 20;
@@ -26,16 +24,20 @@ function slide(grid, rings, bubbles) {
   return bubbles.map((bubble) => moved(bubble, best.shift));
 }
 
-/** Which way the bubble's own ring lies from it. A ring that is not seen has no weight. */
+/** Which way the bubble's own ring lies from it. A ring that is not seen has next to no weight. */
 function pullOn(grid, rings, bubble) {
   const centre = grid.indexOf(bubble);
-  let [x, y, total] = [0, 0, Number.EPSILON];
-  for (const shift of BUBBLE_SHIFTS) {
-    const hollowness = rings.hollowness(centre + shift.y * grid.width + shift.x);
-    const weight = hollowness * hollowness;
-    x += weight * shift.x;
-    y += weight * shift.y;
-    total += weight;
+  let x = 0;
+  let y = 0;
+  let total = 1;
+  for (let down = -REACH; down <= REACH; down += 1) {
+    for (let across = -REACH; across <= REACH; across += 1) {
+      const hollowness = rings.hollowness(centre + down * grid.width + across);
+      const weight = hollowness * hollowness;
+      x += weight * across;
+      y += weight * down;
+      total += weight;
+    }
   }
   return {
     bubble,
@@ -45,26 +47,48 @@ function pullOn(grid, rings, bubble) {
   };
 }
 
+function weightedMean(pulls) {
+  const sum = { weight: 0, bubbleX: 0, bubbleY: 0, pullX: 0, pullY: 0 };
+  for (const { weight, bubble, x, y } of pulls) {
+    sum.weight += weight;
+    sum.bubbleX += weight * bubble.x;
+    sum.bubbleY += weight * bubble.y;
+    sum.pullX += weight * x;
+    sum.pullY += weight * y;
+  }
+  return {
+    middle: { x: sum.bubbleX / sum.weight, y: sum.bubbleY / sum.weight },
+    shift: { x: sum.pullX / sum.weight, y: sum.pullY / sum.weight },
+  };
+}
+
+/** How the pull grows with each bubble's distance from the middle, by least squares. */
+function slopeOf(pulls, distances) {
+  let x = 0;
+  let y = 0;
+  let spread = 0;
+  for (let index = 0; index < pulls.length; index += 1) {
+    const pull = pulls[index];
+    x += pull.weight * distances[index] * pull.x;
+    y += pull.weight * distances[index] * pull.y;
+    spread += pull.weight * (distances[index] * distances[index] + STIFFNESS);
+  }
+  return { x: x / spread, y: y / spread };
+}
+
 /** Shifts, stretches and shears the block as one, so that marked bubbles follow the empty ones. */
 function bend(grid, rings, bubbles) {
   const pulls = bubbles.map((bubble) => pullOn(grid, rings, bubble));
-  const totalWeight = sumBy(pulls, (pull) => pull.weight);
-  const average = (valueOf) => sumBy(pulls, (pull) => pull.weight * valueOf(pull)) / totalWeight;
-  const middle = { x: average((pull) => pull.bubble.x), y: average((pull) => pull.bubble.y) };
-  const across = (bubble) => bubble.x - middle.x;
-  const down = (bubble) => bubble.y - middle.y;
+  const { middle, shift } = weightedMean(pulls);
+  const across = bubbles.map((bubble) => bubble.x - middle.x);
+  const down = bubbles.map((bubble) => bubble.y - middle.y);
+  const perAcross = slopeOf(pulls, across);
+  const perDown = slopeOf(pulls, down);
 
-  function planeThrough(valueOf) {
-    const level = average(valueOf);
-    const slope = (along) =>
-      average((pull) => along(pull.bubble) * valueOf(pull)) /
-      (average((pull) => along(pull.bubble) ** 2) + STIFFNESS);
-    const [perX, perY] = [slope(across), slope(down)];
-    return (bubble) => level + perX * across(bubble) + perY * down(bubble);
-  }
-  const shiftX = planeThrough((pull) => pull.x);
-  const shiftY = planeThrough((pull) => pull.y);
-  return bubbles.map((bubble) => moved(bubble, { x: shiftX(bubble), y: shiftY(bubble) }));
+  return bubbles.map(({ x, y }, index) => ({
+    x: x + shift.x + perAcross.x * across[index] + perDown.x * down[index],
+    y: y + shift.y + perAcross.y * across[index] + perDown.y * down[index],
+  }));
 }
 
 /** Moves a block's bubbles on to their printed rings, which lie about `expected` away. */
@@ -74,6 +98,8 @@ export function fitBlock(grid, rings, bubbles, expected) {
     rings,
     bubbles.map((bubble) => moved(bubble, expected)),
   );
-  // The first bend brings the rings at the block's edges within reach of the second.
-  return bend(grid, rings, bend(grid, rings, slid));
+  const bent = bend(grid, rings, slid);
+  // A bubble that moved far may have had part of its ring out of reach.
+  const movedFar = bent.some((bubble, index) => distanceBetween(bubble, slid[index]) > REACH / 2);
+  return movedFar ? bend(grid, rings, bent) : bent;
 }

@@ -1,4 +1,4 @@
-import { darknessOf } from "./filters.js";
+import { barePaper, darknessAgainst } from "./filters.js";
 import { boxAround } from "./geometry.js";
 import { perspectiveOf, straighten } from "./perspective.js";
 
@@ -6,7 +6,7 @@ import { perspectiveOf, straighten } from "./perspective.js";
 export const RADIUS = 6;
 
 // Room for the grid to have shifted, with paper beyond it to judge darkness against.
-const MARGIN_IN_RADII = 5;
+const MARGIN_IN_RADII = 5.5;
 
 /**
  * The part of the photo that holds the bubbles, straightened and evenly lit, with the layout's
@@ -21,14 +21,15 @@ export function flattenGrid({ photo, corners, layout }) {
   );
   const scale = RADIUS / layout.bubbleRadius;
   const image = straighten(photo, perspectiveOf(layout.frame, corners), box, scale);
+  const paper = barePaper(image);
 
   const fromPage = ({ x, y }) => ({ x: (x - box.left) * scale, y: (y - box.top) * scale });
-  const indexOf = ({ x, y }) => Math.round(y) * image.width + Math.round(x);
+  const indexOf = ({ x, y }) => (Math.round(y) * image.width + Math.round(x)) | 0;
 
   return {
-    darkness: darknessOf(image),
+    paper,
+    darkness: darknessAgainst(paper, image.pixels),
     width: image.width,
-    height: image.height,
     pitch: { x: layout.pitch.x * scale, y: layout.pitch.y * scale },
     rows: rows.map(({ no, block, bubbles }) => ({
       no,
@@ -40,6 +41,6 @@ export function flattenGrid({ photo, corners, layout }) {
     toPage: ({ x, y }) => ({ x: box.left + x / scale, y: box.top + y / scale }),
     indexOf,
     /** What to add to a pixel's index to reach each of these points about it. */
-    offsetsOf: (points) => Int32Array.from(points, indexOf),
+    offsetsOf: (points) => points.map(indexOf),
   };
 }

@@ -14,6 +14,14 @@ export const pointsAround = (count, radius = 1) =>
     y: radius * Math.sin((2 * Math.PI * step) / count),
   }));
 
+/** The whole-numbered points inside a circle about the origin. */
+export function pixelsWithin(radius) {
+  const steps = range(-Math.floor(radius), Math.floor(radius) + 1);
+  return steps
+    .flatMap((y) => steps.map((x) => ({ x, y })))
+    .filter(({ x, y }) => Math.hypot(x, y) < radius);
+}
+
 /** The smallest rectangle that holds the points, grown on each side by `margin.x` or `margin.y`. */
 export function boxAround(points, margin) {
   const xs = points.map((point) => point.x);

@@ -1,88 +1,80 @@
-import { range } from "es-toolkit";
-import { RADIUS } from "./flat-grid.js";
-
-function pointsBetween(inner, outer) {
-  const steps = range(-2 * RADIUS, 2 * RADIUS + 1);
-  return steps
-    .flatMap((y) => steps.map((x) => ({ x, y })))
-    .filter(({ x, y }) => Math.hypot(x, y) >= inner * RADIUS && Math.hypot(x, y) < outer * RADIUS);
-}
-
-const INSIDE = pointsBetween(0, 0.7);
-const RIM = pointsBetween(0.7, 1.4);
-const QUARTER = Math.round(INSIDE.length / 4);
+import { clamp } from "es-toolkit";
+import { BubbleLens, INSIDE } from "./bubble-lens.js";
+import { LIKELY_MARK } from "./judge-marks.js";
 
 const DARKEST_EMPTY = 0.2;
-const SPREAD_OF_EMPTIES = 0.03;
+const SPREAD_OF_EMPTIES = 0.05;
 
-// Blur pales a tick until it is no darker than an erasure, but a stroke stays uneven where a smudge
-// is flat. So unevenness, beyond what the grain of a photo gives, counts towards a mark.
-const GRAIN = 0.08;
-const WEIGHT_OF_UNEVENNESS = 1;
+// In strength: what the unevenness of a smudge can reach, and the most grain that hides no tick.
+const SMUDGE = 0.36;
+const HARMLESS_GRAIN = 0.44;
+const PEAK_OVER_USUAL_GRAIN = 1.3;
 
-function meanAt(darkness, centre, offsets) {
-  let sum = 0;
-  for (let index = 0; index < offsets.length; index += 1) sum += darkness[centre + offsets[index]];
-  return sum / offsets.length;
+const CRISPNESS_IN_FOCUS = 0.28;
+const WEIGHT_IN_FOCUS = 7;
+
+// A speck of toner is as uneven as a tick, but holds far less ink.
+const MOST_STROKES_PER_FILL = 3.5;
+
+/** The standard deviation of what a bubble holds beyond an empty one. */
+function unevennessOf({ pixels }, emptyPixels) {
+  let [sum, squares] = [0, 0];
+  for (let index = 0; index < pixels.length; index += 1) {
+    const extra = pixels[index] - emptyPixels[index];
+    sum += extra;
+    squares += extra * extra;
+  }
+  return Math.sqrt(Math.max(0, squares - (sum * sum) / pixels.length) / pixels.length);
 }
 
-function meanOfQuarter(sorted, start) {
-  let sum = 0;
-  for (let index = start; index < start + QUARTER; index += 1) sum += sorted[index];
-  return sum / QUARTER;
-}
-
-/** How an unmarked bubble looks in this photo, where blur smears its ring inwards. */
-function emptyLook({ darkness }, centres, { inside, rim }) {
-  const levels = Float32Array.from(centres, (centre) => meanAt(darkness, centre, inside));
-  const lowerQuartile = levels.toSorted()[levels.length >> 2];
+/** How an unmarked bubble looks in this photo, with its grain, and its ring smeared inwards. */
+function emptyLook(lens, looks) {
+  const lowerQuartile = Float32Array.from(looks, (look) => look.level).sort()[looks.length >> 2];
   const limit = Math.min(lowerQuartile + SPREAD_OF_EMPTIES, DARKEST_EMPTY);
-  const empties = centres.filter((_centre, index) => levels[index] <= limit);
-  const usualAt = (offset) => (empties.length > 0 ? meanAt(darkness, offset, empties) : 0);
+  const empties = looks.filter((look) => look.level <= limit);
+  const usual = (valueOf) => empties.reduce((sum, look) => sum + valueOf(look) / empties.length, 0);
+  const pixels = new Float64Array(INSIDE.length);
+  for (const look of empties) {
+    for (let index = 0; index < pixels.length; index += 1) {
+      pixels[index] += look.pixels[index] / empties.length;
+    }
+  }
   return {
-    inside: Float32Array.from(inside, usualAt),
-    rim: rim.reduce((sum, offset) => sum + usualAt(offset), 0) / rim.length,
+    pixels,
+    level: usual((look) => look.level),
+    rim: usual((look) => lens.rimLevel(look.bubble)),
+    unevenness: usual((look) => unevennessOf(look, pixels)),
   };
 }
 
 /**
- * Gives each row its `marks`, one for each bubble, in darkness beyond that of an empty one:
- *   strength  how much it looks marked
- *   rim       what lies on and just outside its ring
- *   around    what lies on the paper between it and its neighbours
+ * Gives each row its `marks`, one for each bubble, whose `strength` says how much it looks marked.
+ * A tick is no darker on average than an erasure, but it is uneven where a smudge is flat. So
+ * unevenness counts towards a mark, and the more so where blur has flattened it.
  */
 export function measureMarks(grid, rows) {
-  const { darkness, pitch } = grid;
-  const inside = grid.offsetsOf(INSIDE);
-  const rim = grid.offsetsOf(RIM);
-  const between = [-0.5, 0.5].flatMap((down) =>
-    [-0.5, 0.5].map((across) => grid.indexOf({ x: across * pitch.x, y: down * pitch.y })),
-  );
-  const centres = grid.offsetsOf(rows.flatMap((row) => (row.isHidden ? [] : row.bubbles)));
-  const empty = emptyLook(grid, centres, { inside, rim });
-  const levels = new Float32Array(inside.length);
+  const lens = new BubbleLens(grid);
+  const looks = rows.map((row) => row.bubbles.map((bubble) => lens.look(bubble)));
+  const empty = emptyLook(lens, looks.filter((_look, index) => !rows[index].isHidden).flat());
 
-  function measure(centre, choice) {
-    for (let index = 0; index < inside.length; index += 1) {
-      const usual = empty.inside[index];
-      levels[index] = (darkness[centre + inside[index]] - usual) / (1 - usual);
-    }
-    levels.sort();
-    const darkest = meanOfQuarter(levels, levels.length - QUARTER);
-    const lightest = Math.max(0, meanOfQuarter(levels, 0));
-    const [, secondDarkest] = between
-      .map((offset) => darkness[centre + offset])
-      .sort((a, b) => b - a);
-    return {
-      choice,
-      strength: darkest + WEIGHT_OF_UNEVENNESS * Math.max(0, darkest - lightest - GRAIN),
-      rim: meanAt(darkness, centre, rim) - empty.rim,
-      around: secondDarkest,
-    };
-  }
+  return rows.map((row, index) => {
+    const { no, choices, crispness = CRISPNESS_IN_FOCUS } = row;
+    const weight = WEIGHT_IN_FOCUS * clamp(CRISPNESS_IN_FOCUS / crispness, 1, 2);
+    const grain = weight * PEAK_OVER_USUAL_GRAIN * empty.unevenness;
+    const allowance = Math.hypot(SMUDGE, grain);
 
-  return rows.map((row) => ({
-    ...row,
-    marks: row.bubbles.map((bubble, index) => measure(grid.indexOf(bubble), row.choices[index])),
-  }));
+    const marks = looks[index].map((look, place) => {
+      const fill = (look.level - empty.level) / (1 - empty.level);
+      const strokes = weight * unevennessOf(look, empty.pixels) - allowance;
+      const strength = fill + Math.max(0, Math.min(strokes, MOST_STROKES_PER_FILL * fill));
+      return {
+        choice: choices[place],
+        strength,
+        rim: lens.rimLevel(look.bubble) - empty.rim,
+        mayBeOverlaid: strength >= LIKELY_MARK && lens.mayBeOverlaid(look),
+      };
+    });
+    const isHidden = row.isHidden || marks.some((mark) => mark.mayBeOverlaid);
+    return { no, marks, isHidden, isGrainy: grain > HARMLESS_GRAIN };
+  });
 }

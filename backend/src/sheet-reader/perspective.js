@@ -42,23 +42,48 @@ export function brightnessAt({ pixels, width, height }, x, y) {
   return upper + (lower - upper) * (y - line);
 }
 
-/** A rectangle of the page as if seen from straight above, at `scale` pixels a unit. */
-export function straighten(photo, { a, b, c, d, e, f, g, h, i }, box, scale) {
-  const width = Math.round(box.width * scale);
-  const height = Math.round(box.height * scale);
-  const pixels = new Uint8Array(width * height);
-  const { left, top } = box;
-  const step = 1 / scale;
+// Perspective is as good as even over this many pixels.
+const RUN = 16;
+const UNIT = 1 << 16;
 
-  for (let line = 0; line < height; line += 1) {
-    const y = top + line * step;
-    for (let column = 0; column < width; column += 1) {
-      const x = left + column * step;
-      const nearness = 1 / (g * x + h * y + i);
-      const photoX = (a * x + b * y + c) * nearness;
-      const photoY = (d * x + e * y + f) * nearness;
-      pixels[line * width + column] = brightnessAt(photo, photoX, photoY) + 0.5;
+/** As brightnessAt for each pixel of a run, but in fixed point, which is several times faster. */
+function copyRun({ pixels, width, height }, path, run, target, start, end) {
+  let x = path.xs[run];
+  let y = path.ys[run];
+  const stepX = ((path.xs[run + 1] - x) / RUN) | 0;
+  const stepY = ((path.ys[run + 1] - y) / RUN) | 0;
+
+  for (let index = start; index < end; index += 1, x += stepX, y += stepY) {
+    if (x < 0 || y < 0 || x >> 16 >= width - 1 || y >> 16 >= height - 1) continue;
+    const at = (y >> 16) * width + (x >> 16);
+    const right = (x >> 8) & 255;
+    const down = (y >> 8) & 255;
+    const upper = pixels[at] * (256 - right) + pixels[at + 1] * right;
+    const lower = pixels[at + width] * (256 - right) + pixels[at + width + 1] * right;
+    target[index] = (upper * (256 - down) + lower * down) >> 16;
+  }
+}
+
+/** A rectangle of the page as if seen from straight above, at `scale` pixels a unit. */
+export function straighten(photo, perspective, box, scale) {
+  const width = Math.round(box.width * scale) | 0;
+  const height = Math.round(box.height * scale) | 0;
+  const pixels = new Uint8Array(width * height);
+  const runs = Math.ceil(width / RUN);
+  const path = { xs: new Int32Array(runs + 1), ys: new Int32Array(runs + 1) };
+
+  function copyLine(line) {
+    const y = box.top + line / scale;
+    for (let run = 0; run <= runs; run += 1) {
+      const point = toPhoto(perspective, { x: box.left + (run * RUN) / scale, y });
+      path.xs[run] = point.x * UNIT;
+      path.ys[run] = point.y * UNIT;
+    }
+    for (let run = 0; run < runs; run += 1) {
+      const start = line * width + run * RUN;
+      copyRun(photo, path, run, pixels, start, Math.min(start + RUN, (line + 1) * width));
     }
   }
+  for (let line = 0; line < height; line += 1) copyLine(line);
   return { pixels, width, height };
 }

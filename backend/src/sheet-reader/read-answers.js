@@ -9,14 +9,20 @@ import { measureMarks } from "./measure-marks.js";
 import { perspectiveOf, straighten } from "./perspective.js";
 
 // Where the printed rings are fainter than this, a thin tick could vanish altogether.
-const LEAST_CRISPNESS = 0.06;
+const LEAST_CRISPNESS = 0.07;
 const CROP_PIXELS_PER_MM = 6;
 
-function refuseUnlessTrusted(rows) {
+function refuseUnlessRingsShow(rows) {
   const showing = rows.filter((row) => !row.isHidden);
   if (showing.length < rows.length / 2) throw new Refusal("photo_rows_hidden");
   if (medianBy(showing, (row) => row.crispness) < LEAST_CRISPNESS)
     throw new Refusal("photo_blurred");
+}
+
+/** Firm marks read well through grain, but a sheet of light ones needs a better photo. */
+function refuseIfLostInGrain(rows) {
+  const lost = rows.filter((row) => row.isGrainy && row.reason === "faint");
+  if (lost.length > Math.max(2, rows.length / 10)) throw new Refusal("photo_blurred");
 }
 
 /** The row's bubbles, each in the middle of an equal share of the width, as a data URI. */
@@ -47,14 +53,16 @@ export default async function readAnswers(sheet) {
 
   const grid = flattenGrid(sheet);
   const aligned = alignRows(grid, layout.frame);
-  refuseUnlessTrusted(aligned);
+  refuseUnlessRingsShow(aligned);
 
   const rows = judgeMarks(measureMarks(grid, aligned));
+  refuseIfLostInGrain(rows);
   for (const { no, answer } of rows) answers[no - 1] = answer;
 
   const doubts = rows
     .filter((row) => row.reason)
-    .map(async ({ no, reason, seen, bubbles }) => {
+    .map(async ({ no, reason, seen }) => {
+      const { bubbles } = aligned.find((row) => row.no === no);
       const crop = await cropRow(sheet, bubbles.map(grid.toPage));
       return { no, reason, seen, crop };
     });

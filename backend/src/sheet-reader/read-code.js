@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { range } from "es-toolkit";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 import { CODE_SQUARE, FRAME } from "../print/answer-sheets/layout.js";
-import { darknessOf, soften } from "./filters.js";
+import { barePaper, BLACK, darknessAgainst, soften } from "./filters.js";
 import { perspectiveOf, straighten } from "./perspective.js";
 
 // Without its binary, the library would download one.
@@ -21,16 +22,17 @@ const BOX = {
 const OPTIONS = { formats: ["QRCode"], maxNumberOfSymbols: 1, tryInvert: false };
 
 function sharpen(levels, width, amount) {
-  const soft = soften(soften(levels, width), width, 2);
+  const soft = range(5).reduce((softer) => soften(softer, width), levels);
   return levels.map((level, at) => level + amount * (level - soft[at]));
 }
 
 /** The patch as it is, which nearly always reads, and then with blur and shadow undone. */
 function* renditions(patch) {
-  const plain = new Float32Array(patch.pixels);
+  const plain = new Int16Array(patch.pixels);
   yield plain;
   yield sharpen(plain, patch.width, 2);
-  const evenlyLit = darknessOf(patch).map((darkness) => 220 * (1 - darkness));
+  const darkness = darknessAgainst(barePaper(patch), patch.pixels);
+  const evenlyLit = darkness.map((level) => 220 * (1 - level / BLACK));
   for (const amount of [0, 2, 5]) yield sharpen(evenlyLit, patch.width, amount);
 }
 

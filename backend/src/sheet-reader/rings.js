@@ -1,40 +1,43 @@
-import { soften } from "./filters.js";
+import { BLACK, soften } from "./filters.js";
 import { RADIUS } from "./flat-grid.js";
 import { pointsAround } from "./geometry.js";
 
 // A photocopier or an eraser may break a ring in a place or two.
 const GAPS_ALLOWED = 2;
 
-/** Ways to ask whether a bubble's printed ring lies round a pixel of the flat grid. */
-export function ringGauge(grid) {
-  // Softening lets a thin ring be found from a pixel away.
-  const darkness = soften(grid.darkness, grid.width);
-  const sides = grid.offsetsOf(pointsAround(8, RADIUS));
-  const outline = grid.offsetsOf(pointsAround(16, RADIUS));
-  const levels = new Float32Array(outline.length);
-  const edge = 2 * RADIUS * grid.width;
-  const isOutside = (at) => at < edge || at >= darkness.length - edge;
+/** Tells whether a bubble's printed ring lies round a pixel of the flat grid. */
+export class RingGauge {
+  constructor(grid) {
+    // Softening lets a thin ring be found from a pixel away.
+    this.darkness = soften(grid.darkness, grid.width);
+    this.sides = grid.offsetsOf(pointsAround(8, RADIUS));
+    this.outline = grid.offsetsOf(pointsAround(16, RADIUS));
+  }
 
-  return {
-    /** How much darker than the centre the ring's lightest side is. A filled bubble gives 0. */
-    hollowness(at) {
-      if (isOutside(at)) return 0;
-      const centre = darkness[at];
-      let lightest = 1;
-      for (let side = 0; side < sides.length; side += 1) {
-        const level = darkness[at + sides[side]];
-        if (level <= centre) return 0;
-        if (level < lightest) lightest = level;
-      }
-      return lightest - centre;
-    },
+  /** How much darker than the centre the ring's lightest side is. A filled bubble gives 0. */
+  hollowness(at) {
+    const { darkness, sides } = this;
+    const centre = darkness[at];
+    let lightest = BLACK;
+    for (let side = 0; side < sides.length; side += 1) {
+      const level = darkness[at + sides[side]];
+      if (!(level > centre)) return 0;
+      if (level < lightest) lightest = level;
+    }
+    return lightest - centre;
+  }
 
-    /** How dark the ring is nearly all the way round. A mark can only add to this. */
-    ink(at) {
-      if (isOutside(at)) return 0;
-      for (let side = 0; side < outline.length; side += 1)
-        levels[side] = darkness[at + outline[side]];
-      return levels.sort()[GAPS_ALLOWED];
-    },
-  };
+  /** How dark the ring is on average. */
+  ink(at) {
+    let sum = 0;
+    for (const offset of this.outline) sum += this.darkness[at + offset];
+    return sum / this.outline.length;
+  }
+
+  /** Whether the ring is this dark nearly all the way round. A mark can only add to that. */
+  isUnbroken(at, leastInk) {
+    let gaps = 0;
+    for (const offset of this.outline) gaps += this.darkness[at + offset] > leastInk ? 0 : 1;
+    return gaps <= GAPS_ALLOWED;
+  }
 }

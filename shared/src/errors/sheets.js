@@ -52,8 +52,8 @@ export const sheetErrors = {
   },
   photo_blurred: {
     status: 422,
-    en: "The photo is too blurred to trust. Move closer, hold the phone still and retake it.",
-    tr: "Fotoğraf çok bulanık. Yaklaşın, telefonu sabit tutun ve yeniden çekin.",
+    en: "The photo is too blurred or dim to trust. Move closer, find more light, hold the phone still and retake it.",
+    tr: "Fotoğraf çok bulanık ya da karanlık. Daha aydınlık bir yerde yaklaşın, telefonu sabit tutun ve yeniden çekin.",
   },
   photo_rows_hidden: {
     status: 422,

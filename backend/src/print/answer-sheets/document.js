@@ -1,3 +1,4 @@
+import { seatKey } from "@chalkbell/shared/rooms.js";
 import { clamp, memoize, round } from "es-toolkit";
 import { html } from "../html.js";
 import { paperDocument } from "../paper.js";
@@ -37,10 +38,10 @@ const heading = ({ school, title, when }, { student, paperName, seat }, words) =
   fittedText(title, { ...HEADING, y: 18.5, size: 4.4, weight: "bold" }),
   fittedText(paperName ? `${when} · ${paperName}` : when, { ...HEADING, y: 23.3, size: 3.2 }),
   fittedText(student.fullName, { ...HEADING, y: 32.5, size: 6.4, weight: "bold" }),
-  fact(words.className, student.className, { x: 28, width: 22 }),
-  fact(words.number, student.number, { x: 52, width: 22 }),
-  fact(words.room, seat?.roomName ?? "–", { x: 76, width: 29 }),
-  fact(words.seat, seat ? words.seatAt(seat) : "–", { x: 107, width: 33 }),
+  fact(words.className, student.className, { x: 28, width: 28 }),
+  fact(words.number, student.number, { x: 58, width: 24 }),
+  fact(words.room, seat?.roomName ?? "–", { x: 84, width: 39 }),
+  fact(words.seat, seat ? seatKey(seat) : "–", { x: 125, width: 15 }),
 ];
 
 /**

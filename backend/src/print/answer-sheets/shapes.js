@@ -1,4 +1,4 @@
-import { groupBy, round } from "es-toolkit";
+import { round, uniqBy } from "es-toolkit";
 import QRCode from "qrcode";
 import { html } from "../html.js";
 import { CODE_SQUARE, CORNER_MARK, cornersOf, FRAME } from "./layout.js";
@@ -43,17 +43,17 @@ function bubble(no, { choice, x, y }, r) {
 export function questionGrid({ rows, bubbleRadius }, words) {
   const choiceRows = rows.filter((row) => row.bubbles.length > 0);
   const writtenRows = rows.filter((row) => row.bubbles.length === 0);
-  const blocks = Object.values(groupBy(choiceRows, (row) => row.block));
-  const topBubbles = blocks.flatMap(([first]) => first.bubbles);
+  const letters = uniqBy(choiceRows, (row) => row.block).flatMap(({ block, bubbles }) => {
+    const topRow = rows.find((row) => row.block === block);
+    return bubbles.map(({ choice, x }) => label(x, topRow.y - 3.6, choice));
+  });
 
   return html`<g font-size="3.3" font-weight="bold" text-anchor="end">
       ${rows.map(({ no, x, y }) => label(x - 4.6, y + 1.2, no))}
     </g>
-    <g font-size="2.9" text-anchor="middle">
-      ${topBubbles.map(({ choice, x, y }) => label(x, y - 3.6, choice))}
-    </g>
+    <g font-size="2.9" text-anchor="middle"> ${letters} </g>
     <g font-size="2.7" font-style="italic">
-      ${writtenRows.map(({ x, y }) => label(x - bubbleRadius, y + 0.5, words.written))}
+      ${writtenRows.map(({ x, y }) => label(x - bubbleRadius, y + 1, words.written))}
     </g>
     <g fill="none" stroke="#000" stroke-width="0.35">
       ${choiceRows.map((row) => row.bubbles.map((place) => bubble(row.no, place, bubbleRadius)))}

@@ -5,7 +5,6 @@ export const SHEET_WORDING = {
     number: "Number",
     room: "Room",
     seat: "Seat",
-    seatAt: ({ row, col }) => `Row ${row}, seat ${col}`,
     written: "Written answer",
     howToMark:
       "Fill one circle for each question, in dark pencil or pen. Erase fully to change an answer.",
@@ -17,7 +16,6 @@ export const SHEET_WORDING = {
     number: "Numara",
     room: "Salon",
     seat: "Sıra",
-    seatAt: ({ row, col }) => `${row}. sıra, ${col}. yer`,
     written: "Açık uçlu soru",
     howToMark:
       "Her soru için tek bir yuvarlağı koyu renkle doldurun. Değiştireceğiniz cevabı iyice silin.",

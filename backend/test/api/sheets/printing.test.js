@@ -58,7 +58,7 @@ test("a sheet names its student, class, number, room and seat, as plain text", a
 
   const html = await exam.printed();
 
-  for (const text of ["Çağrı &lt;b&gt;Işık&lt;/b&gt;", "11A", "00412", "A101", "Row 2, seat 1"]) {
+  for (const text of ["Çağrı &lt;b&gt;Işık&lt;/b&gt;", "11A", "00412", "A101", "2-1"]) {
     expect(html).toContain(`>${text}<`);
   }
 });

@@ -1,0 +1,220 @@
+import { createHash } from "node:crypto";
+import { range } from "es-toolkit";
+import sharp from "sharp";
+import { beforeAll, describe, expect, test } from "vitest";
+import { seededChance } from "../../../dev/sheet-photos/chance.js";
+import { photographSheet } from "../../../dev/sheet-photos/index.js";
+import { markedPage } from "../../../dev/sheet-photos/marked-page.js";
+import { specimenSheet } from "../../../dev/sheet-photos/specimen.js";
+import { CODE_SQUARE, CORNER_MARK, sheetLayout } from "../../src/print/answer-sheets/layout.js";
+import locateSheet from "../../src/sheet-reader/locate-sheet.js";
+import readAnswers from "../../src/sheet-reader/read-answers.js";
+
+const SHORT = specimenSheet({ questionCount: 10 });
+const ANSWERS = [..."ABCDEEDCBA"];
+
+async function read(file, { layout } = SHORT) {
+  const located = await locateSheet(await file);
+  return { code: located.code, ...(await readAnswers({ ...located, layout })) };
+}
+
+/** The page as a flatbed scanner sees it, for sharp to go on with. `drawing` is further SVG. */
+async function flatScan({ sheet = SHORT, marks = ANSWERS, covered = [], drawing = "" } = {}) {
+  const html = sheet.html.replace(/<\/svg>\s*<\/section>/, `${drawing}$&`);
+  const { rgb, width, height } = await markedPage(
+    { ...sheet, html, marks, covered },
+    seededChance(1),
+  );
+  return sharp(rgb, { raw: { width, height, channels: 3 } }).jpeg();
+}
+
+const readScan = async (page) => read((await flatScan(page)).toBuffer(), page.sheet);
+
+const bubbleAt = (no, choice) =>
+  SHORT.layout.rows[no - 1].bubbles.find((bubble) => bubble.choice === choice);
+
+test("the first layout never changes, since its sheets are on paper", () => {
+  const layouts = range(1, 121).map((count) =>
+    sheetLayout({ layoutVersion: 1, kinds: Array(count).fill("choice") }),
+  );
+
+  const digest = createHash("sha1").update(JSON.stringify([CORNER_MARK, CODE_SQUARE, layouts]));
+
+  expect(digest.digest("hex")).toBe("da7d0baa22b722864f6115eac25a37aecc9ac559");
+});
+
+describe("marks", () => {
+  test("every way of marking is read", async () => {
+    const styles = ["filled", "scribbled", "overflowing", "partial", "faint", "tick", "cross"];
+
+    const { answers } = await readScan({ marks: styles.map((style) => ({ C: style })) });
+
+    expect(answers).toEqual([..."CCCCCCC", "", "", ""]);
+  });
+
+  test("a blank sheet is all blanks, with nothing in doubt", async () => {
+    expect(await readScan({ marks: [] })).toMatchObject({
+      answers: Array(10).fill(""),
+      doubts: [],
+    });
+  });
+
+  test("an erasure beside a mark is passed over", async () => {
+    const { answers, doubts } = await readScan({ marks: [{ A: "erased", B: "tick" }] });
+
+    expect([answers[0], doubts]).toEqual(["B", []]);
+  });
+
+  test("two marks give *, and a doubt with a picture of the row", async () => {
+    const { answers, doubts } = await readScan({ marks: ["A", "BD"] });
+
+    expect(answers[1]).toBe("*");
+    expect(doubts).toMatchObject([{ no: 2, reason: "multiple", seen: ["B", "D"] }]);
+    const crop = sharp(Buffer.from(doubts[0].crop.split(",")[1], "base64"));
+    const fifths = await crop.resize(5, 1, { kernel: "linear" }).extractChannel(0).raw().toBuffer();
+    expect(Math.max(fifths[1], fifths[3])).toBeLessThan(Math.min(fifths[0], fifths[2], fifths[4]));
+  });
+
+  test("a mark as light as an erasure is in doubt", async () => {
+    const { x, y } = bubbleAt(1, "C");
+
+    const { doubts } = await readScan({
+      marks: [],
+      drawing: `<circle cx="${x}" cy="${y}" r="2.3" opacity="0.2"/>`,
+    });
+
+    expect(doubts).toMatchObject([{ no: 1, reason: "faint", seen: ["C"] }]);
+  });
+
+  test("a bubble that is circled and not filled is in doubt", async () => {
+    const { x, y } = bubbleAt(1, "B");
+    const drawing = `<circle cx="${x}" cy="${y}" r="3.1" fill="none" stroke="#222" stroke-width="0.5"/>`;
+
+    const { doubts } = await readScan({ marks: ["", "A"], drawing });
+
+    expect(doubts).toMatchObject([{ no: 1, reason: "stray", seen: ["B"] }]);
+  });
+
+  test("a lone choice among written questions keeps its position", async () => {
+    const sheet = specimenSheet({ kinds: ["written", "written", "choice", "written"] });
+
+    expect(await readScan({ sheet, marks: ["", "", "D"] })).toMatchObject({
+      answers: ["", "", "D", ""],
+      doubts: [],
+    });
+  });
+
+  test("a sheet of written questions alone still gives its code", async () => {
+    const sheet = specimenSheet({ kinds: ["written"] });
+
+    expect(await readScan({ sheet, marks: [] })).toEqual({
+      code: sheet.code,
+      answers: [""],
+      doubts: [],
+    });
+  });
+});
+
+describe("things in the way", () => {
+  test("covered rows are in doubt", async () => {
+    const { doubts } = await readScan({ covered: [7, 8] });
+
+    const reasonOf = (no) => doubts.find((doubt) => doubt.no === no)?.reason;
+    expect([5, 7, 8, 10].map(reasonOf)).toEqual([undefined, "covered", "covered", undefined]);
+  });
+
+  test("a fingertip on a bubble of a blank row is not taken for a mark", async () => {
+    const { x, y } = bubbleAt(3, "E");
+    const drawing = `<ellipse cx="${x + 22}" cy="${y}" rx="24" ry="8" fill="#6b4430"/>`;
+
+    const { doubts } = await readScan({ marks: [], drawing });
+
+    expect(doubts).toContainEqual(expect.objectContaining({ no: 3, reason: "covered" }));
+  });
+
+  test("a corner mark that a student has coloured in is still found", async () => {
+    const { answers } = await readScan({ drawing: `<circle cx="16" cy="16" r="3" fill="#333"/>` });
+
+    expect(answers).toEqual(ANSWERS);
+  });
+
+  test.each([
+    ["most of its rows", `y="74" width="70" height="70"`, "photo_rows_hidden"],
+    ["its code", `x="145" y="8" width="38" height="25"`, "photo_code_unreadable"],
+    ["a corner mark", `y="270" width="30" height="26"`, "photo_corners_missing"],
+  ])("a sheet with %s hidden is refused", async (_part, place, code) => {
+    await expect(readScan({ drawing: `<rect ${place} fill="#fff"/>` })).rejects.toMatchObject({
+      code,
+    });
+  });
+});
+
+describe("photos", () => {
+  test.each([0, 90, 215])(
+    "a full sheet turned by %i° is read with every fault at once",
+    async (turn) => {
+      const sheet = specimenSheet({ questionCount: 120 });
+      const marks = range(120).map((index) => ANSWERS[index % 7]);
+      const faults = {
+        tilt: 25,
+        fill: 0.6,
+        curl: 2,
+        printScale: 0.92,
+        photocopied: true,
+        shadow: 0.5,
+      };
+      const conditions = { ...faults, turn, warmth: 1, blur: 1, grain: 5, quality: 60 };
+
+      const reading = await read(
+        photographSheet({ ...sheet, marks, conditions, seed: turn }),
+        sheet,
+      );
+
+      expect(reading).toMatchObject({ code: sheet.code, answers: marks });
+    },
+  );
+
+  let scan;
+  beforeAll(async () => {
+    scan = await flatScan();
+  });
+
+  test.each([
+    ["a PNG with an alpha channel", (image) => image.ensureAlpha().png()],
+    ["a 16-bit grey PNG", (image) => image.toColourspace("grey16").png()],
+    ["a greyscale JPEG", (image) => image.toColourspace("b-w")],
+    ["a 12-megapixel original", (image) => image.resize(3000)],
+    ["a photo that EXIF turns", (image) => image.rotate(270).withMetadata({ orientation: 6 })],
+    ["a photo that EXIF mirrors", (image) => image.flop().withMetadata({ orientation: 2 })],
+  ])("%s is read", async (_kind, convert) => {
+    expect(await read(convert(scan.clone()).toBuffer())).toEqual({
+      code: SHORT.code,
+      answers: ANSWERS,
+      doubts: [],
+    });
+  });
+
+  test("a photo that is far out of focus is refused", async () => {
+    await expect(read(scan.clone().blur(7).toBuffer())).rejects.toMatchObject({ status: 422 });
+  });
+
+  test.each([
+    ["an empty file", () => Buffer.alloc(0)],
+    [
+      "a drawing",
+      () => Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>`),
+    ],
+    ["half a JPEG", async () => (await scan.toBuffer()).subarray(0, 20_000)],
+  ])("%s is refused as no image", async (_kind, makeFile) => {
+    await expect(read(makeFile())).rejects.toMatchObject({ code: "photo_not_image" });
+  });
+
+  test.each([
+    [1, 1],
+    [9000, 2],
+  ])("an image of %i by %i pixels has no sheet in it", async (width, height) => {
+    const sliver = scan.clone().resize(width, height, { fit: "fill" }).toBuffer();
+
+    await expect(read(sliver)).rejects.toMatchObject({ code: "photo_corners_missing" });
+  });
+});
