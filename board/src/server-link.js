@@ -7,6 +7,7 @@ import { isOutOfStep, sendReport } from "./reports.js";
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
+const LONGEST_GIVE_WAY_MS = 500;
 
 // No other error unlocks a board, or breaking its network would.
 const REASONS_TO_STAND_DOWN = ["board_removed", "licence_inactive"];
@@ -15,6 +16,13 @@ const REASONS_TO_STAND_DOWN = ["board_removed", "licence_inactive"];
 export function retryDelayMs(failures, random = Math.random) {
   const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures);
   return ceiling * (0.25 + 0.75 * random());
+}
+
+/** A slow answer means that many boards are reporting at once. Their reports should beat this poll. */
+async function reportAndGiveWay(board, connection) {
+  const started = performance.now();
+  await sendReport(board, connection);
+  await sleep(Math.min(2 * (performance.now() - started), LONGEST_GIVE_WAY_MS));
 }
 
 async function pollOnce(board, connection) {
@@ -35,7 +43,7 @@ async function converse(board, connection, { stopping, isPairingUnchanged, onPol
   board.requestReport();
   while (!stopping.aborted) {
     if (board.upToDate.signal.aborted) {
-      await sendReport(board, connection);
+      await reportAndGiveWay(board, connection);
     } else if (board.offSince) {
       await once(board.upToDate.signal, "abort");
     } else if (await isPairingUnchanged()) {

@@ -6,7 +6,7 @@ const FONTS = path.dirname(
   createRequire(import.meta.url).resolve("@expo-google-fonts/inter/package.json"),
 );
 
-function stateOf(board) {
+function screenState(board) {
   if (!board.isOn()) return "off";
   return board.display.isLocked() ? "locked" : "unlocked";
 }
@@ -15,7 +15,7 @@ const describe = (board) => ({
   id: board.device.id,
   name: board.device.name,
   room: board.device.roomName,
-  state: stateOf(board),
+  state: screenState(board),
   isPluggedIn: board.network.isPluggedIn(),
   // With the time, this tells the page when a picture is worth fetching again.
   view: board.display.view(),

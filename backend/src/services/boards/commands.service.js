@@ -10,7 +10,7 @@ import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
 import { may, overseesSchool } from "@chalkbell/shared/roles.js";
 import { countBy, keyBy, omit } from "es-toolkit";
 import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
-import { byRoomAndName, canBeReached, stateOf } from "./devices.service.js";
+import { byRoomAndName, canBeReached, stateAt } from "./devices.service.js";
 
 function describeCommand(stored, now) {
   const command = omit(commandAt(stored, now), ["institutionId", "position"]);
@@ -39,7 +39,7 @@ export async function getBatch({ store, now }, id) {
     ...describeCommand(sent[device.id], now()),
     deviceName: device.name,
     roomName: device.roomName,
-    deviceState: stateOf(device, now()),
+    deviceState: stateAt(device, now()),
   }));
   const counts = countBy(commands, (command) => command.status);
   return {

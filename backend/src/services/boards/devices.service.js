@@ -8,10 +8,10 @@ import { requireLive } from "../references.js";
 import { currentRoomIds, inBoardsTurn } from "./control.service.js";
 import { issuePairingCode } from "./pairing.service.js";
 
-export const stateOf = ({ lastReport, lastSeen }, now) =>
+export const stateAt = ({ lastReport, lastSeen }, now) =>
   deviceState({ state: lastReport?.state, lastSeen }, now);
 
-export const canBeReached = (device, now) => isReachable({ state: stateOf(device, now) });
+export const canBeReached = (device, now) => isReachable({ state: stateAt(device, now) });
 
 export const byRoomAndName = (a, b) =>
   compareNames(a.roomName, b.roomName) || compareNames(a.name, b.name);
@@ -31,7 +31,7 @@ function describeDevice({ institution, user, now }, ownRoomIds, device) {
       "pairingExpiresAt",
       "version",
     ]),
-    state: stateOf(device, now()),
+    state: stateAt(device, now()),
     paired: Boolean(device.credentialHash),
     message: report?.message && isAhead(report.message.until) ? report.message : null,
     exam: report?.exam && isAhead(report.exam.end) ? report.exam : null,
