@@ -11,7 +11,10 @@ const NEARBY = pointsAround(8, 2.2 * RADIUS);
 const FURTHER = pointsAround(16, 4 * RADIUS);
 
 const DARK_GAP = 0.3;
-const CLEARLY_DARKER = 0.75;
+
+// As shares of the brightest paper nearby.
+const SHADED = 0.75;
+const SAME_SHADE = 0.13;
 
 function meanAt(values, start, offsets) {
   let sum = 0;
@@ -70,8 +73,8 @@ export class BubbleLens {
   }
 
   /** Whether what darkens it could be part of something larger: a pen, a fingertip or a shadow. */
-  mayBeOverlaid({ bubble, pixels }) {
-    const { darkness, paper, indexOf } = this.grid;
+  mayBeOverlaid(bubble) {
+    const { brightness, darkness, paper, indexOf } = this.grid;
     const centre = indexOf(bubble);
     const darkGaps = this.between.filter((offset) => darkness[centre + offset] > DARK_GAP * BLACK);
     if (darkGaps.length > 1) return true;
@@ -80,7 +83,8 @@ export class BubbleLens {
     const surroundings = darkGaps.length > 0 ? this.further : this.nearby;
     const light = surroundings.map((offset) => paper[centre + offset]);
     const shade = Math.min(...light);
-    const ink = paper[centre] * (1 - Math.max(...pixels));
-    return shade < CLEARLY_DARKER * Math.max(...light) && ink > CLEARLY_DARKER * shade;
+    const ink = Math.min(...this.inside.map((offset) => brightness[centre + offset]));
+    const lit = Math.max(...light);
+    return shade < SHADED * lit && ink > shade - SAME_SHADE * lit;
   }
 }

@@ -27,6 +27,7 @@ export function flattenGrid({ photo, corners, layout }) {
   const indexOf = ({ x, y }) => (Math.round(y) * image.width + Math.round(x)) | 0;
 
   return {
+    brightness: image.pixels,
     paper,
     darkness: darknessAgainst(paper, image.pixels),
     width: image.width,

@@ -43,8 +43,22 @@ function usualStrength(rows) {
   return strengths.length >= MARKS_FOR_A_HABIT ? median(strengths) : 1;
 }
 
+/** Whether the row's one mark lines up with something that lies over the rows next to it. */
+function continuesCover({ answer }, neighbours) {
+  const reasons = neighbours.filter((row) => row.seen?.includes(answer)).map((row) => row.reason);
+  // A pen that lies along a column shows only as a run of second marks.
+  return (
+    reasons.includes("covered") || reasons.filter((reason) => reason === "multiple").length > 1
+  );
+}
+
 /** Gives each row its `answer`, and where a teacher should look, a `reason` and what was `seen`. */
 export function judgeMarks(rows) {
   const usual = usualStrength(rows);
-  return rows.map((row) => ({ ...row, ...judgeRow(row, usual) }));
+  const judged = rows.map((row) => ({ ...row, ...judgeRow(row, usual) }));
+  return judged.map((row, index) => {
+    const neighbours = judged.slice(Math.max(0, index - 2), index + 3);
+    if (row.reason || !continuesCover(row, neighbours)) return row;
+    return { ...row, reason: "covered", seen: [row.answer] };
+  });
 }

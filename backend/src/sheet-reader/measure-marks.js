@@ -71,7 +71,7 @@ export function measureMarks(grid, rows) {
         choice: choices[place],
         strength,
         rim: lens.rimLevel(look.bubble) - empty.rim,
-        mayBeOverlaid: strength >= LIKELY_MARK && lens.mayBeOverlaid(look),
+        mayBeOverlaid: strength >= LIKELY_MARK && lens.mayBeOverlaid(look.bubble),
       };
     });
     const isHidden = row.isHidden || marks.some((mark) => mark.mayBeOverlaid);
