@@ -1,35 +1,41 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
-import { useState } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useRoomAxis } from "../../hooks/seating-axis.js";
 import { useWording } from "../../hooks/wording.js";
-import { linesInView, measureRoom, SEAT_GAP, seatFrame } from "../../services/room-layout.js";
+import { measureRoom, seatFrame } from "../../services/room-layout.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { EdgeCard } from "../Cards.js";
 import { Type } from "../Type.js";
+import { ColumnRuler, RowRuler } from "./RoomRulers.js";
+import { SeatDragging } from "./SeatDragging.js";
 
 const PADDING = 8;
-const MOST_WHOLE_ROWS = 9;
+const BORDER = 1;
 
 /**
  * A room's seats under the "Board" bar, as a card the width of a Scroller. `renderSeat({ row, col })`
- * fills one seat's box. A large room scrolls inside the card, and draws only the seats in view.
+ * fills one seat's box. A large room scrolls inside the card, to the `focus` seat if there is one,
+ * and draws only the seats in view. `dragging` is SeatDragging's props.
  */
-export function RoomGrid({ room, renderSeat, seatSize = sizes.touch }) {
+export function RoomGrid({ room, renderSeat, seatSize = sizes.touch, focus, dragging }) {
   const { say } = useWording();
-  const screen = useWindowDimensions();
-  const [rowsPassed, setRowsPassed] = useState(0);
-  const [colsPassed, setColsPassed] = useState(0);
+  const { width, height } = useWindowDimensions();
+  const space = { width: width - 2 * (sizes.gutter + BORDER + PADDING), height: height * 0.45 };
+  const layout = measureRoom(room, space, seatSize);
+  const across = useRoomAxis(layout, "x", focus);
+  const down = useRoomAxis(layout, "y", focus);
 
-  const width = screen.width - 2 * (sizes.gutter + PADDING + 1);
-  const layout = measureRoom(room, width, seatSize);
-  const { stepX, stepY } = layout;
-  const floor = { width: room.cols * stepX - SEAT_GAP, height: room.rows * stepY - SEAT_GAP };
-  const height =
-    room.rows > MOST_WHOLE_ROWS ? Math.min(floor.height, screen.height / 2) : floor.height;
-
-  const rows = linesInView({ count: room.rows, passed: rowsPassed, step: stepY, length: height });
-  const cols = linesInView({ count: room.cols, passed: colsPassed, step: stepX, length: width });
-  const seats = rows.flatMap((row) => cols.map((col) => ({ row, col })));
+  const seats = down.lines.flatMap((row) => across.lines.map((col) => ({ row, col })));
+  const floor = (
+    <View style={{ width: layout.x.length, height: layout.y.length }}>
+      {seats.map((seat) => (
+        <View key={seatKey(seat)} style={[styles.seat, seatFrame(layout, seat)]}>
+          {renderSeat(seat)}
+        </View>
+      ))}
+    </View>
+  );
 
   return (
     <EdgeCard style={styles.card}>
@@ -38,46 +44,44 @@ export function RoomGrid({ room, renderSeat, seatSize = sizes.touch }) {
           {say("seating.board")}
         </Type>
       </View>
-      <ScrollView
-        nestedScrollEnabled
-        scrollEnabled={floor.height > height}
-        style={{ height }}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setRowsPassed(Math.floor(nativeEvent.contentOffset.y / stepY))
-        }
-      >
-        <ScrollView
-          horizontal
-          scrollEnabled={layout.isWide}
-          contentContainerStyle={styles.centred}
-          scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) =>
-            setColsPassed(Math.floor(nativeEvent.contentOffset.x / stepX))
-          }
+      <View>
+        {layout.hasRulers && (
+          <ColumnRuler axis={layout.x} lines={across.lines} offset={across.offset} />
+        )}
+        <Animated.ScrollView
+          {...down.scroller}
+          style={{ height: layout.y.shown }}
+          contentContainerStyle={styles.rulerAndSeats}
         >
-          <View style={floor}>
-            {seats.map((seat) => (
-              <View key={seatKey(seat)} style={[styles.seat, seatFrame(layout, seat)]}>
-                {renderSeat(seat)}
-              </View>
-            ))}
-          </View>
-        </ScrollView>
-      </ScrollView>
+          {layout.hasRulers && <RowRuler axis={layout.y} lines={down.lines} />}
+          <Animated.ScrollView horizontal {...across.scroller} style={{ width: layout.x.shown }}>
+            {dragging ? (
+              <SeatDragging
+                layout={layout}
+                offsetX={across.offset}
+                offsetY={down.offset}
+                {...dragging}
+              >
+                {floor}
+              </SeatDragging>
+            ) : (
+              floor
+            )}
+          </Animated.ScrollView>
+        </Animated.ScrollView>
+      </View>
     </EdgeCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: PADDING },
+  card: { alignItems: "center", padding: PADDING, borderWidth: BORDER },
   board: {
-    alignSelf: "center",
     width: "52%",
     paddingVertical: 3,
     borderRadius: 6,
     backgroundColor: kinds.neutral.figure,
   },
-  centred: { flexGrow: 1, justifyContent: "center" },
+  rulerAndSeats: { flexDirection: "row" },
   seat: { position: "absolute" },
 });

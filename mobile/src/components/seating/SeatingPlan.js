@@ -1,0 +1,75 @@
+import { countBy } from "es-toolkit";
+import { useState } from "react";
+import { useLeaveGuard } from "../../hooks/leaving.js";
+import { useMay } from "../../hooks/runtime.js";
+import { useSeatChoice } from "../../hooks/seating-choice.js";
+import { useOwnRoomId, useSeatingDraft } from "../../hooks/seating.js";
+import { useWording } from "../../hooks/wording.js";
+import { seatOf } from "../../services/seating-view.js";
+import { Page } from "../Page.js";
+import { Scroller } from "../Scroller.js";
+import { Type } from "../Type.js";
+import { ChosenSeat } from "./ChosenSeat.js";
+import { PlanButtons } from "./PlanButtons.js";
+import { PlanNotice } from "./PlanNotice.js";
+import { PlanRoom } from "./PlanRoom.js";
+import { PlanTags } from "./PlanTags.js";
+import { RoomPills } from "./RoomPills.js";
+import { SharePlanButton } from "./SharePlanButton.js";
+
+export function SeatingPlan({ session, saved, ...header }) {
+  const { say } = useWording();
+  const mayWrite = useMay("seating.write");
+  const draft = useSeatingDraft(session.id, saved);
+  const choice = useSeatChoice(draft);
+  const [shown, setShown] = useState({ roomId: useOwnRoomId(session) });
+  useLeaveGuard(draft.isChanged);
+
+  const { plan } = draft;
+  const room = plan.rooms.find(({ id }) => id === shown.roomId) ?? plan.rooms[0];
+  const usedByRoom = countBy(plan.seats, (seat) => seat.roomId);
+
+  function pillFor({ id, name, capacity: total }) {
+    const used = usedByRoom[id] ?? 0;
+    return {
+      id,
+      label: `${name} · ${used}/${total}`,
+      "aria-label": `${name}, ${say("seating.seatsUsed", { used, total })}`,
+    };
+  }
+
+  function showStudent(studentId) {
+    const seat = seatOf(plan, studentId);
+    if (seat) setShown({ roomId: seat.roomId, focus: { ...seat } });
+    choice.chooseStudent(studentId);
+  }
+
+  const footer =
+    choice.student || choice.place ? (
+      <ChosenSeat rooms={plan.rooms} choice={choice} />
+    ) : (
+      mayWrite && <PlanButtons draft={draft} />
+    );
+
+  return (
+    <Page action={<SharePlanButton session={session} draft={draft} />} footer={footer} {...header}>
+      <Scroller>
+        <PlanTags plan={plan} />
+        <PlanNotice sessionId={session.id} draft={draft} onPick={showStudent} />
+        <RoomPills
+          pills={plan.rooms.map(pillFor)}
+          value={room.id}
+          onChange={(roomId) => setShown({ roomId })}
+          plan={plan}
+          onFind={showStudent}
+        />
+        <PlanRoom key={room.id} plan={plan} room={room} choice={choice} focus={shown.focus} />
+        {plan.seats.length > 0 && (
+          <Type variant="second" centered>
+            {say(mayWrite ? "seating.howToSwap" : "seating.howToRead")}
+          </Type>
+        )}
+      </Scroller>
+    </Page>
+  );
+}
