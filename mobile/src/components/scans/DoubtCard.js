@@ -1,0 +1,27 @@
+import { Image, StyleSheet } from "react-native";
+import { useWording } from "../../hooks/wording.js";
+import { Across } from "../Across.js";
+import { EdgeCard } from "../Cards.js";
+import { Bubbles, BUBBLES_WIDTH, NUMBER_WIDTH } from "../results/Bubbles.js";
+import { StatusTag } from "../StatusTag.js";
+
+/** An answer that the reader is unsure of, with its row of the photo above the same five letters. */
+export function DoubtCard({ doubt, entry, onEnter }) {
+  const { say } = useWording();
+  const { no, reason, crop } = doubt;
+  return (
+    <EdgeCard kind="warning" style={styles.card}>
+      <Image source={{ uri: crop }} alt={say("scans.crop", { no })} style={styles.crop} />
+      <Across wraps gap={2} style={styles.answer}>
+        <Bubbles no={no} entry={entry} kind="warning" onEnter={onEnter} />
+        <StatusTag kind="warning" label={say(`scans.reasons.${reason}`)} />
+      </Across>
+    </EdgeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingLeft: 12, paddingRight: 10, paddingBottom: 10 },
+  crop: { width: BUBBLES_WIDTH, aspectRatio: 5, marginLeft: NUMBER_WIDTH, borderRadius: 8 },
+  answer: { justifyContent: "space-between" },
+});
