@@ -1,5 +1,10 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
-import { indexById, unseatedStudents } from "@chalkbell/shared/seating.js";
+import {
+  countPairs,
+  indexById,
+  studentsTooFarBack,
+  unseatedStudents,
+} from "@chalkbell/shared/seating.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { groupBy, uniqBy } from "es-toolkit";
 
@@ -47,6 +52,22 @@ export function hasClassmateBeside(sitterAt, { row, col }) {
     { row, col: col - 1 },
     { row, col: col + 1 },
   ].some((seat) => sitterAt(seat)?.student.classId === classId);
+}
+
+/** The rooms in which a swap could part classmates, or bring forward someone who needs it. */
+export function roomsToCheck({ rooms, students, seats }) {
+  const studentsById = indexById(students);
+  const seatsByRoom = groupBy(seats, (seat) => seat.roomId);
+  const hasOtherClasses = classesOf(students).length > 1;
+
+  return rooms.filter((room) => {
+    const taken = seatsByRoom[room.id] ?? [];
+    const sitting = taken.map((seat) => studentsById.get(seat.studentId));
+    const part = { rooms: [room], students: sitting, seats: taken };
+    return (
+      (hasOtherClasses && countPairs(part).sameClass > 0) || studentsTooFarBack(part).length > 0
+    );
+  });
 }
 
 /**

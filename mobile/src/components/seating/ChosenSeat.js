@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { palette } from "../../theme/index.js";
@@ -22,6 +23,7 @@ export function ChosenSeat({ rooms, choice }) {
   const where = room
     ? say("seating.placeIn", { ...place, room: room.name })
     : say("seating.noSeat");
+  const notes = compact([place?.pinned && "pinned", student?.needsFrontSeat && "needsFront"]);
 
   return (
     <>
@@ -41,13 +43,16 @@ export function ChosenSeat({ rooms, choice }) {
         )}
         <GlyphButton icon="close" label={say("common.close")} onPress={choice.clear} />
       </Across>
-      {student?.needsFrontSeat && (
-        <Across>
-          <StatusTag
-            kind="brand"
-            icon={NOTE_ICONS.needsFront}
-            label={say("seating.notes.needsFront")}
-          />
+      {notes.length > 0 && (
+        <Across wraps gap={6}>
+          {notes.map((note) => (
+            <StatusTag
+              key={note}
+              kind="brand"
+              icon={NOTE_ICONS[note]}
+              label={say(`seating.notes.${note}`)}
+            />
+          ))}
         </Across>
       )}
       {mayWrite && (

@@ -1,4 +1,4 @@
-import { usableIn } from "@chalkbell/shared/seating.js";
+import { studentsTooFarBack, usableIn } from "@chalkbell/shared/seating.js";
 import { useMemo } from "react";
 import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
@@ -14,7 +14,7 @@ import {
 } from "./Seat.js";
 
 export const NOTE_ICONS = {
-  pinned: "pin",
+  pinned: "lock-closed",
   needsFront: "arrow-up-circle",
   besideClassmate: "people",
 };
@@ -25,6 +25,7 @@ export function PlanRoom({ plan, room, choice, focus }) {
   const mayWrite = useMay("seating.write");
   const classKinds = useMemo(() => kindsByClass(plan.students), [plan.students]);
   const sitterAt = useMemo(() => sittersIn(plan, room.id), [plan, room.id]);
+  const tooFarBack = useMemo(() => studentsTooFarBack(plan), [plan]);
   const isUsable = usableIn([room]);
   const placeOf = (seat) => ({ roomId: room.id, ...seat });
 
@@ -36,7 +37,10 @@ export function PlanRoom({ plan, room, choice, focus }) {
     const notes = Object.keys(NOTE_ICONS).filter((note) => applies[note]);
     return {
       student,
-      kind: besideClassmate ? "warning" : classKinds.get(student.classId),
+      kind:
+        besideClassmate || tooFarBack.includes(student)
+          ? "warning"
+          : classKinds.get(student.classId),
       icons: notes.map((note) => NOTE_ICONS[note]),
       notes: notes.map((note) => say(`seating.notes.${note}`)),
     };

@@ -1,4 +1,5 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useRoomAxis } from "../../hooks/seating-axis.js";
@@ -12,6 +13,14 @@ import { SeatDragging } from "./SeatDragging.js";
 
 const PADDING = 8;
 const BORDER = 1;
+// A deep room leaves this much of the screen for the header, the pills and the buttons.
+const HEIGHT_AROUND = 390;
+const LEAST_HEIGHT = 260;
+
+// Memoised, so that scrolling draws only the seats that come into view.
+const SeatBox = memo(function SeatBox({ row, col, renderSeat, ...frame }) {
+  return <View style={[styles.seat, frame]}>{renderSeat({ row, col })}</View>;
+});
 
 /**
  * A room's seats under the "Board" bar, as a card the width of a Scroller. `renderSeat({ row, col })`
@@ -21,7 +30,10 @@ const BORDER = 1;
 export function RoomGrid({ room, renderSeat, seatSize = sizes.touch, focus, dragging }) {
   const { say } = useWording();
   const { width, height } = useWindowDimensions();
-  const space = { width: width - 2 * (sizes.gutter + BORDER + PADDING), height: height * 0.45 };
+  const space = {
+    width: width - 2 * (sizes.gutter + BORDER + PADDING),
+    height: Math.max(LEAST_HEIGHT, height - HEIGHT_AROUND),
+  };
   const layout = measureRoom(room, space, seatSize);
   const across = useRoomAxis(layout, "x", focus);
   const down = useRoomAxis(layout, "y", focus);
@@ -30,9 +42,12 @@ export function RoomGrid({ room, renderSeat, seatSize = sizes.touch, focus, drag
   const floor = (
     <View style={{ width: layout.x.length, height: layout.y.length }}>
       {seats.map((seat) => (
-        <View key={seatKey(seat)} style={[styles.seat, seatFrame(layout, seat)]}>
-          {renderSeat(seat)}
-        </View>
+        <SeatBox
+          key={seatKey(seat)}
+          {...seat}
+          {...seatFrame(layout, seat)}
+          renderSeat={renderSeat}
+        />
       ))}
     </View>
   );

@@ -39,6 +39,7 @@ export function SeatDragging({ layout, offsetX, offsetY, renderLifted, onDrop, o
   };
 
   const drag = Gesture.Pan()
+    .withTestId("seat-drag")
     .maxPointers(1)
     .activateAfterLongPress(HOLD_MS)
     .onStart(({ x, y }) => {

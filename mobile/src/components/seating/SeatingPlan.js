@@ -1,11 +1,11 @@
 import { countBy } from "es-toolkit";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useLeaveGuard } from "../../hooks/leaving.js";
 import { useMay } from "../../hooks/runtime.js";
 import { useSeatChoice } from "../../hooks/seating-choice.js";
 import { useOwnRoomId, useSeatingDraft } from "../../hooks/seating.js";
 import { useWording } from "../../hooks/wording.js";
-import { seatOf } from "../../services/seating-view.js";
+import { roomsToCheck, seatOf } from "../../services/seating-view.js";
 import { Page } from "../Page.js";
 import { Scroller } from "../Scroller.js";
 import { Type } from "../Type.js";
@@ -28,13 +28,20 @@ export function SeatingPlan({ session, saved, ...header }) {
   const { plan } = draft;
   const room = plan.rooms.find(({ id }) => id === shown.roomId) ?? plan.rooms[0];
   const usedByRoom = countBy(plan.seats, (seat) => seat.roomId);
+  const toCheck = useMemo(() => roomsToCheck(plan), [plan]);
 
   function pillFor({ id, name, capacity: total }) {
     const used = usedByRoom[id] ?? 0;
+    const needsLook = toCheck.some((each) => each.id === id);
     return {
       id,
       label: `${name} · ${used}/${total}`,
-      "aria-label": `${name}, ${say("seating.seatsUsed", { used, total })}`,
+      icon: needsLook ? "warning" : undefined,
+      "aria-label": say(needsLook ? "seating.roomToCheck" : "seating.roomUse", {
+        name,
+        used,
+        total,
+      }),
     };
   }
 
