@@ -1,17 +1,20 @@
+import { turnsPerSchool } from "../turns.js";
 import { connect } from "./connection.js";
 import { schoolQueries, serverQueries } from "./queries/index.js";
 import { schoolScope } from "./school-scope.js";
 import { listenForWakeUps, sendWakeUps } from "./wake-ups.js";
 
 /** Every query of the result is bound to the one institution. */
-function schoolStore(db, institutionId) {
+function schoolStore(db, institutionId, inTurn) {
   return {
     ...schoolQueries(schoolScope(db, institutionId)),
 
     /** Inside another transaction, `work` joins it. */
     transaction(work) {
       if (db.isTransaction) return work(this);
-      return db.transaction((transaction) => work(schoolStore(transaction, institutionId)));
+      return inTurn(institutionId, () =>
+        db.transaction((transaction) => work(schoolStore(transaction, institutionId))),
+      );
     },
 
     /**
@@ -31,10 +34,12 @@ function schoolStore(db, institutionId) {
 export function openDatabase(databaseUrl) {
   const db = connect(databaseUrl);
   const wakeUps = listenForWakeUps(databaseUrl);
+  // Writes that wait behind a long import each hold a connection, and could hold the whole pool.
+  const inTurn = turnsPerSchool({ atOnce: 4 });
 
   return {
     ...serverQueries(db),
-    forSchool: (institutionId) => schoolStore(db, institutionId),
+    forSchool: (institutionId) => schoolStore(db, institutionId, inTurn),
     onWakeUp: wakeUps.subscribe,
     close: () => Promise.all([wakeUps.close(), db.destroy()]),
   };

@@ -1,9 +1,28 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { searchWords } from "@chalkbell/shared/text.js";
-import { omit } from "es-toolkit";
+import { mapValues, omit } from "es-toolkit";
+import { columnName } from "./connection.js";
 import { recordStore, sortOrder } from "./record-store.js";
 
 const isDataException = (error) => error.code?.startsWith("22");
+
+const quoted = (name) => `"${columnName(name)}"`;
+
+/** The record's columns, then each list of ids and computed field. Every name is the code's own. */
+function selectList({ table, fields, links = {} }, computed) {
+  const lists = mapValues(
+    links,
+    (link) => `ARRAY(
+      SELECT ${quoted(link.member)} FROM ${quoted(link.table)}
+      WHERE (institution_id, ${quoted(link.owner)}) = (${quoted(table)}.institution_id, ${quoted(table)}.id)
+      ORDER BY position
+    )`,
+  );
+  const named = Object.entries({ ...lists, ...computed }).map(
+    ([field, sql]) => `${sql} AS ${quoted(field)}`,
+  );
+  return [...["id", ...fields, "version"].map(quoted), ...named].join(", ");
+}
 
 /**
  * The common queries of record-store.js on PostgreSQL.
@@ -15,18 +34,6 @@ export function recordQueries(scope, kind, { filters = {}, computed = {} } = {})
   const order = sortOrder(kind);
 
   const toRow = (record) => ({ ...omit(record, Object.keys(links)), ...kind.derive?.(record) });
-
-  function columns() {
-    const lists = Object.entries(links).map(([field, link]) => {
-      const members = from(link.table)
-        .select(link.member)
-        .where(link.owner, db.ref(`${table}.id`))
-        .orderBy("position");
-      return db.raw("ARRAY? AS ??", [members, field]);
-    });
-    const extras = Object.entries(computed).map(([field, sql]) => db.raw(`${sql} AS ??`, [field]));
-    return ["id", ...kind.fields, ...lists, ...extras, "version"];
-  }
 
   function narrow(query, name, value) {
     if (filters[name]) {
@@ -66,7 +73,9 @@ export function recordQueries(scope, kind, { filters = {}, computed = {} } = {})
 
   return recordStore(kind, {
     async select(filter, { after, limit } = {}) {
-      const query = matching(filter).select(columns()).orderBy(order);
+      const query = matching(filter)
+        .select(db.raw(selectList(kind, computed)))
+        .orderBy(order);
       if (limit) query.limit(limit);
       if (!after) return query;
 

@@ -1,3 +1,5 @@
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import {
   institutionCode,
@@ -5,6 +7,8 @@ import {
   username,
 } from "@chalkbell/shared/schemas/accounts.js";
 import { date, line } from "@chalkbell/shared/schemas/fields.js";
+import { z } from "zod";
+import { StartupError } from "../config/settings.js";
 import {
   createInstitution,
   enterByCode,
@@ -59,6 +63,33 @@ export const COMMANDS = {
       if (!user) throw new Refusal("unknown_administrator", { username: admin });
       const { temporaryPassword } = await resetPassword(school, user.id);
       return [`Temporary password: ${temporaryPassword}`];
+    },
+  },
+
+  "export-institution": {
+    options: { code: institutionCode, to: z.string().min(1) },
+    async run(parts, { code, to }) {
+      const { institution } = await enterByCode(parts, code);
+      const isNew = await mkdir(to, { recursive: true, mode: 0o700 });
+      if (!isNew) throw new StartupError(`${to} already exists. Name a new folder.`);
+
+      const write = (table, json) => writeFile(path.join(to, `${table}.json`), json);
+      await write("institution", JSON.stringify(institution));
+      await parts.database.institutions.exportTables(institution.id, write);
+      return [`Exported ${institution.name} to ${path.resolve(to)}.`];
+    },
+  },
+
+  "delete-institution": {
+    options: { code: institutionCode, "confirm-name": name },
+    async run(parts, { code, confirmName }) {
+      const { institution, store } = await enterByCode(parts, code);
+      if (confirmName !== institution.name) {
+        throw new StartupError(`${code} is ${institution.name}. Nothing was deleted.`);
+      }
+      await parts.database.institutions.remove(institution.id);
+      await store.wakeBoards();
+      return [`Deleted ${institution.name} and all of its records.`];
     },
   },
 };

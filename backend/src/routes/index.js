@@ -8,6 +8,7 @@ import { router as examRoutes } from "./exams/exams.routes.js";
 import { router as sessionRoutes } from "./exams/sessions.routes.js";
 import { importRoutes } from "./imports/imports.routes.js";
 import { markingRoutes } from "./marking/index.js";
+import { openApiRoutes } from "./openapi.routes.js";
 import { router as planRoutes } from "./plans/plans.routes.js";
 import { reportRoutes } from "./reports/index.js";
 import { schoolRoutes } from "./school/index.js";
@@ -16,7 +17,7 @@ import { sheetRoutes } from "./sheets/sheets.routes.js";
 import { weekRoutes } from "./weeks/exam-weeks.routes.js";
 
 /** Every router, grouped by who calls it. Each spells out its paths in full below /oauth or /api. */
-export const createRoutes = (parts) => ({
+const productRoutes = (parts) => ({
   oauth: [authorizeRoutes(parts), tokenRoutes(parts)],
   // These take no user's token. The agent's routes check a board's credential themselves.
   open: [publicRoutes(parts), agentRoutes(parts)],
@@ -36,3 +37,8 @@ export const createRoutes = (parts) => ({
     planRoutes,
   ],
 });
+
+export function createRoutes(parts) {
+  const routes = productRoutes(parts);
+  return { ...routes, open: [...routes.open, openApiRoutes(routes, parts)] };
+}

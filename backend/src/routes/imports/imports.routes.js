@@ -26,7 +26,7 @@ export function importRoutes() {
   router.post(
     "/imports/:kind",
     allow("school.write"),
-    takesFile("file", { megabytes: MAX_IMPORT_MEGABYTES }),
+    takesFile("file", { megabytes: MAX_IMPORT_MEGABYTES, atOnce: 1 }),
     takes({ query: importQuery, body: importSchema }),
     async (req, res) => {
       const upload = { ...req.input.query, ...req.input.body, bytes: req.file.buffer };

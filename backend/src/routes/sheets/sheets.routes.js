@@ -15,22 +15,37 @@ const partQuery = sheetsQuery.extend({ part: z.coerce.number().int().min(1).defa
 export function sheetRoutes() {
   const router = apiRouter();
 
-  router.get("/sessions/:id/answer-sheets", allow("seating.read"), takes({ query: sheetsQuery }), async (req, res) => {
-    res.json(await countSheetsToPrint(req.school, req.params.id, req.input.query));
-  });
+  router.get(
+    "/sessions/:id/answer-sheets",
+    allow("seating.read"),
+    takes({ query: sheetsQuery }),
+    async (req, res) => {
+      res.json(await countSheetsToPrint(req.school, req.params.id, req.input.query));
+    },
+  );
 
-  router.get("/sessions/:id/print/answer-sheets", allow("seating.read"), takes({ query: partQuery }), async (req, res) => {
-    res.send(await printAnswerSheets(req.school, req.params.id, req.input.query));
-  });
+  router.get(
+    "/sessions/:id/print/answer-sheets",
+    allow("seating.read"),
+    takes({ query: partQuery }),
+    async (req, res) => {
+      res.send(await printAnswerSheets(req.school, req.params.id, req.input.query));
+    },
+  );
 
   router.get("/answer-keys/:id/sheets", allow("keys.read"), async (req, res) => {
     const paper = await getKey(req.school, req.params.id);
     res.json({ printedSheetCount: await countPrintedSheets(req.school, paper) });
   });
 
-  router.post("/exams/:id/scans", allow("results.write"), takesFile("photo", { megabytes: 15 }), async (req, res) => {
-    res.json(await scanSheet(req.school, req.params.id, req.file.buffer));
-  });
+  router.post(
+    "/exams/:id/scans",
+    allow("results.write"),
+    takesFile("photo", { megabytes: 15 }),
+    async (req, res) => {
+      res.json(await scanSheet(req.school, req.params.id, req.file.buffer));
+    },
+  );
 
   return router;
 }

@@ -25,7 +25,11 @@ export const countPrintedSheets = ({ store }, paper) => store.sheets.count(impri
 
 /** The paper's sheet for each student. One who already has a sheet keeps its code. */
 export async function issueSheets({ store }, paper, studentIds) {
-  const edition = { ...imprintOf(paper), examId: paper.examId, layoutVersion: NEWEST_LAYOUT_VERSION };
+  const edition = {
+    ...imprintOf(paper),
+    examId: paper.examId,
+    layoutVersion: NEWEST_LAYOUT_VERSION,
+  };
   const kept = await store.sheets.all({ ...edition, studentId: studentIds });
   const added = await store.sheets.insertMany(
     studentIds

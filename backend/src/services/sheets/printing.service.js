@@ -43,7 +43,8 @@ async function planParts(school, sessionId, { roomId, classId }) {
   if (classId && !session.classIds.includes(classId)) throw new Refusal("not_found");
 
   const pages = await planPages(school, session, { roomId, classId });
-  if (pages.length === 0) throw new Refusal(roomId ? "sheets_need_seating" : "sheets_need_students");
+  if (pages.length === 0)
+    throw new Refusal(roomId ? "sheets_need_seating" : "sheets_need_students");
   return { session, parts: chunk(pages, PAGES_PER_PART) };
 }
 
@@ -74,5 +75,9 @@ export async function printAnswerSheets(school, sessionId, { part, ...choice }) 
   const { name, language, timeZone } = school.institution;
   const day = wordDate(dateIn(session.start, timeZone), language);
   const when = `${day}, ${timeIn(session.start, timeZone)}`;
-  return answerSheetsDocument({ language, exam: { school: name, title: session.examTitle, when }, pages });
+  return answerSheetsDocument({
+    language,
+    exam: { school: name, title: session.examTitle, when },
+    pages,
+  });
 }

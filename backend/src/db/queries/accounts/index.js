@@ -4,6 +4,7 @@ import { passwordQueries } from "./passwords.queries.js";
 import { rateCountQueries } from "./rate-counts.queries.js";
 import { signInQueries, userSignInQueries } from "./sign-ins.queries.js";
 import { userQueries } from "./users.queries.js";
+import { wholeInstitutionQueries } from "./whole-institution.queries.js";
 
 export const accountQueries = (scope) => ({
   institution: ownInstitutionQueries(scope),
@@ -13,7 +14,7 @@ export const accountQueries = (scope) => ({
 });
 
 export const accountServerQueries = (db) => ({
-  institutions: institutionQueries(db),
+  institutions: { ...institutionQueries(db), ...wholeInstitutionQueries(db) },
   authorizationCodes: authorizationCodeQueries(db),
   signIns: signInQueries(db),
   rateCounts: rateCountQueries(db),
