@@ -34,10 +34,18 @@ export async function prepareDevDatabase() {
   await migrate(DEV_DATABASE_URL);
 }
 
+async function createThrowaway(template) {
+  const name = `chalkbell_scratch_${randomBytes(6).toString("hex")}`;
+  await createDatabase(name, template);
+  return { url: urlOf(name), drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`) };
+}
+
+export const createEmptyDatabase = () => createThrowaway();
+
 /** A migrated database of its own on the dev server. Cloning `templateUrl` is quicker than migrating. */
 export async function createScratchDatabase(templateUrl) {
-  const name = `chalkbell_scratch_${randomBytes(6).toString("hex")}`;
-  await createDatabase(name, templateUrl && nameIn(templateUrl));
-  if (!templateUrl) await migrate(urlOf(name));
-  return { url: urlOf(name), drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  if (templateUrl) return createThrowaway(nameIn(templateUrl));
+  const database = await createEmptyDatabase();
+  await migrate(database.url);
+  return database;
 }

@@ -1,0 +1,73 @@
+import { beforeAll, describe, expect, test } from "vitest";
+import { ACCESS, ANYONE } from "../support/access-table.js";
+import { newSchool } from "../support/backend.js";
+import { furnishedSchool } from "../support/furnished-school.js";
+import { sampleRequest, sendRequest, servedRoutes } from "../support/sample-requests.js";
+
+const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+let untouched;
+let unlicensed;
+
+beforeAll(async () => {
+  untouched = await furnishedSchool();
+  unlicensed = await furnishedSchool();
+  await unlicensed.store.institution.update({ licenceExpires: "2026-12-31" });
+});
+
+const tokenOf = (caller, school) =>
+  caller === "board" ? school.credential : school[caller]?.token();
+
+const call = (route, school, caller) =>
+  sendRequest(sampleRequest(route, school), tokenOf(caller, school));
+
+test("the access table has every route, and no other", () => {
+  expect(
+    servedRoutes()
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(Object.keys(ACCESS).sort());
+});
+
+test.each(Object.entries(ACCESS))("%s lets in only %j", async (route, allowed) => {
+  const school = route.startsWith("GET") ? untouched : await furnishedSchool();
+  const admitted = [];
+
+  // The least trusted go first, since an allowed DELETE leaves nothing to be refused.
+  for (const caller of ANYONE.toReversed()) {
+    const { status } = await call(route, school, caller);
+    if (![401, 403].includes(status)) admitted.unshift(caller);
+  }
+
+  expect(admitted).toEqual(allowed);
+});
+
+describe("once the licence has expired", () => {
+  const guarded = Object.entries(ACCESS).filter(
+    ([route, allowed]) => allowed !== ANYONE && route !== "GET /api/me",
+  );
+
+  test.each(guarded)("%s is refused", async (route, [caller]) => {
+    expect(await call(route, unlicensed, caller)).toBeRefused(403, "licence_inactive");
+  });
+});
+
+describe("another school's administrator", () => {
+  const forStaff = Object.keys(ACCESS).filter(
+    (route) => ACCESS[route] !== ANYONE && ACCESS[route].includes("admin"),
+  );
+
+  test.each(forStaff)("finds nothing of this school at %s", async (route) => {
+    const { admin: stranger } = await newSchool();
+    const request = sampleRequest(route, untouched);
+    const ownIds = new Set(JSON.stringify([untouched.one, untouched.manager]).match(ID));
+    const ownIdsIn = (text = "") => (text.match(ID) ?? []).filter((id) => ownIds.has(id));
+
+    const response = await sendRequest(request, stranger.token());
+
+    expect({ isNotFound: response.status === 404, leaked: ownIdsIn(response.text) }).toEqual({
+      isNotFound: ownIdsIn(JSON.stringify(request)).length > 0,
+      leaked: [],
+    });
+  });
+});
