@@ -62,5 +62,5 @@ export default {
     "./plugins/with-old-android-camera.cjs",
     ["./plugins/with-pinned-server.cjs", server],
   ],
-  extra: { apiUrl: server.apiUrl },
+  extra: { apiUrl: server.apiUrl, apiPins: server.apiPins?.match(/[^,\s]+/g) ?? [] },
 };

@@ -20,6 +20,7 @@ function onReachability(listener) {
 // The same screens as on a phone, with the browser standing in for the phone's own services.
 const phone = {
   serverUrl,
+  serverPins: [],
   http: axios.create(),
   onReachability,
   storage: AsyncStorage,

@@ -19,8 +19,11 @@ export function EditorPage({
   form,
   save,
   saveLabel,
+  saveIcon = "checkmark",
+  canSave = true,
   onSaved,
   onRemove,
+  onDiscard,
   summary,
   children,
   ...header
@@ -28,7 +31,7 @@ export function EditorPage({
   const { say } = useWording();
   const goBack = useGoBack();
   const { isDirty, isSubmitting, errors } = form.formState;
-  const release = useLeaveGuard(isDirty);
+  const release = useLeaveGuard(isDirty, onDiscard);
 
   const submit = form.handleSubmit((cleaned) => {
     Keyboard.dismiss();
@@ -68,8 +71,9 @@ export function EditorPage({
         </Type>
       )}
       <BigButton
-        icon="checkmark"
+        icon={saveIcon}
         label={saveLabel ?? say("common.save")}
+        disabled={!canSave}
         isBusy={isSubmitting || save.isPending}
         onPress={submit}
       />

@@ -14,7 +14,7 @@ export function useGoBack() {
  * Asks before the screen closes with changes, by the header, a swipe or Android's back button.
  * Call the function that it gives just before leaving with the changes saved.
  */
-export function useLeaveGuard(hasChanges) {
+export function useLeaveGuard(hasChanges, onDiscard) {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { say } = useWording();
@@ -30,7 +30,11 @@ export function useLeaveGuard(hasChanges) {
     });
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isReleased.current || (await userAgrees())) navigation.dispatch(data.action);
+    if (!isReleased.current) {
+      if (!(await userAgrees())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return () => {

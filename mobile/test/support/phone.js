@@ -25,6 +25,7 @@ export async function newPhone(standIns) {
 
   return {
     serverUrl: server.url,
+    serverPins: [],
     http,
     onReachability: () => () => {},
     storage: memoryStorage(),

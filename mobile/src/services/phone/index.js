@@ -3,7 +3,7 @@ import axios from "axios";
 import { setStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
-import { serverUrl } from "../../config/server.js";
+import { serverPins, serverUrl } from "../../config/server.js";
 import { camera } from "./camera.js";
 import { documents } from "./documents.js";
 import { haptics } from "./haptics.js";
@@ -15,6 +15,7 @@ import { signInBrowser } from "./sign-in-browser.js";
 /** All that the app takes from the phone itself. Screens reach it with usePhone(). */
 export const phoneServices = () => ({
   serverUrl: serverUrl(),
+  serverPins: serverPins(),
   // React Native's XMLHttpRequest takes `{ uri, name, type }` form parts, and its fetch does not.
   http: axios.create({ adapter: "xhr" }),
   onReachability: reachability(serverUrl()),
