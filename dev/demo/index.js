@@ -17,9 +17,9 @@ import { addSeating } from "./seating.js";
 
 const OTHER_TEACHERS = 57;
 
-function otherTeachers(random) {
-  const names = uniq(range(2 * OTHER_TEACHERS).map(() => madeUpName(random)));
-  return names.slice(0, OTHER_TEACHERS).map((displayName) => ({
+function otherTeachers(random, count) {
+  const names = uniq(range(2 * count).map(() => madeUpName(random)));
+  return names.slice(0, count).map((displayName) => ({
     displayName,
     username: foldForSearch(displayName).replace(" ", "."),
     role: "teacher",
@@ -49,19 +49,22 @@ async function addInstitution(parts, { licenceDays, staff, ...fields }, fill) {
   });
 }
 
-/** Gives whether the database has the demo now. One that holds any other school is left alone. */
-export async function loadDemoOnce(parts) {
+/**
+ * Gives whether the database has the demo now. One that holds any other school is left alone.
+ * `size` multiplies the school's classes, rooms and staff.
+ */
+export async function loadDemoOnce(parts, size = 1) {
   const institutions = await parts.database.institutions.all();
   if (institutions.length > 0) return institutions.some(({ code }) => code === DEMO_CODE);
 
   const random = seededRandom(2027);
-  const staff = [...DEMO_LOGINS, ...otherTeachers(random)];
+  const staff = [...DEMO_LOGINS, ...otherTeachers(random, size * OTHER_TEACHERS)];
   await addInstitution(
     parts,
     { code: DEMO_CODE, name: "Riverside High School", licenceDays: 365, staff },
     async (school, users) => {
       // The first teacher is the one with the demo login.
-      const demo = { random, teachers: users.filter(({ role }) => role === "teacher") };
+      const demo = { random, size, teachers: users.filter(({ role }) => role === "teacher") };
       Object.assign(demo, await addSchoolRecords(school, demo));
       for (const add of [addExams, addSeating, addResults, addBoards, addPlans])
         await add(school, demo);

@@ -16,8 +16,11 @@ const PERIODS = [
 ];
 const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 
+const sectionsOf = (grade, size) =>
+  range(size).flatMap((copy) => [...SECTIONS[grade]].map((letter) => letter + (copy || "")));
+
 const classroom = (index) => ({
-  name: `${"ABC"[Math.floor(index / 10)]}${101 + (index % 10)}`,
+  name: `${"ABC"[Math.floor(index / 10) % 3]}${101 + 100 * Math.floor(index / 30) + (index % 10)}`,
   rows: 7,
   cols: 5,
   blockedSeats: index % 3 === 0 ? ["1-5", "7-1"] : ["1-5"],
@@ -52,11 +55,11 @@ function timetable({ classes, rooms, subjects, teachers }) {
 }
 
 /** Rooms, classes, students, the curriculum and the timetable. A class's room has its index. */
-export async function addSchoolRecords(school, { random, teachers }) {
+export async function addSchoolRecords(school, { random, size, teachers }) {
   const { store } = school;
   const classes = await store.classes.insertMany(
     GRADES.flatMap((grade) =>
-      [...SECTIONS[grade]].map((section) => ({ name: `${grade}${section}`, grade })),
+      sectionsOf(grade, size).map((section) => ({ name: `${grade}${section}`, grade })),
     ),
   );
   const rooms = await store.rooms.insertMany([

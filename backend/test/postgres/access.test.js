@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from "vitest";
+import { sampleRequest, sendRequest, servedRoutes } from "../../../dev/support/sample-requests.js";
 import { ACCESS, ANYONE } from "../support/access-table.js";
 import { newSchool } from "../support/backend.js";
 import { furnishedSchool } from "../support/furnished-school.js";
-import { sampleRequest, sendRequest, servedRoutes } from "../support/sample-requests.js";
 
 const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
@@ -19,11 +19,11 @@ const tokenOf = (caller, school) =>
   caller === "board" ? school.credential : school[caller]?.token();
 
 const call = (route, school, caller) =>
-  sendRequest(sampleRequest(route, school), tokenOf(caller, school));
+  sendRequest(backend, sampleRequest(route, school), tokenOf(caller, school));
 
 test("the access table has every route, and no other", () => {
   expect(
-    servedRoutes()
+    servedRoutes(backend)
       .map(({ name }) => name)
       .sort(),
   ).toEqual(Object.keys(ACCESS).sort());
@@ -63,7 +63,7 @@ describe("another school's administrator", () => {
     const ownIds = new Set(JSON.stringify([untouched.one, untouched.manager]).match(ID));
     const ownIdsIn = (text = "") => (text.match(ID) ?? []).filter((id) => ownIds.has(id));
 
-    const response = await sendRequest(request, stranger.token());
+    const response = await sendRequest(backend, request, stranger.token());
 
     expect({ isNotFound: response.status === 404, leaked: ownIdsIn(response.text) }).toEqual({
       isNotFound: ownIdsIn(JSON.stringify(request)).length > 0,

@@ -4,12 +4,12 @@ import { set } from "es-toolkit/compat";
 import fc from "fast-check";
 import supertest from "supertest";
 import { beforeAll, expect, test } from "vitest";
+import { sampleRequest, sendRequest, servedRoutes } from "../../../dev/support/sample-requests.js";
 import { photographSheet } from "../../../dev/sheet-photos/index.js";
 import { ACCESS } from "../support/access-table.js";
 import { backend } from "../support/backend.js";
 import { furnishedSchool } from "../support/furnished-school.js";
 import { openSignInPage, submit } from "../support/oauth.js";
-import { sampleRequest, sendRequest, servedRoutes } from "../support/sample-requests.js";
 
 // For a longer hunt: BAD_INPUT_SEED=7 BAD_INPUT_RUNS=300 npx vitest run bad-input
 const OPTIONS = {
@@ -47,7 +47,7 @@ let routes;
 
 beforeAll(async () => {
   school = await furnishedSchool();
-  routes = servedRoutes();
+  routes = servedRoutes(backend);
 });
 
 const neverFaults = (inputs, send) =>
@@ -99,7 +99,7 @@ test.each(Object.keys(ACCESS))("spoiled input to %s never gives a 500", async (n
   const token = name.includes("/board/") ? own.credential : own.admin.token();
 
   await neverFaults(spoiled(sampleRequest(name, own), schemas), (request) =>
-    sendRequest(request, token),
+    sendRequest(backend, request, token),
   );
 });
 

@@ -1,11 +1,11 @@
+import { createRoutes } from "@chalkbell/backend/routes/index.js";
+import { listRoutes } from "@chalkbell/backend/routes/route-list.js";
+import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
 import { omit } from "es-toolkit";
 import supertest from "supertest";
-import { createRoutes } from "../../src/routes/index.js";
-import { listRoutes } from "../../src/routes/route-list.js";
-import { backend, clock } from "./backend.js";
 
 /** The backend's own routes, each with a `name` such as "GET /api/rooms/:id". */
-export const servedRoutes = () =>
+export const servedRoutes = (backend) =>
   listRoutes(createRoutes({ ...backend.parts, stopping: new AbortController().signal })).map(
     (route) => ({
       ...route,
@@ -15,7 +15,8 @@ export const servedRoutes = () =>
 
 function specialInputs({ institution, one, manager, at }) {
   const { exams: exam, rooms: room, students: student, classes: classGroup } = one;
-  const today = { from: "2027-01-07", to: "2027-01-07" };
+  const today = dateIn(at("12:00"), institution.timeZone);
+  const fortnight = { from: today, to: dateAfter(today, 13) };
   const ofClass = { query: { classId: classGroup.id } };
   const seats = [{ roomId: room.id, row: 1, col: 1, studentId: student.id, pinned: true }];
   const message = { type: "message", payload: { text: "Five minutes left", seconds: 10 } };
@@ -28,7 +29,7 @@ function specialInputs({ institution, one, manager, at }) {
     "POST /api/board/reports": {
       body: {
         state: "online",
-        clock: clock.now().toISOString(),
+        clock: at("08:00"),
         timeZone: "UTC",
         events: [{ type: "commandEnded", commandId: one.commands.id, failure: null }],
       },
@@ -56,8 +57,8 @@ function specialInputs({ institution, one, manager, at }) {
       },
     },
     "POST /api/exam-weeks": { body: { sessions: [one.sessions] } },
-    "GET /api/exam-weeks/print/timetable": { query: today },
-    "GET /api/exam-weeks/print/duty-roster": { query: today },
+    "GET /api/exam-weeks/print/timetable": { query: fortnight },
+    "GET /api/exam-weeks/print/duty-roster": { query: fortnight },
     "POST /api/answer-keys/:id/preview": { body: one["answer-keys"] },
     "POST /api/exams/:id/scans": { file: { field: "photo", bytes: Buffer.from("no photo") } },
     "GET /api/reports/gap": { query: { classId: classGroup.id, outcomeId: one.outcomes.id } },
@@ -68,11 +69,21 @@ function specialInputs({ institution, one, manager, at }) {
     "POST /api/devices/:id/commands": { body: message },
     "POST /api/command-batches": { body: { ...message, roomIds: [room.id] } },
     "POST /api/unlock-codes/print": { body: { deviceIds: [one.devices.id] } },
-    "GET /api/plans/print/week": { query: { date: today.from } },
+    "GET /api/plans/print/week": { query: { date: today } },
   };
 }
 
-/** A well-formed request to the named route, about a furnishedSchool's own records. */
+// What a copy of the sample record needs in order to be a new one.
+const NEW_RECORD = {
+  name: "Spare",
+  username: "spare",
+  number: "0",
+  code: "S.1",
+  day: 0,
+  start: "2040-01-02T09:00:00Z",
+};
+
+/** A well-formed request to the named route, about the school's sample records in `one`. */
 export function sampleRequest(name, school) {
   const [method, pattern] = name.split(" ");
   const path = pattern
@@ -82,11 +93,14 @@ export function sampleRequest(name, school) {
   const record = school.one[pattern.match(/^\/api\/([\w-]+)(\/:id)?$/)?.[1]];
   const body =
     record &&
-    { POST: omit(record, ["id", "institutionId", "externalSubject"]), PUT: record }[method];
+    {
+      POST: { ...omit(record, ["id", "institutionId", "externalSubject"]), ...NEW_RECORD },
+      PUT: record,
+    }[method];
   return { method: method.toLowerCase(), path, body, ...specialInputs(school)[name] };
 }
 
-export function sendRequest({ method, path, query = {}, body, file }, token) {
+export function sendRequest(backend, { method, path, query = {}, body, file }, token) {
   const request = supertest(backend.url)[method](path).query(query);
   if (token) request.auth(token, { type: "bearer" });
   if (file) return request.attach(file.field, file.bytes, "upload");
