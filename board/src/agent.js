@@ -4,7 +4,7 @@ import { tryCode } from "./keypad.js";
 import { getPairing } from "./pairing.js";
 import { stayInTouch } from "./server-link.js";
 
-const TICK_MS = 250;
+const TICK_MS = 500;
 
 async function keepTime(board, stopping) {
   while (!stopping.aborted) {

@@ -1,7 +1,7 @@
 import { parseOrRefuse } from "@chalkbell/shared/schemas/problems.js";
 import { seriesNames } from "@chalkbell/shared/schemas/room-series.js";
 import { roomSchema } from "@chalkbell/shared/schemas/school.js";
-import { isEqual, pick } from "es-toolkit";
+import { hasSameLayout } from "@chalkbell/shared/seating.js";
 import { flagSeating } from "../exams/rosters.service.js";
 import { requireFreeName } from "./names.js";
 import {
@@ -11,11 +11,6 @@ import {
   refuseIfTimetabled,
 } from "./removal.service.js";
 
-const layoutOf = (room) => ({
-  ...pick(room, ["rows", "cols"]),
-  blocked: new Set(room.blockedSeats),
-});
-
 export const saveRoom = (school, draft, id) =>
   school.exclusively(async (school) => {
     const { rooms } = school.store;
@@ -24,7 +19,7 @@ export const saveRoom = (school, draft, id) =>
     if (!before) return rooms.insert(draft);
 
     const room = await rooms.update(id, draft);
-    if (!isEqual(layoutOf(before), layoutOf(room))) {
+    if (!hasSameLayout(before, room)) {
       await flagSeating(school, { roomIds: id, endsAfter: school.now().toISOString() });
     }
     await school.store.wakeBoards();
