@@ -3,6 +3,7 @@ import { possibleOn } from "@chalkbell/shared/scoring.js";
 import { groupBy, pick } from "es-toolkit";
 import { outcomesOf } from "../outcome-names.js";
 import { byStudentNumber, judged, pointsOn } from "./figures.js";
+import { gapFigures } from "./overview.service.js";
 import { reportFilter } from "./report-filter.service.js";
 import { datedExams } from "./trend.service.js";
 
@@ -11,7 +12,9 @@ export async function getGapDetail(school, query) {
   const { store, institution } = school;
   const { classId, outcomeId } = query;
   const threshold = institution.gapThreshold;
-  const exams = await datedExams(school, await reportFilter(school, query));
+  const filter = await reportFilter(school, query);
+  const [gap] = (await gapFigures(school, filter)).gaps;
+  const exams = await datedExams(school, filter);
   const examIds = exams.map((exam) => exam.examId);
   const papersOf = groupBy(
     await store.answerKeys.all({ examId: examIds }),
@@ -43,10 +46,13 @@ export async function getGapDetail(school, query) {
 
   return {
     classId,
+    outcomeId,
     className: (await store.classes.getById(classId)).name,
     outcome: (await outcomesOf(school, [{ outcomeIds: [outcomeId] }]))[outcomeId],
     threshold,
     ...judge(results),
+    examinedOn: gap?.examinedOn ?? null,
+    plannedOn: gap?.plannedOn ?? null,
     questions,
     studentCount: students.length,
     students: students.filter((student) => student.belowThreshold).sort(byStudentNumber),

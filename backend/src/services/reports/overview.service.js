@@ -72,7 +72,7 @@ async function topicFigures({ store }, filter) {
   };
 }
 
-async function gapFigures(school, filter) {
+export async function gapFigures(school, filter) {
   const threshold = school.institution.gapThreshold;
   const gaps = await school.store.reports.worstGaps(filter, { threshold, limit: MAX_GAPS });
   const dateOf = memoize((start) => examDate(school, start));
@@ -88,6 +88,7 @@ async function gapFigures(school, filter) {
       classId: gap.classId,
       outcomeId: gap.outcomeId,
       success: rounded(gap.success),
+      examinedOn: dateOf(gap.lastStart),
       plannedOn: plannedSince(gap),
     })),
   };

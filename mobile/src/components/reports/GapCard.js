@@ -1,0 +1,58 @@
+import { StyleSheet } from "react-native";
+import { useFigureWords, usePlannedOn, useReportLinks } from "../../hooks/reports.js";
+import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/report-figures.js";
+import { sizes } from "../../theme/index.js";
+import { Across } from "../Across.js";
+import { EdgeCard } from "../Cards.js";
+import { StatusTag } from "../StatusTag.js";
+import { Tappable } from "../Tappable.js";
+import { Type } from "../Type.js";
+
+export const gapKey = ({ classId, outcomeId }) => `${classId} ${outcomeId}`;
+
+/** The card holds two buttons side by side, since VoiceOver cannot reach one inside another. */
+export function GapCard({ gap, threshold, filters }) {
+  const { say, date } = useWording();
+  const { success } = useFigureWords();
+  const { openGap, planLesson } = useReportLinks();
+  const plannedOn = usePlannedOn(gap);
+  const { className, outcome } = gap;
+
+  return (
+    <EdgeCard kind="bad">
+      <Across>
+        <Tappable style={styles.words} onPress={() => openGap(gap, filters)}>
+          <Type variant="cardTitle" numberOfLines={3}>
+            {outcome.text}
+          </Type>
+          <Type variant="second">
+            {dotted(!filters.classId && className, outcome.code, success(gap.success, threshold))}
+          </Type>
+        </Tappable>
+        {plannedOn ? (
+          <Across style={styles.end}>
+            <StatusTag
+              kind="good"
+              icon="checkmark-circle"
+              label={say("reports.planned", { date: date(plannedOn, "d MMM") })}
+            />
+          </Across>
+        ) : (
+          <Tappable
+            aria-label={`${say("reports.planLesson")}: ${className}, ${outcome.code}`}
+            style={styles.end}
+            onPress={() => planLesson(gap)}
+          >
+            <StatusTag kind="brand" label={say("reports.planLesson")} />
+          </Tappable>
+        )}
+      </Across>
+    </EdgeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, minHeight: sizes.touch, justifyContent: "center" },
+  end: { maxWidth: "45%", minHeight: sizes.touch, justifyContent: "center" },
+});
