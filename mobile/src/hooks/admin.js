@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@chalkbell/shared/time.js";
+import { useRouter } from "expo-router";
 import { useFeedback } from "./feedback.js";
 import { useRuntime, useSignedIn } from "./runtime.js";
 import { FLEETING, useList, useRead, useRemove, useWrite } from "./server-data.js";
@@ -28,7 +29,8 @@ export const createRoomSeries = (api, series) => api.post("/room-series", series
 export function useRemoveRecord(records) {
   const { api } = useSignedIn();
   const { confirm, notify, showProblem } = useFeedback();
-  const { say } = useWording();
+  const { say, explain } = useWording();
+  const router = useRouter();
   const remove = useRemove(`/${records}`);
 
   async function askAndRemove(id, name) {
@@ -46,7 +48,20 @@ export function useRemoveRecord(records) {
     return true;
   }
 
-  return (id, name) => askAndRemove(id, name).catch(showProblem);
+  async function showRefusal(problem, name) {
+    if (problem.status !== 409) return showProblem(problem);
+    const sessionId = problem.details?.sessionId;
+    const opensSession = await confirm({
+      title: say("admin.removal.blocked", { name }),
+      message: explain(problem),
+      action: sessionId && say("admin.removal.openSession"),
+      dismissal: say("common.ok"),
+    });
+    if (opensSession) router.push(`/sessions/${sessionId}`);
+    return false;
+  }
+
+  return (id, name) => askAndRemove(id, name).catch((problem) => showRefusal(problem, name));
 }
 
 export const useResetPassword = () =>

@@ -6,7 +6,7 @@ import {
   NoRecordsYet,
 } from "../../../src/components/admin/AddingRecords.js";
 import { RECORD_LOOKS } from "../../../src/components/admin/record-looks.js";
-import { weekdayChoices } from "../../../src/components/admin/RecordFields.js";
+import { weekdayChoices } from "../../../src/components/admin/LessonFields.js";
 import { WeekLessons } from "../../../src/components/admin/WeekLessons.js";
 import { Loaded } from "../../../src/components/Loaded.js";
 import { Page } from "../../../src/components/Page.js";

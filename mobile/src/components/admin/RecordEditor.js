@@ -35,19 +35,13 @@ export function NewRecord({ records, blank, carryOver, children, ...form }) {
       title={say(`admin.${records}.new`)}
       records={records}
       record={{ ...blank, ...(previous && carryOver(previous)) }}
-      summary={
-        carryOver && (
-          <SwitchBox
-            label={say("admin.addAnother")}
-            value={addsAnother}
-            onChange={setAddsAnother}
-          />
-        )
-      }
       onSaved={finish}
       {...form}
     >
       {children}
+      {carryOver && (
+        <SwitchBox label={say("admin.addAnother")} value={addsAnother} onChange={setAddsAnother} />
+      )}
     </RecordForm>
   );
 }

@@ -1,10 +1,8 @@
 import { STAFF_ROLES } from "@chalkbell/shared/roles.js";
-import { MONDAY_FIRST } from "@chalkbell/shared/time.js";
 import { useWatch } from "react-hook-form";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
-import { ChoiceEntry, SegmentsEntry } from "../fields/ChoiceEntry.js";
-import { MomentEntry } from "../fields/MomentEntry.js";
+import { SegmentsEntry } from "../fields/ChoiceEntry.js";
 import { SwitchEntry } from "../fields/SwitchEntry.js";
 import { NumberEntry, TextEntry } from "../fields/TextEntry.js";
 import { RecordChoice } from "./RecordChoice.js";
@@ -14,9 +12,6 @@ const CODE = { autoCapitalize: "characters", autoCorrect: false };
 
 export const roleChoices = ({ say }) =>
   STAFF_ROLES.map((value) => ({ value, label: say(`common.roles.${value}`) }));
-
-export const weekdayChoices = ({ weekday }) =>
-  MONDAY_FIRST.map((value) => ({ value, label: weekday(value) }));
 
 export function UserFields() {
   const wording = useWording();
@@ -89,31 +84,6 @@ export function OutcomeFields() {
       <RecordChoice name="subjectId" records="subjects" label={say("common.subject")} />
       <TextEntry name="code" label={say("admin.outcomes.code")} {...CODE} />
       <TextEntry name="text" label={say("admin.outcomes.text")} multiline />
-    </>
-  );
-}
-
-export function LessonFields() {
-  const wording = useWording();
-  const { say } = wording;
-  return (
-    <>
-      <RecordChoice name="teacherId" records="users" label={say("common.roles.teacher")} />
-      <RecordChoice name="subjectId" records="subjects" label={say("common.subject")} />
-      <EqualColumns>
-        <RecordChoice name="classId" records="classes" label={say("common.class")} />
-        <RecordChoice
-          name="roomId"
-          records="rooms"
-          label={say("common.room")}
-          first={[{ value: null, label: say("admin.lessons.noRoom") }]}
-        />
-      </EqualColumns>
-      <ChoiceEntry name="day" label={say("admin.lessons.day")} choices={weekdayChoices(wording)} />
-      <EqualColumns>
-        <MomentEntry name="startTime" mode="time" label={say("admin.lessons.start")} />
-        <MomentEntry name="endTime" mode="time" label={say("admin.lessons.end")} />
-      </EqualColumns>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { lessonSchema } from "@chalkbell/shared/schemas/school.js";
 import { ExistingRecord } from "../../../../src/components/admin/RecordEditor.js";
-import { LessonFields } from "../../../../src/components/admin/RecordFields.js";
+import { LessonFields } from "../../../../src/components/admin/LessonFields.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function ChangeLessonScreen() {
