@@ -91,6 +91,12 @@ export function boardServerTables({ peekEverywhere, tablesOf }) {
       await patch(board, { credentialHash, pairingCodeHash: null, pairingExpiresAt: null });
       return true;
     },
+    async clearExpiredCodes(now) {
+      const expired = peekEverywhere("devices").filter(
+        (device) => device.pairingCodeHash && new Date(device.pairingExpiresAt) <= now,
+      );
+      for (const device of expired) await patch(device, { pairingCodeHash: null });
+    },
     wasIssued: async (hash) => issuedCredentials.has(hash),
   };
   return { agents };

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { clock, newSchool, okBody } from "../../support/backend.js";
+import { backend, clock, newSchool, okBody } from "../../support/backend.js";
 import { addDevice, boardCalls, redeem, schoolWithDevice } from "../../support/boards.js";
 
 test("a pairing code is shown once", async () => {
@@ -29,6 +29,18 @@ test("a pairing code expires after a day", async () => {
   clock.advance({ days: 1 });
 
   expect(await redeem(pairingCode)).toBeRefused(400, "pairing_code_wrong");
+});
+
+test("clearing out pairing codes takes only those that have expired", async () => {
+  const school = await newSchool();
+  const older = await addDevice(school);
+  clock.advance({ minutes: 1 });
+  const newer = await addDevice(school);
+
+  await backend.parts.database.agents.clearExpiredCodes(new Date(older.pairingExpiresAt));
+
+  expect(await redeem(older.pairingCode)).toBeRefused(400, "pairing_code_wrong");
+  expect((await redeem(newer.pairingCode)).status).toBe(201);
 });
 
 test("pairing again revokes the old credential at once", async () => {

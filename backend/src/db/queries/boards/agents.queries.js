@@ -105,6 +105,13 @@ export function agentQueries(db) {
       return issued.length > 0;
     },
 
+    async clearExpiredCodes(now) {
+      await db("devices")
+        .whereNotNull("pairingCodeHash")
+        .where("pairingExpiresAt", "<=", now)
+        .update({ pairingCodeHash: null });
+    },
+
     wasIssued: async (hash) => Boolean(await db("issuedBoardCredentials").where({ hash }).first()),
   };
 }
