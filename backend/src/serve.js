@@ -9,6 +9,7 @@ const KEEP_ALIVE_MS = 75_000;
 export async function clearExpired({ database, now }) {
   await database.signIns.removeExpired(now());
   await database.authorizationCodes.removeExpired(now());
+  await database.agents.clearExpiredCodes(now());
   await database.rateCounts.removeExpired(now());
 }
 

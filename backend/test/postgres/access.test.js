@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import { sampleRequest, sendRequest, servedRoutes } from "../../../dev/support/sample-requests.js";
 import { ACCESS, ANYONE } from "../support/access-table.js";
-import { newSchool } from "../support/backend.js";
+import { backend, newSchool } from "../support/backend.js";
 import { furnishedSchool } from "../support/furnished-school.js";
 
 const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

@@ -10,17 +10,10 @@ export function useGoBack() {
   return () => (router.canGoBack() ? router.back() : router.replace("/"));
 }
 
-/**
- * Asks before the screen closes with changes, by the header, a swipe or Android's back button.
- * Call the function that it gives just before leaving with the changes saved.
- */
-export function useLeaveGuard(hasChanges, onDiscard) {
-  const navigation = useNavigation();
+export function useDiscardQuestion() {
   const { confirm } = useFeedback();
   const { say } = useWording();
-  const isReleased = useRef(false);
-
-  const userAgrees = () =>
+  return () =>
     confirm({
       title: say("common.discardTitle"),
       message: say("common.discardMessage"),
@@ -28,6 +21,16 @@ export function useLeaveGuard(hasChanges, onDiscard) {
       dismissal: say("common.keepEditing"),
       isDestructive: true,
     });
+}
+
+/**
+ * Asks before the screen closes with changes, by the header, a swipe or Android's back button.
+ * Call the function that it gives just before leaving with the changes saved.
+ */
+export function useLeaveGuard(hasChanges, onDiscard) {
+  const navigation = useNavigation();
+  const userAgrees = useDiscardQuestion();
+  const isReleased = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!isReleased.current) {
