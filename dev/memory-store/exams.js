@@ -71,8 +71,16 @@ function rosterTable(tables) {
   };
 }
 
+function isScheduled(tables, exam) {
+  const live = [...tables.peek("sessions").values()].filter(
+    (session) => session.examId === exam.id && !session.cancelled,
+  );
+  return exam.classIds.every((id) => live.some((session) => session.classIds.includes(id)));
+}
+
 export const examTables = (tables) => ({
   exams: memoryRecords(tables, EXAM, {
+    computed: { isScheduled: (exam) => isScheduled(tables, exam) },
     references: [
       refersTo("users", "createdBy"),
       refersTo("subjects", "subjectIds"),

@@ -3,7 +3,7 @@ import { Loaded } from "./Loaded.js";
 import { Vacancy } from "./Vacancy.js";
 
 /** For a picker of the school's records, while `read` is loading, has failed or is empty. */
-export function NoChoicesYet({ read }) {
+export function NoChoicesYet({ read, message }) {
   const { say } = useWording();
   return (
     <Loaded reads={[read]}>
@@ -11,7 +11,7 @@ export function NoChoicesYet({ read }) {
         <Vacancy
           icon="file-tray"
           title={say("common.nothingToChoose")}
-          message={say("common.addedInAdmin")}
+          message={message ?? say("common.addedInAdmin")}
         />
       )}
     </Loaded>

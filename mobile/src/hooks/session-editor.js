@@ -8,7 +8,7 @@ import { FLEETING, useList, useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
 
 /** A function from a room, class or supervisor's id to `{ isClash, reason }`, if anything is in its way. */
-export function useObstacleFinder(draft) {
+export function useObstacleFinder(draft, unsavedOthers = []) {
   const { timeZone } = useSignedIn().institution;
   const { say } = useWording();
   const className = useNames("/classes");
@@ -20,11 +20,12 @@ export function useObstacleFinder(draft) {
   );
   const { data: lessons = [] } = useList("/lessons", { day: weekdayOf(date) }, FLEETING);
 
+  const others = sessions.filter((session) => session.id !== draft.id);
   // The duration may be half typed.
   const durationMin = clamp(draft.durationMin || 1, 1, 1000);
   const { sessionHolding, lessonIn, examsThatDay } = obstaclesTo(
     { ...draft, durationMin },
-    { sessions, lessons, timeZone },
+    { sessions: [...others, ...unsavedOthers], lessons, timeZone },
   );
 
   return (id) => {

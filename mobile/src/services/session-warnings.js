@@ -18,7 +18,7 @@ function asSlot(session, timeZone) {
  *   examsThatDay    how many exams this class has already, if one more is over the daily limit
  */
 export function obstaclesTo(draft, { sessions, lessons, timeZone }) {
-  const others = sessions.filter((other) => other.id !== draft.id && !other.cancelled);
+  const others = sessions.filter((other) => !other.cancelled);
   const overlapping = others.filter((other) => sessionsOverlap(other, draft));
   const sessionHolding = new Map(
     overlapping.flatMap((other) =>

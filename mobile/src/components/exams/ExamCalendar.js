@@ -64,12 +64,12 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
   return (
     <CardList
       items={rows}
+      ListFooterComponent={<WeekTools date={date} />}
       header={
         <>
           {header}
           <OwnDuties />
           {period}
-          {view === "week" && <WeekTools date={date} />}
         </>
       }
       empty={<Loaded reads={[sessions]}>{() => empty}</Loaded>}

@@ -8,7 +8,6 @@ import { StatusTag } from "../StatusTag.js";
 const among = (read, ids) => (read.data ?? []).filter((record) => ids.includes(record.id));
 
 export function SeatsAgainstStudents({ control }) {
-  const { say } = useWording();
   const [classIds, roomIds, studentIds] = useWatch({
     control,
     name: ["classIds", "roomIds", "studentIds"],
@@ -20,7 +19,11 @@ export function SeatsAgainstStudents({ control }) {
   const seats = sumBy(among(useRoomList(), roomIds), (room) => room.capacity);
   const students = studentIds.length || inClasses;
 
-  if (students === 0) return null;
+  return students > 0 && <SeatsForStudents seats={seats} students={students} />;
+}
+
+export function SeatsForStudents({ seats, students }) {
+  const { say } = useWording();
   const label = say("exams.seatsFor", {
     seats: say("common.seatCount", { count: seats }),
     students: say("common.studentCount", { count: students }),

@@ -12,4 +12,13 @@ export const EXAM = {
   derive: (exam) => ({ searchText: foldForSearch(exam.title) }),
 };
 
-export const examQueries = (scope) => recordQueries(scope, EXAM);
+// Whether each of its classes has a session that is not cancelled.
+const isScheduled = `NOT EXISTS (
+  SELECT class_id FROM exam_classes WHERE (institution_id, exam_id) = (exams.institution_id, exams.id)
+  EXCEPT
+  SELECT class_id FROM sessions
+  JOIN session_classes AS link ON (link.institution_id, session_id) = (sessions.institution_id, id)
+  WHERE exam_id = exams.id AND NOT cancelled
+)`;
+
+export const examQueries = (scope) => recordQueries(scope, EXAM, { computed: { isScheduled } });
