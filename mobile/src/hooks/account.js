@@ -1,7 +1,29 @@
+import { useFeedback } from "./feedback.js";
 import { useRuntime } from "./runtime.js";
 import { useWrite } from "./server-data.js";
+import { useWording } from "./wording.js";
 
-export const useSignOut = () => useRuntime().account.signOut;
+/** Signs out, after asking if some work is unsent. */
+export function useSignOut() {
+  const { account } = useRuntime();
+  const { confirm } = useFeedback();
+  const { say } = useWording();
+
+  const userAgrees = (count) =>
+    confirm({
+      title: say("offline.signOutTitle", { count }),
+      message: say("offline.signOutMessage"),
+      action: say("account.signOut"),
+      dismissal: say("offline.staySignedIn"),
+      isDestructive: true,
+    });
+
+  return async () => {
+    const { waitingCount, attentionCount } = account.store.getState().workspace.backlog.getState();
+    const count = waitingCount + attentionCount;
+    if (count === 0 || (await userAgrees(count))) await account.signOut();
+  };
+}
 
 export const useChangePassword = () =>
   useWrite((api, { currentPassword, newPassword }) =>

@@ -1,7 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { useFeedback } from "./feedback.js";
 import { useSignedIn } from "./runtime.js";
+import { useWording } from "./wording.js";
+
+export const useEveryDraft = () => useStore(useSignedIn().outbox.drafts);
 
 /** The unsent drafts of one collection, such as "/plans", oldest first. */
 export const useDrafts = (path) =>
@@ -14,4 +18,25 @@ export const useDrafts = (path) =>
 export function useSaveDraft(path) {
   const { outbox } = useSignedIn();
   return useMutation({ mutationFn: ({ record, about }) => outbox.put({ path, record, about }) });
+}
+
+/** What a user can do about a draft. Whatever drops their work asks first. */
+export function useDraftChoices(draft) {
+  const { outbox } = useSignedIn();
+  const { confirm, showProblem } = useFeedback();
+  const { say } = useWording();
+
+  return {
+    insist: () => outbox.insist(draft).catch(showProblem),
+
+    async discard() {
+      const isAgreed = await confirm({
+        title: say("offline.discardTitle"),
+        message: say("offline.discardMessage"),
+        action: say("common.discard"),
+        isDestructive: true,
+      });
+      if (isAgreed) await outbox.discard(draft.record.id).catch(showProblem);
+    },
+  };
 }

@@ -1,124 +1,123 @@
-import { isEqual, Mutex, sortBy } from "es-toolkit";
-import { createStore } from "zustand";
-import { rowsUnder, storedJson } from "./stored-json.js";
+import { isEqual, Mutex } from "es-toolkit";
+import { openDraftShelf, prevailingRecord, rivalOf } from "./draft-shelf.js";
+import { trackOwnVersions } from "./own-versions.js";
 
-const DRAFT_FORMAT = 1;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
-const isFinal = ({ status }) => status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+const isRefusal = ({ status, code }) =>
+  status >= 400 && status < 500 && ![401, 408, 429].includes(status) && code !== "licence_inactive";
 
-/*
- * A draft is one record on its way to the server, in a storage row of its own:
- *   path      the collection, such as "/plans"
- *   record    what to save, with its id, and the version it was edited from unless it is new
- *   about     whatever its screens need in order to name it offline
- *   sequence  its place in the queue
- *   sent      the record as last sent, until the server has answered that
- *   problem   `{ code, details }` once refused. `details.current` is the server's newer record.
+const isOnlyOnPhone = (draft) => draft && !draft.sent && !draft.record.version && !rivalOf(draft);
+
+/**
+ * Sends one user's drafts. `onServerCopy(path, record)` gets each record that the server answers
+ * with, before its draft changes. `onRoundOver` follows each run of answers.
  */
-
-/** One user's unsent writes. `drafts` is a store that holds them as an array, oldest first. */
-export async function openOutbox({ storage, userId, api, onSaved }) {
-  const prefix = `draft.${userId}.`;
-  const inOrder = (list) => sortBy(list, ["sequence"]);
-  const stored = (await rowsUnder(storage, prefix)).map(([, text]) => JSON.parse(text));
-  const drafts = createStore(() => inOrder(stored));
-
-  const writing = new Mutex();
+export async function openOutbox({ storage, userId, api, isOnline, onServerCopy, onRoundOver }) {
+  const { drafts, find, change, blank } = await openDraftShelf(storage, userId);
+  const ownVersions = trackOwnVersions();
   const sending = new Mutex();
-  // An editor that stayed open while its record was sent holds a version that only we moved on from.
-  const ownVersions = new Map();
   let retryMs = FIRST_RETRY_MS;
   let retryTimer;
   let isClosed = false;
 
-  /** Replaces a draft with `next(draft)`, or removes it if that is undefined: on disk first. */
-  async function change(id, next) {
-    await writing.acquire();
-    try {
-      const draft = next(drafts.getState().find(({ record }) => record.id === id));
-      const row = storedJson(storage, prefix + id);
-      await (draft ? row.write(draft) : row.remove());
-      const others = drafts.getState().filter(({ record }) => record.id !== id);
-      drafts.setState(draft ? inOrder([...others, draft]) : others, true);
-      return draft;
-    } finally {
-      writing.release();
-    }
+  async function noteSaved({ path, sent }, saved) {
+    await onServerCopy(path, saved);
+    await change(sent.id, (draft) => {
+      ownVersions.note(sent, saved);
+      if (!draft || isEqual(draft.record, sent)) return undefined;
+      return { ...draft, sent: null, record: ownVersions.caughtUp(draft.record) };
+    });
   }
 
-  function rebased(record) {
-    const version = ownVersions.get(`${record.id} ${record.version}`);
-    return version && version !== record.version ? rebased({ ...record, version }) : record;
+  async function noteRefused({ path, sent }, { code, details }) {
+    if (details.current) await onServerCopy(path, details.current);
+    await change(sent.id, (draft) => {
+      ownVersions.forget(sent.id);
+      // An edit made meanwhile may have mended it, and gets its own turn.
+      const problem = isEqual(draft?.record, sent) ? { code, details } : null;
+      return draft && { ...draft, sent: null, problem };
+    });
   }
 
   async function send(id) {
     // If a reply was lost, that same write goes again before any later edit. The server knows a repeat.
     const draft = await change(id, (now) => now && { ...now, sent: now.sent ?? now.record });
     if (!draft) return;
-    const { path, sent } = draft;
-    const wasEdited = (now) => now && !isEqual(now.record, sent);
-
-    let saved;
     try {
-      saved = await api.save(path, sent);
+      const saved = await api.save(draft.path, draft.sent);
+      if (!isClosed) await noteSaved(draft, saved);
     } catch (failure) {
-      if (!isFinal(failure) || failure.code === "licence_inactive" || isClosed) throw failure;
-      const problem = { code: failure.code, details: failure.details };
-      await change(
-        id,
-        (now) => now && { ...now, sent: null, problem: wasEdited(now) ? null : problem },
-      );
-      return;
+      if (isClosed || !isRefusal(failure)) throw failure;
+      await noteRefused(draft, failure);
     }
-    if (isClosed) return;
-
-    await onSaved(path, saved);
-    await change(id, (now) => {
-      ownVersions.set(`${id} ${sent.version}`, saved.version);
-      return wasEdited(now) ? { ...now, sent: null, record: rebased(now.record) } : undefined;
-    });
   }
 
-  const firstWaiting = () =>
-    isClosed ? undefined : drafts.getState().find((draft) => !draft.problem);
+  const nextToSend = () =>
+    !isClosed && isOnline() && drafts.getState().find((draft) => !draft.problem);
 
   /** Sends the waiting drafts in order. After a failure that may pass, it tries again later. */
   async function sync() {
     await sending.acquire();
     clearTimeout(retryTimer);
+    let hasAnswers = false;
     try {
-      while (firstWaiting()) await send(firstWaiting().record.id);
-      retryMs = FIRST_RETRY_MS;
+      while (nextToSend()) {
+        await send(nextToSend().record.id);
+        hasAnswers = true;
+        retryMs = FIRST_RETRY_MS;
+      }
     } catch {
       if (!isClosed) retryTimer = setTimeout(sync, retryMs);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
-    } finally {
-      sending.release();
     }
+    sending.release();
+    if (hasAnswers) onRoundOver();
   }
+
+  /** Resolves once the draft is on disk. It replaces any earlier draft of the same record. */
+  async function put({ path, record, about }) {
+    await change(record.id, (earlier = blank()) => ({
+      ...earlier,
+      path,
+      record: ownVersions.caughtUp(record),
+      about,
+      problem: null,
+    }));
+    sync();
+  }
+
+  const discard = (id) => change(id, () => undefined);
 
   return {
     drafts,
     sync,
+    put,
+    discard,
 
-    /** Resolves once the draft is on disk. It replaces any earlier draft of the same record. */
-    async put({ path, record, about }) {
-      await change(record.id, (earlier) => ({
-        format: DRAFT_FORMAT,
-        sequence: (drafts.getState().at(-1)?.sequence ?? 0) + 1,
-        sent: null,
-        ...earlier,
-        path,
-        record: rebased(record),
-        about,
-        problem: null,
-      }));
-      if (!sending.isLocked) sync();
+    /** Sends a refused draft again, in place of whatever the server has. */
+    async insist(draft) {
+      const record = prevailingRecord(draft);
+      await put({ ...draft, record });
+      if (record.id !== draft.record.id) await discard(draft.record.id);
     },
 
-    discard: (id) => change(id, () => undefined),
+    /** Deletes a record with its draft. That needs the server, unless it never left the phone. */
+    async erase(path, id) {
+      // A draft in flight could otherwise bring the record back.
+      await sending.acquire();
+      try {
+        if (!isOnlyOnPhone(find(id))) {
+          await api.delete(`${path}/${id}`).catch((failure) => {
+            if (failure.code !== "not_found") throw failure;
+          });
+        }
+        await discard(id);
+      } finally {
+        sending.release();
+      }
+    },
 
     close() {
       isClosed = true;

@@ -2,7 +2,8 @@ import { isKnownError } from "@chalkbell/shared/errors/index.js";
 import { createStore } from "zustand";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-const PROBE_MS = 3000;
+export const QUICK_PROBE_MS = 1500;
+const PROBE_EVERY_MS = 3000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 /** A failed request. `code` is in the error catalogue, and `status` is 0 if nothing answered. */
@@ -15,30 +16,45 @@ export class RequestFailure extends Error {
   }
 }
 
+const unreachable = () => new RequestFailure(0, { code: "unreachable" });
+
 /**
  * Sends requests, and keeps `connection`, a store of `{ isOnline }`. School Wi-Fi often stays
  * connected while reaching nothing, so "online" means that the server answers.
  */
 export function createServerLink({ serverUrl, http, onReachability }) {
   const connection = createStore(() => ({ isOnline: true }));
+  const isOnline = () => connection.getState().isOnline;
 
-  function setOnline(isOnline) {
-    if (isOnline !== connection.getState().isOnline) connection.setState({ isOnline });
+  function setOnline(value) {
+    if (value !== isOnline()) connection.setState({ isOnline: value });
+  }
+
+  /** The server's response, or undefined if it gave none. */
+  async function ask(request, timeout) {
+    const response = await http
+      .request({ ...request, baseURL: serverUrl, timeout, validateStatus: null })
+      .catch(() => undefined);
+    const isAnswered = response?.status > 0 && !GATEWAY_STATUSES.includes(response.status);
+    return isAnswered ? response : undefined;
+  }
+
+  async function probe(timeout) {
+    if (await ask({ method: "HEAD", url: "/api/health" }, timeout)) setOnline(true);
   }
 
   async function send(request) {
-    const response = await http
-      .request({
-        ...request,
-        baseURL: serverUrl,
-        timeout: REQUEST_TIMEOUT_MS,
-        validateStatus: null,
-      })
-      .catch(() => undefined);
+    // Once the server is known to be silent, nobody waits out a whole time-out to learn it again.
+    if (!isOnline()) await probe(QUICK_PROBE_MS);
+    if (!isOnline()) throw unreachable();
 
-    const isAnswered = response?.status > 0 && !GATEWAY_STATUSES.includes(response.status);
-    setOnline(isAnswered);
-    if (!isAnswered) throw new RequestFailure(0, { code: "unreachable" });
+    const stateAtStart = connection.getState();
+    const response = await ask(request, REQUEST_TIMEOUT_MS);
+    if (!response) {
+      // A request left hanging by an earlier outage says nothing about the connection now.
+      if (connection.getState() === stateAtStart) setOnline(false);
+      throw unreachable();
+    }
     if (response.status < 400) return response.data;
 
     const isBytes = request.responseType === "arraybuffer";
@@ -48,19 +64,16 @@ export function createServerLink({ serverUrl, http, onReachability }) {
     );
   }
 
-  // `send` has already recorded the outcome.
-  const probe = () => send({ method: "HEAD", url: "/api/health" }).catch(() => {});
-
   function start() {
     const stopListening = onReachability(setOnline);
-    const prober = setInterval(() => connection.getState().isOnline || probe(), PROBE_MS);
+    const prober = setInterval(() => isOnline() || probe(REQUEST_TIMEOUT_MS), PROBE_EVERY_MS);
     return () => {
       stopListening();
       clearInterval(prober);
     };
   }
 
-  const onReconnect = (listener) => connection.subscribe(({ isOnline }) => isOnline && listener());
+  const onReconnect = (listener) => connection.subscribe(() => isOnline() && listener());
 
-  return { send, connection, onReconnect, start };
+  return { send, connection, isOnline, onReconnect, start };
 }

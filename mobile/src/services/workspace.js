@@ -1,25 +1,45 @@
 import { AppState } from "react-native";
+import { watchBacklog } from "./backlog.js";
+import { createAheadFetcher } from "./fetch-ahead.js";
 import { openOutbox } from "./outbox.js";
 import { openPhotoQueue } from "./photo-queue.js";
-import { openQueryCache } from "./query-cache.js";
-import { readKey } from "./reads.js";
+import { planReads } from "./plan-reads.js";
+import { openQueryCache, reviseReads } from "./query-cache.js";
+import { resultReads } from "./result-reads.js";
+import { openUnfinishedPlans } from "./unfinished-plans.js";
+
+const READS_BY_COLLECTION = { "/plans": planReads, "/results": resultReads };
 
 /** All that belongs to one sign-in. The next account gets a new one, and so sees none of it. */
-export async function openWorkspace({ phone, server, api, userId, reloadProfile }) {
-  const { queryClient, close: closeCache } = await openQueryCache(phone.storage, userId);
+export async function openWorkspace({ phone, server, api, profile, reloadProfile }) {
+  const userId = profile.user.id;
+  const cache = await openQueryCache(phone.storage, userId);
+  const { queryClient } = cache;
 
-  async function onSaved(path, record) {
-    await queryClient.invalidateQueries();
-    queryClient.setQueryData(readKey(`${path}/${record.id}`), record);
-  }
-  const outbox = await openOutbox({ storage: phone.storage, userId, api, onSaved });
+  const outbox = await openOutbox({
+    storage: phone.storage,
+    userId,
+    api,
+    isOnline: server.isOnline,
+    onServerCopy(path, record) {
+      const { pathOf, withSaved } = READS_BY_COLLECTION[path];
+      return reviseReads(queryClient, pathOf(record), (reply, params) =>
+        withSaved(reply, record, params),
+      );
+    },
+    onRoundOver: () => queryClient.invalidateQueries(),
+  });
   const photoQueue = await openPhotoQueue({ phone, api, userId, outbox });
+  const unfinishedPlans = await openUnfinishedPlans(phone.storage, userId);
+  const { backlog, close: closeBacklog } = watchBacklog([outbox.drafts, photoQueue.photos]);
+  const ahead = createAheadFetcher({ api, cache, profile, isOnline: server.isOnline });
 
-  function catchUp() {
+  async function catchUp() {
     reloadProfile();
-    queryClient.invalidateQueries();
-    outbox.sync();
     photoQueue.sync();
+    // The open screen and the user's own work have the connection first.
+    await Promise.all([queryClient.invalidateQueries(), outbox.sync()]);
+    await ahead.run();
   }
 
   const stopWatchingServer = server.onReconnect(catchUp);
@@ -31,10 +51,12 @@ export async function openWorkspace({ phone, server, api, userId, reloadProfile 
   function close() {
     stopWatchingServer();
     foreground.remove();
+    ahead.close();
     outbox.close();
     photoQueue.close();
-    closeCache();
+    closeBacklog();
+    cache.close();
   }
 
-  return { api, queryClient, outbox, photoQueue, catchUp, close };
+  return { api, queryClient, outbox, photoQueue, backlog, unfinishedPlans, catchUp, close };
 }

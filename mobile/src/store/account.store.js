@@ -41,7 +41,7 @@ export function createAccountStore({ phone, server }) {
       phone,
       server,
       api,
-      userId: profile.user.id,
+      profile,
       reloadProfile,
     });
     store.getState().workspace?.close();
@@ -51,8 +51,10 @@ export function createAccountStore({ phone, server }) {
 
   async function resume() {
     const [tokens, profile] = await Promise.all([storedTokens.read(), storedProfile.read()]);
-    if (tokens && profile) await open(tokens, profile);
-    else store.setState({ isLoaded: true });
+    if (tokens && profile) return open(tokens, profile);
+    // The app may have been killed halfway through signing out.
+    await wipeCache(phone.storage);
+    return store.setState({ isLoaded: true });
   }
 
   return {
@@ -73,10 +75,10 @@ export function createAccountStore({ phone, server }) {
     },
 
     async signOut() {
-      const { api } = store.getState().workspace;
+      const api = store.getState().workspace?.api;
       await leave();
       // Offline, the phone has still forgotten the tokens, and they expire unused.
-      await api.revoke().catch(() => {});
+      await api?.revoke().catch(() => {});
     },
   };
 }

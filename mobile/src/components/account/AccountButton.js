@@ -7,6 +7,7 @@ import { useWording } from "../../hooks/wording.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { BottomPanel } from "../BottomPanel.js";
 import { MenuLine } from "../MenuLine.js";
+import { BacklogTag } from "../offline/BacklogTag.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 import { LanguageChoice } from "./LanguageChoice.js";
@@ -36,6 +37,12 @@ function AccountPanel({ onClose }) {
           icon="key-outline"
           label={say("account.changePassword")}
           onPress={closing(() => router.push("/account/password"))}
+        />
+        <MenuLine
+          icon="cloud-upload-outline"
+          label={say("offline.unsentChanges")}
+          trailing={<BacklogTag />}
+          onPress={closing(() => router.push("/unsent"))}
         />
         <MenuLine
           icon="log-out-outline"
