@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { useRoute } from "expo-router/react-navigation";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "../hooks/clock.js";
 import { useBacklog, useOldestShownRead } from "../hooks/offline.js";
@@ -12,63 +13,67 @@ import { Type } from "./Type.js";
 
 const HEIGHT = 32;
 
-function Line({ kind, icon, text, onPress }) {
+function Strip({ kind, icon, onPress, children }) {
   const Container = onPress ? Tappable : View;
   return (
     <Container
       onPress={onPress}
       hitSlop={{ top: sizes.touch - HEIGHT }}
-      style={[styles.line, { backgroundColor: kinds[kind].solid }]}
+      style={[styles.strip, { backgroundColor: kinds[kind].solid }]}
     >
       <Glyph name={icon} size={16} color={palette.onDark} />
-      <Grow>
-        <Type variant="label" color={palette.onDark}>
-          {text}
-        </Type>
-      </Grow>
+      <Grow>{children}</Grow>
       {onPress && <Glyph name="chevron-forward" size={16} color={palette.onDark} />}
     </Container>
   );
 }
 
-function OfflineLine() {
+function OfflineNote({ variant }) {
   const { say, ago } = useWording();
   const now = useNow();
   const fetchedAt = useOldestShownRead();
-  const text = fetchedAt
-    ? say("offline.showingCopy", { ago: ago(fetchedAt, now) })
-    : say("common.offline");
-  return <Line kind="neutral" icon="cloud-offline-outline" text={text} />;
-}
-
-function BacklogLine({ isOnline }) {
-  const { say } = useWording();
-  const router = useRouter();
-  const { waitingCount, attentionCount, isSlow } = useBacklog();
-  const open = () => router.navigate("/unsent");
-
-  if (attentionCount > 0) {
-    const text = say("offline.needAttention", { count: attentionCount });
-    return <Line kind="bad" icon="alert-circle-outline" text={text} onPress={open} />;
-  }
-  if (waitingCount === 0 || (isOnline && !isSlow)) return null;
-  const text = say("offline.waitingToSync", { count: waitingCount });
-  return <Line kind="warning" icon="cloud-upload-outline" text={text} onPress={open} />;
+  return (
+    <Type variant={variant} color={palette.onDark}>
+      {fetchedAt ? say("offline.showingCopy", { ago: ago(fetchedAt, now) }) : say("common.offline")}
+    </Type>
+  );
 }
 
 /** Says nothing while the server answers and has all of the user's work. */
 export function ConnectionStrip() {
+  const { say } = useWording();
+  const router = useRouter();
   const isOnline = useServerAnswers();
+  const { waitingCount, attentionCount, isSlow } = useBacklog();
+  const open = useRoute().name === "unsent" ? undefined : () => router.push("/unsent");
+
+  const backlogStrip = (kind, icon, text) => (
+    <Strip kind={kind} icon={icon} onPress={open}>
+      <Type variant="label" color={palette.onDark}>
+        {text}
+      </Type>
+      {!isOnline && <OfflineNote variant="small" />}
+    </Strip>
+  );
+
+  if (attentionCount > 0) {
+    const text = say("offline.needAttention", { count: attentionCount });
+    return backlogStrip("bad", "alert-circle-outline", text);
+  }
+  if (waitingCount > 0 && (isSlow || !isOnline)) {
+    const text = say("offline.waitingToSync", { count: waitingCount });
+    return backlogStrip("warning", "cloud-upload-outline", text);
+  }
+  if (isOnline) return null;
   return (
-    <>
-      {!isOnline && <OfflineLine />}
-      <BacklogLine isOnline={isOnline} />
-    </>
+    <Strip kind="neutral" icon="cloud-offline-outline">
+      <OfflineNote variant="label" />
+    </Strip>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
+  strip: {
     minHeight: HEIGHT,
     flexDirection: "row",
     alignItems: "center",

@@ -1,5 +1,5 @@
 import { supervisesOrMarks } from "@chalkbell/shared/sessions.js";
-import { dateAfter, dateIn, MINUTE_MS } from "@chalkbell/shared/time.js";
+import { dateAfter, dateIn, DAY_MS, MINUTE_MS } from "@chalkbell/shared/time.js";
 import { sortBy, sumBy, takeWhile, uniq, uniqBy } from "es-toolkit";
 import { monthBeside, monthSpan } from "./calendar.js";
 import { planWeek } from "./plan-reads.js";
@@ -15,6 +15,8 @@ const MOST_EXAMS = 40;
 const MOST_CLASS_REPORTS = 12;
 const MOST_EXAM_REPORTS = 3;
 export const MOST_STUDENTS = 2000;
+
+const distanceFromNow = ({ start }) => Math.abs(new Date(start) - Date.now());
 
 const examIdsOf = (sessions) => uniq(sessions.map((session) => session.examId));
 
@@ -37,7 +39,7 @@ async function readCalendar({ list }, { today, timeZone }) {
     const date = dateIn(start, timeZone);
     return from <= date && date <= to;
   });
-  return sortBy(near, [({ start }) => Math.abs(new Date(start) - Date.now())]);
+  return sortBy(near, [distanceFromNow]);
 }
 
 async function readReports({ one, list }, { user }) {
@@ -51,7 +53,6 @@ async function readReports({ one, list }, { user }) {
   await one("/reports", {}, HOURLY);
 }
 
-/** A list holds its records whole, so each one's own read is filled from it with no request. */
 async function readSessionsAndExams({ list, fill }, sessions) {
   const examIds = examIdsOf(sessions).slice(0, MOST_EXAMS);
   for (const exam of (await list("/exams")).filter(({ id }) => examIds.includes(id))) {
@@ -70,8 +71,9 @@ async function readWholeExams({ one }, duties, sessions) {
 
 async function readDuties({ one, fill }, duties) {
   for (const session of withinStudentLimit(duties, (duty) => duty.studentCount).reverse()) {
-    await one(`/exams/${session.examId}/marking`, { sessionId: session.id });
-    await one(`/sessions/${session.id}/seating`);
+    const freshForMs = distanceFromNow(session) > DAY_MS ? HOURLY : undefined;
+    await one(`/exams/${session.examId}/marking`, { sessionId: session.id }, freshForMs);
+    await one(`/sessions/${session.id}/seating`, {}, freshForMs);
     fill(`/sessions/${session.id}`, session);
   }
 }

@@ -15,7 +15,7 @@ export default function PlansTab() {
   const { say } = useWording();
   const router = useRouter();
   const today = useToday();
-  const { teacherId = user.id, classId, date = today } = useLocalSearchParams();
+  const { teacherId = user.id, classId, date = today, savedId } = useLocalSearchParams();
   const week = useWeekPlans(teacherId, date);
   const plans = week.plans.filter((plan) => !classId || plan.classId === classId);
 
@@ -36,20 +36,18 @@ export default function PlansTab() {
       }
       floating={add && <PlusButton label={say("plans.newPlan")} onPress={add} />}
     >
+      <PlanFilters
+        filter={{ teacherId, classId, date }}
+        plans={plans}
+        onChange={(changes) => router.setParams({ ...changes, savedId: undefined })}
+      />
       <PlanWeek
+        key={`${teacherId} ${classId} ${date}`}
         read={week.read}
         plans={plans}
+        savedId={savedId}
+        header={<UnfinishedPlans />}
         onCreate={add}
-        header={
-          <>
-            <PlanFilters
-              filter={{ teacherId, classId, date }}
-              plans={plans}
-              onChange={(changes) => router.setParams(changes)}
-            />
-            <UnfinishedPlans />
-          </>
-        }
       />
     </Page>
   );

@@ -34,7 +34,11 @@ export default function NewPlanScreen() {
       onSaved={(saved) =>
         router.dismissTo({
           pathname: "/plans",
-          params: { date: saved.date, classId: classId ? saved.classId : undefined },
+          params: {
+            savedId: saved.id,
+            date: saved.date,
+            classId: classId ? saved.classId : undefined,
+          },
         })
       }
     />

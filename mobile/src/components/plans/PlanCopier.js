@@ -42,7 +42,7 @@ export function PlanCopier({ plan, ...header }) {
 
   function showCopies(copies) {
     notify(say("plans.copied", { count: copies.length }));
-    router.dismissTo(`/plans?date=${copies[0].date}`);
+    router.dismissTo(`/plans?date=${copies[0].date}&savedId=${copies[0].id}`);
   }
 
   return (

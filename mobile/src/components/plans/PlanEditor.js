@@ -53,7 +53,14 @@ export function PlanEditor({ plan, route, isNew, onSaved }) {
       onDiscard={forget}
       onRemove={isNew ? undefined : remove}
     >
-      {isResumed && <Callout kind="brand" icon="time" title={say("plans.resumed")} />}
+      {isResumed && (
+        <Callout
+          kind="brand"
+          icon="time"
+          title={say("plans.resumed")}
+          message={say("plans.unfinished")}
+        />
+      )}
       {plan.draft?.problem && <RefusedPlan draft={plan.draft} />}
       <PlanFields plan={plan} />
     </EditorPage>

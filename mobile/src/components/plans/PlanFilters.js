@@ -1,15 +1,14 @@
 import { mondayOf } from "@chalkbell/shared/time.js";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useToday } from "../../hooks/clock.js";
 import { useClassChoices, useShareWeek } from "../../hooks/plans.js";
 import { useMay } from "../../hooks/runtime.js";
 import { asChoices, useStaffList } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
-import { Across } from "../Across.js";
+import { palette, sizes } from "../../theme/index.js";
 import { EdgeCard } from "../Cards.js";
 import { WeekBar } from "../PeriodBar.js";
 import { ChoicePill, PillStrip, TapPill } from "../Pills.js";
-import { GlyphButton } from "../Tappable.js";
 
 function TeacherPill(props) {
   const { say } = useWording();
@@ -26,7 +25,10 @@ export function PlanFilters({ filter, plans, onChange }) {
   const { share, isBusy } = useShareWeek({ plans, ...filter });
 
   return (
-    <>
+    <View style={styles.filters}>
+      <EdgeCard style={styles.week}>
+        <WeekBar date={filter.date} onChange={(date) => onChange({ date })} />
+      </EdgeCard>
       <PillStrip>
         {mayPickTeacher && (
           <TeacherPill
@@ -47,23 +49,28 @@ export function PlanFilters({ filter, plans, onChange }) {
             onPress={() => onChange({ date: undefined })}
           />
         )}
-      </PillStrip>
-      <Across>
-        <EdgeCard style={[styles.bar, styles.week]}>
-          <WeekBar date={filter.date} onChange={(date) => onChange({ date })} />
-        </EdgeCard>
-        <EdgeCard style={styles.bar}>
-          <GlyphButton
-            icon="share-outline"
-            label={say("plans.shareWeek")}
-            isBusy={isBusy}
-            disabled={plans.length === 0}
+        {plans.length > 0 && (
+          <TapPill
+            label="PDF"
+            aria-label={say("plans.shareWeek")}
+            aria-busy={isBusy}
+            icon={isBusy ? "hourglass-outline" : "share-outline"}
+            disabled={isBusy}
             onPress={share}
           />
-        </EdgeCard>
-      </Across>
-    </>
+        )}
+      </PillStrip>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { padding: 4 }, week: { flex: 1 } });
+const styles = StyleSheet.create({
+  filters: {
+    gap: 8,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+  week: { padding: 0 },
+});

@@ -1,5 +1,6 @@
 import { groupBy } from "es-toolkit";
 import { useRouter } from "expo-router";
+import { useEffect, useRef } from "react";
 import { useToday } from "../../hooks/clock.js";
 import { useWording } from "../../hooks/wording.js";
 import { RecordCard } from "../Cards.js";
@@ -9,6 +10,24 @@ import { CardList } from "../Scroller.js";
 import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
 import { PLAN_LOOK } from "./PlanDraft.js";
+
+const EDITOR_CLOSING_MS = 400;
+
+/** Props for a list that scrolls to the row at `index`, unless that is -1. */
+function useScrollingTo(index) {
+  const ref = useRef(null);
+
+  useEffect(() => {
+    if (index < 0) return undefined;
+    const scroll = () => ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    const timer = setTimeout(scroll, EDITOR_CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
+
+  const onScrollToIndexFailed = ({ averageItemLength }) =>
+    ref.current.scrollToOffset({ offset: averageItemLength * index });
+  return { ref, onScrollToIndexFailed };
+}
 
 function PlanCard({ plan }) {
   const router = useRouter();
@@ -23,8 +42,8 @@ function PlanCard({ plan }) {
   );
 }
 
-/** A week's plans under their days. `onCreate` is left out for another teacher's week. */
-export function PlanWeek({ read, plans, header, onCreate }) {
+/** A week's plans by day, scrolled to the one just saved. `onCreate` is left out for another teacher's week. */
+export function PlanWeek({ read, plans, savedId, header, onCreate }) {
   const { say, day } = useWording();
   const today = useToday();
 
@@ -32,6 +51,7 @@ export function PlanWeek({ read, plans, header, onCreate }) {
     { id: date, heading: date === today ? `${say("common.today")}, ${day(date)}` : day(date) },
     ...ofDay,
   ]);
+  const scrolling = useScrollingTo(rows.findIndex((row) => row.id === savedId));
   const empty = (
     <Vacancy
       {...PLAN_LOOK}
@@ -42,6 +62,7 @@ export function PlanWeek({ read, plans, header, onCreate }) {
 
   return (
     <CardList
+      {...scrolling}
       items={rows}
       header={header}
       // Drafts show without the server's list, and below them that the rest is missing.

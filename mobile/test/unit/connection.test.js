@@ -1,0 +1,73 @@
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { createStore } from "zustand";
+import { PATIENCE_MS, watchBacklog } from "../../src/services/backlog.js";
+import {
+  createServerLink,
+  QUICK_PROBE_MS,
+  REQUEST_TIMEOUT_MS,
+} from "../../src/services/server-link.js";
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+/** Wi-Fi that swallows each request until it is `restore`d. */
+function onDeadWifi() {
+  let isDead = true;
+  const request = ({ timeout }) =>
+    new Promise((resolve, reject) =>
+      isDead ? setTimeout(reject, timeout) : resolve({ status: 200, data: "saved" }),
+    );
+  const server = createServerLink({ http: { request } });
+  const write = () => server.send({ method: "POST", url: "/api/rooms" }).catch(({ code }) => code);
+  return { server, write, restore: () => (isDead = false) };
+}
+
+test("once the server is known to be silent, a write fails after one short probe", async () => {
+  const { write } = onDeadWifi();
+  write();
+  await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  const onOutcome = vi.fn();
+
+  write().then(onOutcome);
+  await vi.advanceTimersByTimeAsync(QUICK_PROBE_MS);
+
+  expect(onOutcome).toHaveBeenCalledWith("unreachable");
+});
+
+test("a write goes through the moment that the server is back", async () => {
+  const { write, restore } = onDeadWifi();
+  write();
+  await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  restore();
+
+  expect(await write()).toBe("saved");
+});
+
+test("a request left hanging by an outage that is over does not put the phone offline", async () => {
+  const { server, write, restore } = onDeadWifi();
+  write();
+  server.connection.setState({ isOnline: false });
+  restore();
+  await write();
+
+  await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(server.isOnline()).toBe(true);
+});
+
+test.each([
+  [PATIENCE_MS - 1, false],
+  [PATIENCE_MS, true],
+])("a draft sent after %i ms was called slow: %s", (waitMs, expected) => {
+  const drafts = createStore(() => []);
+  const states = [];
+  watchBacklog([drafts]).backlog.subscribe((state) => states.push(state));
+
+  drafts.setState([{ problem: null }], true);
+  vi.advanceTimersByTime(waitMs);
+  drafts.setState([], true);
+  vi.runAllTimers();
+
+  expect(states.some((state) => state.isSlow)).toBe(expected);
+});
