@@ -1,0 +1,231 @@
+import { fireEvent, waitFor } from "@testing-library/react-native";
+import {
+  choose,
+  expectGone,
+  expectShown,
+  fill,
+  goTo,
+  launch,
+  openAs,
+  screen,
+  tap,
+} from "../support/app.js";
+import { schoolWithBoard } from "../support/boards.js";
+import { newSchool, server } from "../support/server.js";
+
+const expectLocked = (board, isLocked) =>
+  waitFor(() => expect(board.display.isLocked()).toBe(isLocked));
+
+test("a teacher locks the board of their current room from the list, in one tap", async () => {
+  const { teacher, board, addBoard, startSession } = await schoolWithBoard();
+  await addBoard("A");
+  await startSession();
+  await openAs(teacher, "/devices");
+  await expectShown("B · Your room now");
+
+  await tap("Lock");
+
+  await expectShown("Locked");
+  await expectLocked(board, true);
+});
+
+test("a manager locks the chosen rooms and no others", async () => {
+  const { manager, board, addBoard } = await schoolWithBoard();
+  const chosen = await addBoard("A", { name: "Lab board" });
+  await openAs(manager, "/devices");
+
+  await tap("Choose rooms");
+  await tap("Lab board");
+  await tap("Lock");
+
+  await expectShown("1 of 1 locked");
+  expect([chosen, board].map(({ display }) => display.isLocked())).toEqual([true, false]);
+});
+
+test("Unlock all warns of the exam clocks that it would take down", async () => {
+  const { manager, startSession } = await schoolWithBoard();
+  await startSession({ examMode: true });
+  await openAs(manager, "/devices");
+  await expectShown(/^Exam until /);
+
+  await tap("Unlock all");
+
+  await expectShown(/^1 board shows an exam clock/);
+});
+
+test("a board shuts down only once the user has agreed", async () => {
+  const { manager, board, boardScreen, sentCommands } = await schoolWithBoard();
+  await openAs(manager, boardScreen);
+  await tap("Shut down");
+  await expectShown("Shut down this board?");
+  expect(await sentCommands()).toHaveLength(0);
+
+  await tap("Shut down");
+
+  await expectShown("Off");
+  expect(board.power.shutdowns).toBe(1);
+});
+
+test("a command to an offline board is followed until the board is back", async () => {
+  const { manager, board, boardScreen, cutOff } = await schoolWithBoard();
+  await cutOff();
+  await openAs(manager, boardScreen);
+  await tap("Lock");
+  await expectShown("Pending");
+
+  await board.switchOff();
+  board.network.plugIn();
+  await board.switchOn();
+
+  await expectShown("Done");
+  await expectShown(/^Murat Kaya · /);
+});
+
+test("the code that the app gives for an offline board unlocks it", async () => {
+  const { manager, board, boardScreen, cutOff } = await schoolWithBoard();
+  await manager.post(`/devices/${board.device.id}/commands`, { type: "lock" });
+  await expectLocked(board, true);
+  await cutOff();
+  await expectLocked(board, true);
+  await openAs(manager, boardScreen);
+
+  await tap("Get an unlock code");
+  const code = await screen.findByText(/^\d{4} \d{4}$/);
+  board.display.type(code.props.children.replace(" ", ""));
+
+  await expectLocked(board, false);
+});
+
+test("a board in another time zone carries a warning", async () => {
+  const { manager, boardScreen } = await schoolWithBoard({ timeZone: "Asia/Tokyo" });
+
+  await openAs(manager, boardScreen);
+
+  await expectShown("The board's time zone is Asia/Tokyo");
+});
+
+test("a message's progress names the board that has not had it", async () => {
+  const { manager, addBoard, cutOff } = await schoolWithBoard();
+  await addBoard("A");
+  await cutOff();
+  await openAs(manager, "/message");
+
+  await fill("Text", "Fire drill at 10:40");
+  await tap("Send");
+
+  await expectShown("Shown on 1 of 2");
+  await expectShown("Front board · Offline");
+});
+
+test("a message sent again after a lost reply makes one command", async () => {
+  const { manager, sentCommands } = await schoolWithBoard();
+  await openAs(manager, "/message");
+  await fill("Text", "Fire drill at 10:40");
+  server.setFault({ loseReplies: true, path: "/api/command-batches", times: 1 });
+  await tap("Send");
+  await expectShown("Cannot reach server");
+
+  await tap("Send");
+
+  await expectShown("Shown on 1 of 1");
+  expect(await sentCommands()).toHaveLength(1);
+});
+
+test("offline, every control of a board is disabled", async () => {
+  const { manager, boardScreen } = await schoolWithBoard();
+  await openAs(manager, boardScreen);
+  await expectShown("Online");
+
+  server.setFault({ offline: true });
+
+  await expectShown("Offline – device control unavailable");
+  for (const name of ["Lock", "Unlock", "Send message", "Shut down"])
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+});
+
+test("a saved list gives its states in the past tense", async () => {
+  const { manager } = await schoolWithBoard();
+  const phone = await openAs(manager, "/devices");
+  await expectShown("Online");
+  screen.unmount();
+  server.setFault({ offline: true });
+
+  await launch(phone);
+  await goTo("/devices");
+
+  await expectShown("Was online");
+  expect(screen.queryByText(/^Online$|just now$|1 online$/)).toBeNull();
+});
+
+test("a new device's command holds the code that pairs a board", async () => {
+  const { admin, addRoom } = await newSchool();
+  await addRoom({ name: "B" });
+  const phone = await openAs(admin, "/manage/devices/new", { serverPins: ["first=", "spare="] });
+  await choose("Room", "B");
+  await tap("Save");
+
+  await tap("Copy command");
+  const [command] = phone.copyText.mock.lastCall;
+  const [, code] = command.match(/--code (\S+) .*--pin first= .*--pin spare=$/s);
+  await phone.http.post(`${server.url}/api/board/pairing`, { code });
+
+  await expectShown("The board is paired");
+});
+
+test("a removed board unlocks", async () => {
+  const { admin, board } = await schoolWithBoard();
+  await admin.post(`/devices/${board.device.id}/commands`, { type: "lock" });
+  await expectLocked(board, true);
+  await openAs(admin, `/manage/devices/${board.device.id}`);
+
+  await tap("Remove");
+  await tap("Remove device");
+
+  await expectLocked(board, false);
+});
+
+test("unlock codes are shared as a PDF", async () => {
+  const { admin } = await schoolWithBoard();
+  const phone = await openAs(admin, "/manage/devices/codes");
+
+  await tap("Share as PDF");
+  await tap("Make codes");
+
+  await waitFor(() =>
+    expect(phone.documents.sharePdf).toHaveBeenCalledWith({
+      name: "Unlock codes",
+      html: expect.stringContaining("Front board"),
+    }),
+  );
+});
+
+test("a message rule is saved with its text, seconds and days", async () => {
+  const { admin, store } = await schoolWithBoard();
+  await openAs(admin, "/manage/rules/new");
+
+  await fill("Name", "Ceremony");
+  await tap("Message");
+  await fill("Text", "To the yard");
+  await tap("1 min");
+  await tap("Wednesday");
+  await choose("Boards", ["B · Front board"]);
+  await tap("Save");
+
+  await expectGone("Save");
+  expect(await store.rules.all()).toMatchObject([
+    { action: "message", payload: { text: "To the yard", seconds: 60 }, days: [1, 2, 4, 5] },
+  ]);
+});
+
+test("a rule switched on from the list warns of a board that has yet to hear", async () => {
+  const { admin, board, cutOff } = await schoolWithBoard();
+  const rule = { name: "Lunch", action: "lock", days: [1], time: "12:00", enabled: false };
+  await admin.post("/rules", { ...rule, deviceIds: [board.device.id] });
+  await cutOff();
+  await openAs(admin, "/manage/rules");
+
+  fireEvent(await screen.findByLabelText("Enable Lunch"), "valueChange", true);
+
+  await tap("1 board has yet to get the change");
+  await expectShown("A board carries on as before until it is back online.");
+});
