@@ -1,7 +1,7 @@
 import { placeKey, usableIn } from "@chalkbell/shared/seating.js";
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { seatStudentAt, togglePin } from "../services/seating-edits.js";
+import { seatStudentAt, withPinSwitched } from "../services/seating-edits.js";
 import { seatOf } from "../services/seating-view.js";
 import { useMay, usePhone } from "./runtime.js";
 import { useWording } from "./wording.js";
@@ -53,6 +53,6 @@ export function useSeatChoice({ plan, change, isBusy }) {
     clear,
     chooseStudent: (studentId) => setChosen({ studentId }),
     drop: (from, to) => move(studentIdAt(from), to),
-    togglePin: () => edit(togglePin(plan, student.id)),
+    pinOrUnpin: () => edit(withPinSwitched(plan, student.id)),
   };
 }

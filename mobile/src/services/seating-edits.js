@@ -28,5 +28,5 @@ export function seatStudentAt(plan, studentId, place) {
   return [...others, { ...place, studentId, pinned: false }];
 }
 
-export const togglePin = ({ seats }, studentId) =>
+export const withPinSwitched = ({ seats }, studentId) =>
   seats.map((seat) => (seat.studentId === studentId ? { ...seat, pinned: !seat.pinned } : seat));

@@ -9,7 +9,7 @@ import {
 import {
   hasSameSeats,
   seatStudentAt,
-  togglePin,
+  withPinSwitched,
   withDraftSeats,
 } from "../../src/services/seating-edits.js";
 import { nameOnSeat, registerGroups, roomsToCheck } from "../../src/services/seating-view.js";
@@ -80,7 +80,7 @@ describe("editing a plan", () => {
   });
 
   test("a pin is a change", () => {
-    expect(hasSameSeats(plan, { seats: togglePin(plan, "ada") })).toBe(false);
+    expect(hasSameSeats(plan, { seats: withPinSwitched(plan, "ada") })).toBe(false);
   });
 });
 

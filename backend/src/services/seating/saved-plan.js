@@ -59,7 +59,7 @@ export async function readPlan(school, session) {
   };
 }
 
-function statusOf({ students, seats }) {
+function statusOnSaving({ students, seats }) {
   if (seats.length === 0) return "none";
   return seats.length === students.length ? "ready" : "attention";
 }
@@ -76,6 +76,6 @@ export async function writePlan({ store }, sessionId, plan) {
   await store.seats.replacePlan(sessionId, { layouts, seats: plan.seats });
   await store.sessions.patch(
     { id: sessionId },
-    { seatingStatus: statusOf(plan), seatingVersion: plan.version + 1 },
+    { seatingStatus: statusOnSaving(plan), seatingVersion: plan.version + 1 },
   );
 }

@@ -38,7 +38,7 @@ export function ChosenSeat({ rooms, choice }) {
             icon={NOTE_ICONS.pinned}
             label={say(place.pinned ? "seating.unpin" : "seating.pin")}
             isOn={place.pinned}
-            onPress={choice.togglePin}
+            onPress={choice.pinOrUnpin}
           />
         )}
         <GlyphButton icon="close" label={say("common.close")} onPress={choice.clear} />

@@ -1,5 +1,5 @@
 import { countBy } from "es-toolkit";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useLeaveGuard } from "../../hooks/leaving.js";
 import { useMay } from "../../hooks/runtime.js";
 import { useSeatChoice } from "../../hooks/seating-choice.js";
@@ -17,13 +17,20 @@ import { PlanTags } from "./PlanTags.js";
 import { RoomPills } from "./RoomPills.js";
 import { SharePlanButton } from "./SharePlanButton.js";
 
+const ROWS_ON_A_SMALL_PHONE = 4;
+
 export function SeatingPlan({ session, saved, ...header }) {
   const { say } = useWording();
   const mayWrite = useMay("seating.write");
   const draft = useSeatingDraft(session.id, saved);
   const choice = useSeatChoice(draft);
   const [shown, setShown] = useState({ roomId: useOwnRoomId(session) });
+  const scroller = useRef(null);
   useLeaveGuard(draft.isChanged);
+
+  useEffect(() => {
+    if (shown.focus?.row > ROWS_ON_A_SMALL_PHONE) scroller.current.scrollToEnd();
+  }, [shown.focus]);
 
   const { plan } = draft;
   const room = plan.rooms.find(({ id }) => id === shown.roomId) ?? plan.rooms[0];
@@ -60,7 +67,7 @@ export function SeatingPlan({ session, saved, ...header }) {
 
   return (
     <Page action={<SharePlanButton session={session} draft={draft} />} footer={footer} {...header}>
-      <Scroller>
+      <Scroller ref={scroller}>
         <PlanTags plan={plan} />
         <PlanNotice sessionId={session.id} draft={draft} onPick={showStudent} />
         <RoomPills
