@@ -24,7 +24,8 @@ function madeUpMarks(questions, random) {
     const { correct } = question;
     const wrong = random.pick(CHOICES.filter((choice) => choice !== correct));
     if (question === doubled) return correct + wrong;
-    if (question === changed) return { [correct]: "filled", [wrong]: "faint" };
+    if (question === changed)
+      return { [correct]: "filled", [wrong]: random.pick(["faint", "erased"]) };
     return random.fraction() < KNOWN_SHARE ? correct : random.pick([...CHOICES, BLANK]);
   });
 }

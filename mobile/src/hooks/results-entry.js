@@ -26,12 +26,14 @@ export function useAnswerEntries(paper, given) {
     answerFits(questions[index], answer) ? answer : BLANK,
   );
 
+  const isValid = isEqual(answers, typed);
+
   return {
     entries,
     enter,
     answers,
-    score: scoreOn(paper, { answers }),
-    isValid: isEqual(answers, typed),
+    score: isValid ? scoreOn(paper, { answers }) : null,
+    isValid,
     isChanged: !isEqual(entries, given),
   };
 }
@@ -55,6 +57,8 @@ export function useManualEntry({ target, student, prefersTotal, onSaved }) {
   const sheet = useAnswerEntries(paper, entriesOfResult(paper.questions, earlier));
   const total = useTotalEntry(paper, earlier);
   const form = asTotal ? total : sheet;
+  // Saving a flagged total unchanged says that it still holds.
+  const needsResending = (asTotal && earlier?.needsReview) || student.draft?.problem;
 
   const agreesToZero = () =>
     confirm({
@@ -65,8 +69,7 @@ export function useManualEntry({ target, student, prefersTotal, onSaved }) {
 
   async function checkAndSave() {
     if (!form.isValid) return;
-    // Saving a flagged total unchanged says that it still holds. Any other result is left alone.
-    if (earlier && !form.isChanged && !(asTotal && earlier.needsReview)) return onSaved();
+    if (earlier && !form.isChanged && !needsResending) return onSaved();
     if (form.answers.every((answer) => answer === BLANK) && !(await agreesToZero())) return;
 
     const content = asTotal ? { answers: [], score: total.score } : { answers: sheet.answers };
@@ -76,5 +79,5 @@ export function useManualEntry({ target, student, prefersTotal, onSaved }) {
   }
 
   const save = useMutation({ mutationFn: checkAndSave, onError: showProblem });
-  return { form, asTotal, setAsTotal, save };
+  return { form, hasChanges: sheet.isChanged || total.isChanged, asTotal, setAsTotal, save };
 }

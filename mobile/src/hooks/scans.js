@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 import { useStore } from "zustand";
+import { isUseless } from "../services/photo-stages.js";
 import { entryHref } from "../services/result-links.js";
 import { useFeedback } from "./feedback.js";
 import { usePhone, useSignedIn } from "./runtime.js";
@@ -58,7 +59,7 @@ export function useDiscardPhoto() {
     });
 
   return async (photo) => {
-    if (photo.problem || (await userAgrees()))
+    if (isUseless(photo) || (await userAgrees()))
       await photoQueue.discard(photo.id).catch(showProblem);
   };
 }

@@ -5,7 +5,10 @@ export function stageOf(photo) {
 }
 
 /** Whether the fault is in the picture, so that another of the same sheet may be read. */
-export const needsRetake = ({ problem }) => /^photo_/.test(problem.code);
+export const needsRetake = ({ problem }) => /^photo_/.test(problem?.code);
+
+/** Whether the fault is in the picture or the sheet, so that reading it again cannot help. */
+export const isUseless = ({ problem }) => /^(photo|sheet)_/.test(problem?.code);
 
 /** A reading is of no use if its key has been deleted or given other questions since. */
 export function checkedAgainst(paperOf, photo) {

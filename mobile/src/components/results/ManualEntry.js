@@ -1,5 +1,6 @@
 import { isWritten } from "@chalkbell/shared/scoring.js";
 import { partition } from "es-toolkit";
+import { useState } from "react";
 import { useFeedback } from "../../hooks/feedback.js";
 import { useGoBack, useLeaveGuard } from "../../hooks/leaving.js";
 import { useManualEntry } from "../../hooks/results-entry.js";
@@ -33,17 +34,19 @@ export function ManualEntry({
   const { confirm } = useFeedback();
   const goBack = useGoBack();
   const removeResult = useRemoveResult(student);
-  const next = nextToMark(pile, student.studentId);
   const earlier = standingResult(student);
+  // Someone who came to correct one result goes back afterwards, and not on through the pile.
+  const [isCorrection] = useState(Boolean(earlier));
+  const next = !isCorrection && nextToMark(pile, student.studentId);
   const [written, choices] = partition(student.paper.questions, isWritten);
 
-  const { form, asTotal, setAsTotal, save } = useManualEntry({
+  const { form, hasChanges, asTotal, setAsTotal, save } = useManualEntry({
     target,
     student,
     prefersTotal,
     onSaved: () => (next ? onMove(next.studentId) : leave()),
   });
-  const release = useLeaveGuard(form.isChanged);
+  const release = useLeaveGuard(hasChanges);
   const fields = { entries: form.entries, onEnter: form.enter };
 
   function leave() {
@@ -59,7 +62,7 @@ export function ManualEntry({
       dismissal: say("common.keepEditing"),
       isDestructive: true,
     };
-    if (!form.isChanged || (await confirm(question))) onMove(studentId);
+    if (!hasChanges || (await confirm(question))) onMove(studentId);
   }
 
   function chooseWay(isTotal) {

@@ -5,7 +5,7 @@ import { ActivityIndicator } from "react-native-paper";
 import { usePhone, useServerAnswers, useSignedIn } from "../../hooks/runtime.js";
 import { useDiscardPhoto } from "../../hooks/scans.js";
 import { useWording } from "../../hooks/wording.js";
-import { needsRetake } from "../../services/photo-stages.js";
+import { isUseless, needsRetake } from "../../services/photo-stages.js";
 import { entryHref } from "../../services/result-links.js";
 import { kinds, palette } from "../../theme/index.js";
 import { Across, EqualColumns, Grow } from "../Across.js";
@@ -47,14 +47,9 @@ export function UnreadPhoto({ photo }) {
 /** The props of the button that mends this photo's problem. */
 function useRemedy(photo, onRetake) {
   const { say } = useWording();
-  const { photoQueue, queryClient } = useSignedIn();
+  const { photoQueue } = useSignedIn();
   const router = useRouter();
   const { code, details } = photo.problem;
-
-  function readAgain() {
-    queryClient.invalidateQueries();
-    photoQueue.readAgain(photo.id);
-  }
 
   if (needsRetake(photo)) {
     return { label: say("scans.retake"), icon: "camera-outline", onPress: onRetake };
@@ -67,8 +62,12 @@ function useRemedy(photo, onRetake) {
       onPress: () => router.push(href),
     };
   }
-  if (code === "sheet_of_another_exam") return undefined;
-  return { label: say("common.retry"), icon: "refresh", onPress: readAgain };
+  if (isUseless(photo)) return undefined;
+  return {
+    label: say("common.retry"),
+    icon: "refresh",
+    onPress: () => photoQueue.readAgain(photo.id),
+  };
 }
 
 export function RefusedPhoto({ photo, onRetake }) {

@@ -2,6 +2,7 @@ import { partition } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useWording } from "../../hooks/wording.js";
 import { awaitsMarks } from "../../services/marking-list.js";
+import { isUseless } from "../../services/photo-stages.js";
 import { entryHref, resultsHref } from "../../services/result-links.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
@@ -20,6 +21,8 @@ export function ScanDesk({ header, target, students, photos, capture }) {
   const ownRoom = students.filter((student) => student.isInOwnRoom);
   const showsOwnRoom = ownRoom.some(awaitsMarks);
   const refusedFirst = partition(photos, (photo) => photo.problem).flat();
+  // Whoever shoots again after a refusal has seen it, and should not have to clear it away.
+  const failedShot = photos.length === 1 ? photos.find(isUseless) : undefined;
 
   const seeResults = {
     label: say("scans.seeResults"),
@@ -73,7 +76,7 @@ export function ScanDesk({ header, target, students, photos, capture }) {
         icon="camera"
         label={say("scans.take")}
         isBusy={capture.isBusy}
-        onPress={() => capture.take()}
+        onPress={() => capture.take(failedShot)}
       />
     </EqualColumns>
   );

@@ -1,0 +1,110 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { openPhotoQueue } from "../../src/services/photo-queue.js";
+import { checkedAgainst, stageOf } from "../../src/services/photo-stages.js";
+import { RequestFailure } from "../../src/services/server-link.js";
+import { standInCamera } from "../support/camera.js";
+import { memoryStorage } from "../support/memory-storage.js";
+
+const target = { examId: "physics" };
+
+const newPhone = () => ({ storage: memoryStorage(), camera: standInCamera(), newId: randomUUID });
+
+/** A shot is text here, and this server reads any but "blurred" and "poison". */
+const reader = {
+  async postForm(url, { photo }) {
+    const shot = await photo.text();
+    if (shot === "blurred") throw new RequestFailure(422, { code: "photo_blurred" });
+    if (shot === "poison") throw new RequestFailure(500);
+    return { url, shot };
+  },
+};
+const offline = { postForm: () => Promise.reject(new RequestFailure(0, { code: "unreachable" })) };
+
+const open = (phone, api, userId = "tugba") => openPhotoQueue({ phone, api, userId });
+
+async function stagesAfterSync(queue) {
+  await queue.sync();
+  return queue.photos.getState().map(stageOf);
+}
+
+test("a photo that the server refuses or fails on does not stop those behind it", async () => {
+  const queue = await open(newPhone(), reader);
+
+  await queue.add(["blurred", "poison", "sharp"], target);
+
+  expect(await stagesAfterSync(queue)).toEqual(["refused", "refused", "read"]);
+});
+
+test("a shot that the phone cannot open is counted, and the rest are kept", async () => {
+  const phone = newPhone();
+  const { keep } = phone.camera;
+  phone.camera.keep = (shot, id) =>
+    shot === "damaged" ? Promise.reject(new Error()) : keep(shot, id);
+  const queue = await open(phone, reader);
+
+  expect(await queue.add(["damaged", "sharp"], target)).toBe(1);
+  expect(await stagesAfterSync(queue)).toEqual(["read"]);
+});
+
+test("photos taken offline are read at their owner's next sign-in", async () => {
+  const phone = newPhone();
+  const before = await open(phone, offline);
+  await before.add(["first", "second"], target);
+  expect(await stagesAfterSync(before)).toEqual(["unread", "unread"]);
+  before.close();
+
+  expect(await stagesAfterSync(await open(phone, reader))).toEqual(["read", "read"]);
+});
+
+test("another account on the same phone gets none of them", async () => {
+  const phone = newPhone();
+  await (await open(phone, offline)).add(["sharp"], target);
+
+  expect(await stagesAfterSync(await open(phone, reader, "murat"))).toEqual([]);
+});
+
+test("a reading outlives a restart, so that it can be checked offline", async () => {
+  const phone = newPhone();
+  const before = await open(phone, reader);
+  await before.add(["sharp"], target);
+  await before.sync();
+
+  expect(await stagesAfterSync(await open(phone, offline))).toEqual(["read"]);
+});
+
+test("a shot taken while the app was killed is read for the exam that was being scanned", async () => {
+  const phone = newPhone();
+  await (await open(phone, reader)).aimAt(target);
+  phone.camera.orphaned.push("sharp");
+
+  const queue = await open(phone, reader);
+  await queue.sync();
+
+  expect(queue.photos.getState()).toMatchObject([
+    { reading: { url: "/exams/physics/scans", shot: "sharp" } },
+  ]);
+});
+
+test("a photo that is discarded while it is being read leaves nothing behind", async () => {
+  const phone = newPhone();
+  const queue = await open(phone, {
+    async postForm() {
+      await queue.discard(queue.photos.getState()[0].id);
+      return { answers: [] };
+    },
+  });
+
+  await queue.add(["sharp"], target);
+
+  expect(await stagesAfterSync(queue)).toEqual([]);
+  expect([phone.storage.rows.size, phone.camera.kept.size]).toEqual([0, 0]);
+});
+
+test("a reading whose key has gained a question since is out of date", () => {
+  const photo = { reading: { paperId: "paper", studentId: "ada", answers: ["A"] } };
+
+  const { problem } = checkedAgainst({ paper: { questions: [{ no: 1 }, { no: 2 }] } }, photo);
+
+  expect(problem).toEqual({ code: "sheet_out_of_date", details: { studentId: "ada" } });
+});
