@@ -79,10 +79,10 @@ export function useRemoveResult({ fullName, draft, result }) {
   const { outbox } = useSignedIn();
   const { confirm, showProblem } = useFeedback();
   const { say } = useWording();
-  const removal = useWrite((api) =>
-    api.delete(`/results/${result.id}`).catch((failure) => {
-      if (failure.status !== 404) throw failure;
-    }),
+  const removal = useWrite(() =>
+    draft && result
+      ? outbox.discard(draft.record.id)
+      : outbox.erase("/results", (result ?? draft.record).id),
   );
 
   async function askAndRemove() {
@@ -92,7 +92,7 @@ export function useRemoveResult({ fullName, draft, result }) {
       action: say(draft ? "common.discard" : "common.remove"),
       isDestructive: true,
     });
-    if (isAgreed) await (draft ? outbox.discard(draft.record.id) : removal.mutateAsync());
+    if (isAgreed) await removal.mutateAsync();
     return isAgreed;
   }
 

@@ -1,8 +1,7 @@
 import { isWritten } from "@chalkbell/shared/scoring.js";
 import { partition } from "es-toolkit";
 import { useState } from "react";
-import { useFeedback } from "../../hooks/feedback.js";
-import { useGoBack, useLeaveGuard } from "../../hooks/leaving.js";
+import { useDiscardQuestion, useGoBack, useLeaveGuard } from "../../hooks/leaving.js";
 import { useManualEntry } from "../../hooks/results-entry.js";
 import { useRemoveResult } from "../../hooks/results.js";
 import { useWording } from "../../hooks/wording.js";
@@ -31,7 +30,7 @@ export function ManualEntry({
   onMove,
 }) {
   const { say } = useWording();
-  const { confirm } = useFeedback();
+  const agreesToDiscard = useDiscardQuestion();
   const goBack = useGoBack();
   const removeResult = useRemoveResult(student);
   const earlier = standingResult(student);
@@ -55,14 +54,7 @@ export function ManualEntry({
   }
 
   async function skipTo(studentId) {
-    const question = {
-      title: say("common.discardTitle"),
-      message: say("common.discardMessage"),
-      action: say("common.discard"),
-      dismissal: say("common.keepEditing"),
-      isDestructive: true,
-    };
-    if (!hasChanges || (await confirm(question))) onMove(studentId);
+    if (!hasChanges || (await agreesToDiscard())) onMove(studentId);
   }
 
   function chooseWay(isTotal) {

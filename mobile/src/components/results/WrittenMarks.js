@@ -21,6 +21,7 @@ export function PointsBox({ question, entries, onEnter, ...props }) {
       hasDecimals
       value={entry}
       onChange={(mark) => onEnter(question.no, mark)}
+      placeholder={`0–${points}`}
       maxLength={9}
       right={<TextInput.Affix text={`/ ${points}`} />}
       error={!fits && say("results.outOfRange", { points })}
