@@ -4,6 +4,7 @@ import { Stack } from "expo-router";
 import { useMemo } from "react";
 import { Portal } from "react-native-paper";
 import { useStore } from "zustand";
+import { ScreenCrashPage } from "../../src/components/CrashPage.js";
 import { SignedInContext, useRuntime } from "../../src/hooks/runtime.js";
 
 // A screen opened by a link still has the tabs to go back to.
@@ -18,7 +19,10 @@ export default function SignedInLayout() {
     <SignedInContext value={signedIn}>
       <QueryClientProvider client={workspace.queryClient}>
         <Portal.Host>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            unstable_screenErrorBoundary={ScreenCrashPage}
+            screenOptions={{ headerShown: false }}
+          >
             <Stack.Screen name="(tabs)" />
             <Stack.Protected guard={may(profile.user, "school.write")}>
               <Stack.Screen name="manage" />

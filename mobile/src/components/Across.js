@@ -1,4 +1,4 @@
-import { Children } from "react";
+import { Children, createContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes } from "../theme/index.js";
 
@@ -12,11 +12,16 @@ export function Grow({ style, ...props }) {
   return <View style={[styles.grow, style]} {...props} />;
 }
 
+/** True inside EqualColumns, where a button takes the height of its tallest neighbour. */
+export const InColumnContext = createContext(false);
+
 /** Children side by side in equal widths. */
 export function EqualColumns({ children }) {
   return (
     <View style={styles.columns}>
-      {Children.map(children, (child) => child && <Grow>{child}</Grow>)}
+      <InColumnContext value>
+        {Children.map(children, (child) => child && <Grow>{child}</Grow>)}
+      </InColumnContext>
     </View>
   );
 }

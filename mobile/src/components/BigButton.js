@@ -1,6 +1,8 @@
+import { use } from "react";
 import { StyleSheet } from "react-native";
 import { ActivityIndicator, FAB } from "react-native-paper";
 import { kinds, palette, sizes } from "../theme/index.js";
+import { InColumnContext } from "./Across.js";
 import { Glyph } from "./Glyph.js";
 import { Tappable } from "./Tappable.js";
 import { Type } from "./Type.js";
@@ -36,7 +38,7 @@ export function BigButton({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
-      style={[styles.button, surface]}
+      style={[styles.button, surface, use(InColumnContext) && styles.fills]}
     >
       {isBusy && <ActivityIndicator size={18} color={color} />}
       {icon && !isBusy && <Glyph name={icon} size={18} color={color} />}
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: sizes.controlRadius,
   },
+  fills: { flexGrow: 1 },
   label: { flexShrink: 1 },
   plus: {
     position: "absolute",

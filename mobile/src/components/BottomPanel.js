@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import {
   BackHandler,
   Keyboard,
@@ -27,14 +27,16 @@ export function BottomPanel({ title, isTall, onClose, children }) {
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  // Registered once, since the newest handler wins and that must stay the topmost panel.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     if (Platform.OS !== "android") return undefined;
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      close();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

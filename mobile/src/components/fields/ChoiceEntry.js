@@ -22,6 +22,7 @@ export function ChoiceBox({ label, choices, value, onChange, note, empty, placeh
         text={text}
         placeholder={placeholder ?? say("common.choose")}
         icon="chevron-down"
+        count={chosen.size > 3 ? chosen.size : undefined}
         onPress={() => setOpen(true)}
         {...box}
       />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { Grow } from "../Across.js";
 import { Glyph } from "../Glyph.js";
+import { StatusTag } from "../StatusTag.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 
@@ -22,7 +23,17 @@ export function Labelled({ label, error, hint, children }) {
 }
 
 /** Looks like a text field, and opens a picker. */
-export function PickerBox({ label, text, placeholder, icon, error, hint, disabled, onPress }) {
+export function PickerBox({
+  label,
+  text,
+  placeholder,
+  icon,
+  count,
+  error,
+  hint,
+  disabled,
+  onPress,
+}) {
   return (
     <Labelled label={label} error={error} hint={hint}>
       <Tappable
@@ -36,6 +47,7 @@ export function PickerBox({ label, text, placeholder, icon, error, hint, disable
             {text || placeholder}
           </Type>
         </Grow>
+        {count && <StatusTag kind="brand" label={count} />}
         {!disabled && <Glyph name={icon} />}
       </Tappable>
     </Labelled>
