@@ -14,11 +14,11 @@ export function scoreOn(paper, result) {
 export const standingResult = ({ draft, result }) =>
   draft ? { ...draft.record, score: draft.about.score } : result;
 
-export const statusOf = (student) => (standingResult(student) ? "marked" : student.status);
+export const markingStatus = (student) => (standingResult(student) ? "marked" : student.status);
 
 export const canEnter = (student) => student.mayMark && Boolean(student.paper);
 
-export const awaitsMarks = (student) => canEnter(student) && statusOf(student) === "unmarked";
+export const awaitsMarks = (student) => canEnter(student) && markingStatus(student) === "unmarked";
 
 /**
  * The server's marking list with what this phone knows. Each student gains `paper`, `draft` and
@@ -80,7 +80,7 @@ export function nextToMark(pile, studentId) {
 export function sheetPlace(students, { studentId, sessionId, seat, classId }) {
   const others = pileOf(students, seat ? { roomId: seat.roomId } : { classId })
     .filter((student) => student.studentId !== studentId && student.sessionId === sessionId)
-    .map(statusOf);
+    .map(markingStatus);
   return {
     place: others.filter((status) => status === "marked").length + 1,
     total: others.filter((status) => status !== "absent").length + 1,

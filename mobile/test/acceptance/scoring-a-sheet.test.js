@@ -2,10 +2,9 @@ import { expectShown, openAs, tap } from "../support/app.js";
 import { satExam } from "../support/sat-exam.js";
 
 test("acceptance check 4: a sheet with 7 correct answers and 1 double mark is saved as 70, with '*'", async () => {
-  const { teacher, students, hrefOf, photoOf, expectSaved } = await satExam({
+  const { teacher, ada, hrefOf, photoOf, expectSaved } = await satExam({
     correct: "ABCDEABCDE",
   });
-  const [ada] = students;
   const { camera } = await openAs(teacher, hrefOf("scan"));
   camera.inView.push(await photoOf(ada, ["A", "B", "C", "D", "E", "A", "B", "CD", "A", ""]));
 

@@ -14,13 +14,7 @@ import { server } from "../support/server.js";
 
 describe("scanning", () => {
   test("settling a doubt changes the live score and the saved answer", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      photoOf,
-      expectSaved,
-    } = await satExam({ correct: "AB" });
+    const { teacher, ada, hrefOf, photoOf, expectSaved } = await satExam({ correct: "AB" });
     const { camera } = await openAs(teacher, hrefOf("scan"));
     camera.inView.push(await photoOf(ada, ["A", "BD"]));
     await tap("Take photo");
@@ -34,12 +28,7 @@ describe("scanning", () => {
   });
 
   test("'Save and next' deletes the photo and opens the camera again", async () => {
-    const {
-      teacher,
-      students: [ada, berk],
-      hrefOf,
-      photoOf,
-    } = await satExam();
+    const { teacher, ada, berk, hrefOf, photoOf } = await satExam();
     const { camera } = await openAs(teacher, hrefOf("scan"));
     camera.inView.push(await photoOf(ada, ["A"]), await photoOf(berk, ["B"]));
     await tap("Take photo");
@@ -52,16 +41,10 @@ describe("scanning", () => {
   });
 
   test("another exam's sheet among picked photos is refused and does not stop the rest", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      photoOf,
-      expectSaved,
-    } = await satExam();
+    const { teacher, ada, hrefOf, photoOf, expectSaved } = await satExam();
     const other = await satExam();
     const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.library.push(await other.photoOf(other.students[0], []), await photoOf(ada, ["A"]));
+    camera.library.push(await other.photoOf(other.ada, []), await photoOf(ada, ["A"]));
 
     await tap("Pick photos");
     await tap("Save and next");
@@ -71,14 +54,7 @@ describe("scanning", () => {
   });
 
   test("a rescan asks before it replaces a result, and keeps its written marks", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      photoOf,
-      mark,
-      expectSaved,
-    } = await satExam({ correct: "AWW" });
+    const { teacher, ada, hrefOf, photoOf, mark, expectSaved } = await satExam({ correct: "AWW" });
     await mark(ada, { answers: ["B", "7.5", ""] });
     const { camera } = await openAs(teacher, hrefOf("scan"));
     camera.inView.push(await photoOf(ada, ["A"]));
@@ -92,13 +68,7 @@ describe("scanning", () => {
   });
 
   test("a photo taken offline outlives a restart, is read on return and awaits a check", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      photoOf,
-      store,
-    } = await satExam();
+    const { teacher, ada, hrefOf, photoOf, store } = await satExam();
     const phone = await openAs(teacher, hrefOf("scan"));
     phone.camera.inView.push(await photoOf(ada, ["A"]));
     await expectShown("Take photo");
@@ -117,12 +87,7 @@ describe("scanning", () => {
   });
 
   test("a denied camera leads to manual entry", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      expectSaved,
-    } = await satExam();
+    const { teacher, ada, hrefOf, expectSaved } = await satExam();
     const { camera } = await openAs(teacher, hrefOf("scan"));
     camera.isDenied = true;
 
@@ -137,12 +102,7 @@ describe("scanning", () => {
 
 describe("manual entry", () => {
   test("totals are entered one student after another, with a comma for a decimal point", async () => {
-    const {
-      teacher,
-      students: [ada, berk],
-      hrefOf,
-      expectSaved,
-    } = await satExam();
+    const { teacher, ada, berk, hrefOf, expectSaved } = await satExam();
     await openAs(teacher, hrefOf("enter"));
     await tap("Total only");
 
@@ -157,12 +117,7 @@ describe("manual entry", () => {
   });
 
   test("holding a second letter enters a double mark", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      expectSaved,
-    } = await satExam({ correct: "AB" });
+    const { teacher, ada, hrefOf, expectSaved } = await satExam({ correct: "AB" });
     await openAs(teacher, hrefOf("enter"));
     await tap("Question 1, A");
 
@@ -193,12 +148,7 @@ describe("manual entry", () => {
   });
 
   test("a result entered offline shows as waiting, and is sent on return", async () => {
-    const {
-      teacher,
-      students: [, berk],
-      hrefOf,
-      expectSaved,
-    } = await satExam();
+    const { teacher, berk, hrefOf, expectSaved } = await satExam();
     await openAs(teacher, hrefOf("results"));
     await expectShown("Berk Tan");
     server.setFault({ offline: true });
@@ -218,12 +168,7 @@ describe("manual entry", () => {
 
 describe("a saved result", () => {
   test("its history names the earlier author and the answer that changed", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      mark,
-    } = await satExam({ correct: "AB" });
+    const { teacher, ada, hrefOf, mark } = await satExam({ correct: "AB" });
     await mark(ada, { marked: "A*" });
     await openAs(teacher, hrefOf("results"));
     await tap("Ada Kaya");
@@ -240,13 +185,7 @@ describe("a saved result", () => {
   });
 
   test("it is removed after a question", async () => {
-    const {
-      teacher,
-      students: [ada],
-      hrefOf,
-      mark,
-      store,
-    } = await satExam();
+    const { teacher, ada, hrefOf, mark, store } = await satExam();
     await mark(ada, { score: 30 });
     await openAs(teacher, hrefOf("results"));
     await tap("Ada Kaya");
@@ -259,14 +198,7 @@ describe("a saved result", () => {
   });
 
   test("a class's teacher with no duty sees it and is offered no way to change it", async () => {
-    const {
-      admin,
-      addStaff,
-      classGroup,
-      students: [ada],
-      hrefOf,
-      mark,
-    } = await satExam();
+    const { admin, addStaff, classGroup, ada, hrefOf, mark } = await satExam();
     const classTeacher = await addStaff("teacher");
     const { body } = await admin.get(`/classes/${classGroup.id}`);
     await admin.put(`/classes/${classGroup.id}`, { ...body, teacherIds: [classTeacher.id] });

@@ -22,4 +22,4 @@ export function AnswerStrip({ answers }) {
   );
 }
 
-const styles = StyleSheet.create({ answer: { minWidth: "23%" } });
+const styles = StyleSheet.create({ answer: { minWidth: "31%" } });

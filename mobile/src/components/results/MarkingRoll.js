@@ -2,7 +2,7 @@ import { compareNames, matchesSearch } from "@chalkbell/shared/text.js";
 import { uniqBy } from "es-toolkit";
 import { useState } from "react";
 import { useWording } from "../../hooks/wording.js";
-import { canEnter, pileOf, standingResult, statusOf } from "../../services/marking-list.js";
+import { canEnter, pileOf, standingResult, markingStatus } from "../../services/marking-list.js";
 import { ChoicePill, PillStrip, TapPill } from "../Pills.js";
 import { CardList } from "../Scroller.js";
 import { SearchEntry } from "../SearchEntry.js";
@@ -44,7 +44,7 @@ export function MarkingRoll({ marking, filter, onFilter, onOpen }) {
 
   const pile = pileOf(students, filter);
   const shown = pile
-    .filter((student) => !hidesDone || statusOf(student) === "unmarked")
+    .filter((student) => !hidesDone || markingStatus(student) === "unmarked")
     .filter(({ fullName, number }) => !search || matchesSearch(`${fullName} ${number}`, search));
 
   const header = (

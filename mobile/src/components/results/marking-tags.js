@@ -1,4 +1,4 @@
-import { statusOf } from "../../services/marking-list.js";
+import { markingStatus } from "../../services/marking-list.js";
 
 export const STATUS_LOOKS = {
   marked: { kind: "good", icon: "checkmark-circle" },
@@ -8,6 +8,6 @@ export const STATUS_LOOKS = {
 
 /** A StatusTag's props for whether the student is marked. */
 export function markingTag(student, say) {
-  const status = statusOf(student);
+  const status = markingStatus(student);
   return { ...STATUS_LOOKS[status], label: say(`results.statuses.${status}`) };
 }
