@@ -28,6 +28,7 @@ export class BubbleLens {
     const { x, y } = grid.pitch;
     this.grid = grid;
     this.inside = grid.offsetsOf(INSIDE);
+    this.ring = grid.offsetsOf(pointsAround(8, RADIUS));
     this.rim = grid.offsetsOf(RIM);
     this.directions = grid.offsetsOf(HALF_TURN);
     this.nearby = grid.offsetsOf(NEARBY);
@@ -70,6 +71,13 @@ export class BubbleLens {
   /** The mean darkness on and just outside its ring. */
   rimLevel(bubble) {
     return meanAt(this.grid.darkness, this.grid.indexOf(bubble), this.rim) / BLACK;
+  }
+
+  /** Whether the light falls off so steeply across it that a light mark could be lost. */
+  isOnShadowEdge(bubble) {
+    const { paper, indexOf } = this.grid;
+    const centre = indexOf(bubble);
+    return this.ring.some((offset) => paper[centre + offset] < SHADED * paper[centre - offset]);
   }
 
   /** Whether what darkens it could be part of something larger: a pen, a fingertip or a shadow. */

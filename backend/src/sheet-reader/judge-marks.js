@@ -24,6 +24,7 @@ function judgeRow({ marks, isHidden, isGrainy }, usual) {
   if (marked.length > 1) return doubt("multiple");
 
   if (first.strength < TRACE) {
+    if (marks.some((mark) => mark.isOnShadowEdge)) return doubt("covered");
     const strays = marks.filter((mark) => mark.rim > STRAY_RIM).map((mark) => mark.choice);
     return strays.length > 0 ? doubt("stray", strays) : { answer };
   }

@@ -13,8 +13,8 @@ const PEAK_OVER_USUAL_GRAIN = 1.3;
 const CRISPNESS_IN_FOCUS = 0.28;
 const WEIGHT_IN_FOCUS = 7;
 
-// A speck of toner is as uneven as a tick, but holds far less ink.
-const MOST_STROKES_PER_FILL = 3.5;
+// A speck of toner is as uneven as a tick, but holds far less ink. It can raise only a doubt.
+const mostStrokesFor = (fill) => Math.max(0.13, 3.5 * fill);
 
 /** The standard deviation of what a bubble holds beyond an empty one. */
 function unevennessOf({ pixels }, emptyPixels) {
@@ -66,11 +66,12 @@ export function measureMarks(grid, rows) {
     const marks = looks[index].map((look, place) => {
       const fill = (look.level - empty.level) / (1 - empty.level);
       const strokes = weight * unevennessOf(look, empty.pixels) - allowance;
-      const strength = fill + Math.max(0, Math.min(strokes, MOST_STROKES_PER_FILL * fill));
+      const strength = fill + Math.max(0, Math.min(strokes, mostStrokesFor(fill)));
       return {
         choice: choices[place],
         strength,
         rim: lens.rimLevel(look.bubble) - empty.rim,
+        isOnShadowEdge: lens.isOnShadowEdge(look.bubble),
         mayBeOverlaid: strength >= LIKELY_MARK && lens.mayBeOverlaid(look.bubble),
       };
     });

@@ -37,7 +37,7 @@ async function cropRow({ photo, corners, layout }, bubbles) {
   );
   const jpeg = await sharp(pixels, { raw: { ...size, channels: 1 } })
     .toColourspace("b-w")
-    .jpeg()
+    .jpeg({ optimiseCoding: false })
     .toBuffer();
   return `data:image/jpeg;base64,${jpeg.toString("base64")}`;
 }

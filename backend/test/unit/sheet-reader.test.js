@@ -132,6 +132,14 @@ describe("things in the way", () => {
     expect(doubts).toContainEqual(expect.objectContaining({ no: 3, reason: "covered" }));
   });
 
+  test("a row that looks blank under the edge of a sharp shadow is in doubt", async () => {
+    const drawing = `<rect y="${bubbleAt(3, "A").y}" width="210" height="90" opacity="0.5"/>`;
+
+    const { doubts } = await readScan({ marks: [], drawing });
+
+    expect(doubts).toMatchObject([{ no: 3 }]);
+  });
+
   test("a corner mark that a student has coloured in is still found", async () => {
     const { answers } = await readScan({ drawing: `<circle cx="16" cy="16" r="3" fill="#333"/>` });
 
