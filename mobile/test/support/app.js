@@ -13,7 +13,7 @@ const routes = getMockContext(path.join(__dirname, "../../app"));
 export async function launch(phone) {
   const Chalkbell = createChalkbell({ routes, phone });
   render(<Chalkbell />);
-  await screen.findAllByRole("heading");
+  await screen.findAllByRole(/heading|button/);
 }
 
 export const goTo = (href) => act(async () => router.push(href));

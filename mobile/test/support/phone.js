@@ -1,19 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { TextInput } from "react-native";
 import { standInCamera } from "./camera.js";
+import { memoryStorage } from "./memory-storage.js";
 import { server } from "./server.js";
 import { standInBrowser } from "./sign-in-browser.js";
-
-export function memoryStorage() {
-  const rows = new Map();
-  return {
-    rows,
-    getItem: async (key) => rows.get(key) ?? null,
-    setItem: async (key, value) => void rows.set(key, value),
-    removeItem: async (key) => void rows.delete(key),
-    getAllKeys: async () => [...rows.keys()],
-  };
-}
 
 const MomentPicker = ({ onPick }) => <TextInput aria-label="Picker" onChangeText={onPick} />;
 
