@@ -49,7 +49,7 @@ export function FigureTile({ kind, icon, figure, label, onPress }) {
     >
       <KindMark kind={kind} icon={icon} size={34} />
       <View>
-        <Type variant="figure" color={kinds[kind].figure}>
+        <Type variant="figure" numberOfLines={1} adjustsFontSizeToFit color={kinds[kind].figure}>
           {figure}
         </Type>
         <Type variant="second">{label}</Type>

@@ -2,6 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useFeedback } from "./feedback.js";
 import { usePhone, useSignedIn } from "./runtime.js";
 
+export const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 function useSharing(share) {
   const { api } = useSignedIn();
   const { documents } = usePhone();

@@ -12,6 +12,7 @@ const A4 = {
 };
 
 const sharedFolder = () => new Directory(Paths.cache, "shared");
+const pickedFolder = () => new Directory(Paths.cache, "DocumentPicker");
 
 function fileToShare(name) {
   sharedFolder().create({ idempotent: true });
@@ -43,8 +44,10 @@ export const documents = {
     return { name, size, formPart: { uri, name, type: "application/octet-stream" } };
   },
 
-  /** Shared files hold names, marks and passwords, so they go at sign-out. */
+  /** Shared and picked files hold names, marks and passwords, so they go at sign-out. */
   forgetShared() {
-    if (sharedFolder().exists) sharedFolder().delete();
+    for (const folder of [sharedFolder(), pickedFolder()]) {
+      if (folder.exists) folder.delete();
+    }
   },
 };
