@@ -11,20 +11,24 @@ export default function ReportsTab() {
   const { missing } = useFigureWords();
   const { filters } = useReportFilters();
   const read = useOverview(filters);
+  const isFilterGone = [403, 404].includes(read.error?.status);
+
+  const show = (report) =>
+    report.overall.resultCount === 0 ? (
+      <NoResults note={missing(report.overall)} />
+    ) : (
+      // The key makes each new report start at its top.
+      <ReportOverview key={JSON.stringify(filters)} report={report} />
+    );
 
   return (
     <ReportPage isTab read={read} title={say("common.tabs.reports")}>
       <FilterPills />
-      {/* The key makes each new report start at its top. */}
-      <Loaded key={JSON.stringify(filters)} reads={[read]}>
-        {(report) =>
-          report.overall.resultCount === 0 ? (
-            <NoResults note={missing(report.overall)} />
-          ) : (
-            <ReportOverview report={report} />
-          )
-        }
-      </Loaded>
+      {isFilterGone ? (
+        <NoResults note={say("reports.filterGone")} />
+      ) : (
+        <Loaded reads={[read]}>{show}</Loaded>
+      )}
     </ReportPage>
   );
 }

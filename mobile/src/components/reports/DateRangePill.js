@@ -2,7 +2,7 @@ import { dateAfter } from "@chalkbell/shared/time.js";
 import { useState } from "react";
 import { useToday } from "../../hooks/clock.js";
 import { useWording } from "../../hooks/wording.js";
-import { Across, EqualColumns } from "../Across.js";
+import { Across } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { BottomPanel } from "../BottomPanel.js";
 import { MomentBox } from "../fields/MomentEntry.js";
@@ -44,10 +44,8 @@ function RangePanel({ from, to, onChange, onClose }) {
         ))}
         <TapPill label={say("reports.anyDate")} onPress={() => finishWith(undefined)} />
       </Across>
-      <EqualColumns>
-        <MomentBox mode="date" label={say("reports.from")} value={from} onChange={pickFrom} />
-        <MomentBox mode="date" label={say("reports.to")} value={to} onChange={pickTo} />
-      </EqualColumns>
+      <MomentBox mode="date" label={say("reports.from")} value={from} onChange={pickFrom} />
+      <MomentBox mode="date" label={say("reports.to")} value={to} onChange={pickTo} />
       <BigButton label={say("common.done")} onPress={onClose} />
     </BottomPanel>
   );

@@ -10,13 +10,14 @@ export function NoResults({ note }) {
   const { say } = useWording();
   const router = useRouter();
   const { filters, clearFilters } = useReportFilters();
-  const advice = say(useMay("school.oversee") ? "reports.markFirst" : "reports.markOwnFirst");
+  const firstStep = say(useMay("school.oversee") ? "reports.markFirst" : "reports.markOwnFirst");
+  const isFiltered = Object.keys(filters).length > 0;
+  const advice = isFiltered ? say("reports.noneMatch") : firstStep;
 
   const toExams = () => (router.canDismiss() ? router.dismissTo("/") : router.navigate("/"));
-  const action =
-    Object.keys(filters).length > 0
-      ? { label: say("reports.clearFilters"), icon: "close", onPress: clearFilters }
-      : { label: say("reports.toExams"), icon: "calendar", onPress: toExams };
+  const action = isFiltered
+    ? { label: say("reports.clearFilters"), icon: "close", onPress: clearFilters }
+    : { label: say("reports.toExams"), icon: "calendar", onPress: toExams };
 
   return (
     <Scroller>

@@ -5,26 +5,25 @@ import { Across, EqualColumns } from "../Across.js";
 import { FigureTile } from "../Cards.js";
 import { StatusTag } from "../StatusTag.js";
 
-const inLines = (...lines) => lines.filter(Boolean).join("\n");
+const USUAL_TOTAL = 100;
 
 function AverageTile({ report: { overall, unit, classes }, filters }) {
   const { say } = useWording();
   const { average, score } = useFigureWords();
-  const name = say(classes.length === 1 ? "reports.classAverage" : "reports.average");
+  const plainName = say(classes.length === 1 ? "reports.classAverage" : "reports.average");
+  const name = hasTopic(filters) ? say("reports.wholeExamAverage") : plainName;
   // An exam's papers need not be worth the same.
   const hasOneTotal = classes.every(
     (line) => line.resultCount === 0 || line.outOf === overall.outOf,
   );
+  const outOf = say("reports.outOf", { points: score(overall.outOf) });
 
   return (
     <FigureTile
       kind="reports"
       icon="trending-up"
       figure={average(overall.average, unit)}
-      label={inLines(
-        hasTopic(filters) ? say("reports.wholeExamAverage") : name,
-        unit === "points" && hasOneTotal && say("reports.outOf", { points: score(overall.outOf) }),
-      )}
+      label={hasOneTotal && overall.outOf !== USUAL_TOTAL ? `${name}, ${outOf}` : name}
     />
   );
 }
@@ -43,10 +42,7 @@ export function OverviewTiles({ report, filters }) {
           kind="students"
           icon="people"
           figure={resultCount}
-          label={inLines(
-            say("reports.results", { count: resultCount }),
-            absentCount > 0 && say("reports.absent", { students: absentCount }),
-          )}
+          label={say("reports.results", { count: resultCount })}
         />
         <FigureTile
           kind={hasGaps ? "bad" : "neutral"}
@@ -56,13 +52,22 @@ export function OverviewTiles({ report, filters }) {
           onPress={hasGaps ? () => openGaps(filters) : undefined}
         />
       </EqualColumns>
-      {awaitingCount > 0 && (
-        <Across>
-          <StatusTag
-            kind="warning"
-            icon="hourglass"
-            label={say("reports.awaiting", { students: awaitingCount })}
-          />
+      {absentCount + awaitingCount > 0 && (
+        <Across gap={6} wraps>
+          {absentCount > 0 && (
+            <StatusTag
+              kind="neutral"
+              icon="person-remove"
+              label={say("reports.absent", { students: absentCount })}
+            />
+          )}
+          {awaitingCount > 0 && (
+            <StatusTag
+              kind="warning"
+              icon="hourglass"
+              label={say("reports.awaiting", { students: awaitingCount })}
+            />
+          )}
         </Across>
       )}
     </>
