@@ -1,9 +1,9 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { sameLayout } from "@chalkbell/shared/papers.js";
+import { coversClass, sameLayout } from "@chalkbell/shared/papers.js";
 import { isTotalOnly, scoreOf } from "@chalkbell/shared/scoring.js";
 import { isEqual, omit, partition, uniq, xor } from "es-toolkit";
 import { flagSeating } from "../exams/rosters.service.js";
-import { countPrintedSheets } from "../sheets/codes.service.js";
+import { countPrintedSheets, isPrintedFor } from "../sheets/codes.service.js";
 import { getExamAccess } from "./access.service.js";
 import { checkedKey } from "./key-checks.service.js";
 import { getKey } from "./key-reading.service.js";
@@ -56,6 +56,16 @@ export const addKey = (school, draft) =>
     return getKey(school, id);
   });
 
+/** The printed sheets of the students whose classes leave the paper. */
+async function countSheetsLeftBehind({ store }, before, key) {
+  const sheets = await store.sheets.all({ paperId: before.id });
+  const good = sheets.filter((sheet) => isPrintedFor(sheet, before));
+  const students = await store.students.all({ id: good.map((sheet) => sheet.studentId) });
+  return students.filter(
+    ({ classId }) => coversClass(before, classId) && !coversClass(key, classId),
+  ).length;
+}
+
 /** What the editor says before it saves. This refuses whatever saving would. */
 export async function previewKeyChange(school, id, draft) {
   const { before, key, newScores, flaggedIds } = await planChange(school, id, draft);
@@ -65,7 +75,9 @@ export async function previewKeyChange(school, id, draft) {
     changedCount: newScores.length,
     flaggedCount: flaggedIds.length,
     layoutChanged,
-    outdatedSheetCount: layoutChanged ? await countPrintedSheets(school, before) : 0,
+    outdatedSheetCount: layoutChanged
+      ? await countPrintedSheets(school, before)
+      : await countSheetsLeftBehind(school, before, key),
   };
 }
 

@@ -219,6 +219,26 @@ test("a preview counts the printed sheets that a new question would put out of d
   expect(preview.outdatedSheetCount).toBe(3);
 });
 
+test("a preview counts the printed sheets of a class that leaves the paper", async () => {
+  const { manager, key, session, addExamClass } = await schoolWithKey();
+  await okBody(manager.get(`/sessions/${session.id}/print/answer-sheets`));
+  const narrowed = { ...key, classIds: [(await addExamClass()).id] };
+
+  const preview = await okBody(manager.post(`${pathOf(key)}/preview`, narrowed));
+
+  expect(preview.outdatedSheetCount).toBe(3);
+});
+
+test("a preview counts no printed sheets of a class that stays on the paper", async () => {
+  const { manager, key, session, classId } = await schoolWithKey();
+  await okBody(manager.get(`/sessions/${session.id}/print/answer-sheets`));
+  const narrowed = { ...key, classIds: [classId] };
+
+  const preview = await okBody(manager.post(`${pathOf(key)}/preview`, narrowed));
+
+  expect(preview.outdatedSheetCount).toBe(0);
+});
+
 test("a second paper marks a coming seating plan as needing attention", async () => {
   const school = await schoolWithKey({ inDays: 1 });
   const { manager, store, key, examId, classId, session } = school;
