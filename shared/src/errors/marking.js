@@ -4,6 +4,11 @@ export const markingErrors = {
     en: "Number the questions from 1, in order",
     tr: "Soruları 1'den başlayarak sırayla numaralandırın",
   },
+  question_range_backwards: {
+    status: 400,
+    en: "This comes before the first question",
+    tr: "Son soru ilk sorudan önce olamaz",
+  },
   outcome_outside_subject: {
     status: 400,
     en: ({ name }) => `${name} is an outcome of another subject`,

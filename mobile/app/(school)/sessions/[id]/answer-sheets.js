@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from "expo-router";
+import { SheetBatches } from "../../../../src/components/keys/SheetBatches.js";
+import { Loaded } from "../../../../src/components/Loaded.js";
+import { Page } from "../../../../src/components/Page.js";
+import { useSessionRecord } from "../../../../src/hooks/exams.js";
+import { useSavedSeating, useSessionHeader } from "../../../../src/hooks/seating.js";
+import { useWording } from "../../../../src/hooks/wording.js";
+
+export default function AnswerSheetsScreen() {
+  const { id } = useLocalSearchParams();
+  const { say } = useWording();
+  const sessionRead = useSessionRecord(id);
+  const header = useSessionHeader(sessionRead.data, "print", say("exams.steps.sheets"));
+
+  return (
+    <Page {...header}>
+      <Loaded reads={[sessionRead, useSavedSeating(id)]}>
+        {(session, plan) => <SheetBatches session={session} plan={plan} />}
+      </Loaded>
+    </Page>
+  );
+}

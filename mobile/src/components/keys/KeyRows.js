@@ -1,0 +1,117 @@
+import { isWritten } from "@chalkbell/shared/scoring.js";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { useWording } from "../../hooks/wording.js";
+import { acceptedLetters } from "../../services/key-edits.js";
+import { kinds, palette, sizes } from "../../theme/index.js";
+import { Across, Grow } from "../Across.js";
+import { Glyph } from "../Glyph.js";
+import { Bubbles, NUMBER_WIDTH } from "../results/Bubbles.js";
+import { StatusTag } from "../StatusTag.js";
+import { Tappable } from "../Tappable.js";
+import { Type } from "../Type.js";
+
+function useWorth({ voided, points }) {
+  const { say, number } = useWording();
+  if (voided) return say("keys.voided");
+  return say("keys.shortPoints", { count: points, points: number(points, 2) });
+}
+
+function NumberAndTag({ question }) {
+  const { say } = useWording();
+  const letters = acceptedLetters(question).join(", ");
+  return (
+    <>
+      <Type variant="cardTitle" maxFontSizeMultiplier={1} style={styles.number}>
+        {question.no}
+      </Type>
+      {letters && !isWritten(question) ? (
+        <StatusTag kind="good" icon="checkmark-circle" label={letters} />
+      ) : (
+        <StatusTag
+          kind="neutral"
+          icon={isWritten(question) ? "create-outline" : "eye-off-outline"}
+          label={say(`keys.kinds.${question.kind}`)}
+        />
+      )}
+    </>
+  );
+}
+
+function Caption({ color, children }) {
+  if (!children) return null;
+  return (
+    <Type variant="second" color={color} numberOfLines={1} style={styles.caption}>
+      {children}
+    </Type>
+  );
+}
+
+// Every prop keeps its identity until this question changes, so a tap redraws one row of the 120.
+export const EditableRow = memo(function EditableRow(props) {
+  const { question, topic, isFlagged, onEnter, onOpen } = props;
+  const { no, voided } = question;
+  const { say } = useWording();
+  const worth = useWorth(question);
+  const entry = acceptedLetters(question).join("");
+
+  return (
+    <>
+      <Across gap={0}>
+        {isWritten(question) ? (
+          <NumberAndTag question={question} />
+        ) : (
+          <Bubbles no={no} entry={entry} kind={voided ? "neutral" : "good"} onEnter={onEnter} />
+        )}
+        <Tappable
+          aria-label={say("keys.editQuestion", { no, worth })}
+          onPress={() => onOpen(question)}
+          style={styles.details}
+        >
+          <Type
+            variant="tag"
+            color={voided ? kinds.warning.figure : palette.brandText}
+            maxFontSizeMultiplier={1.2}
+            style={styles.worth}
+          >
+            {worth}
+          </Type>
+          <Glyph name="chevron-forward" size={14} />
+        </Tappable>
+      </Across>
+      {isFlagged && <Caption color={kinds.bad.solid}>{say("keys.chooseAnswer")}</Caption>}
+      <Caption>{topic}</Caption>
+    </>
+  );
+});
+
+export function ReadOnlyRow({ question, topic }) {
+  const worth = useWorth(question);
+  return (
+    <>
+      <Across accessible gap={0} style={styles.readOnly}>
+        <NumberAndTag question={question} />
+        <Grow>
+          <Type variant="label" style={styles.worth}>
+            {worth}
+          </Type>
+        </Grow>
+      </Across>
+      <Caption>{topic}</Caption>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { width: NUMBER_WIDTH },
+  details: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  worth: { flexShrink: 1, textAlign: "right" },
+  caption: { marginLeft: NUMBER_WIDTH + 4, marginBottom: 4 },
+  readOnly: { paddingVertical: 6, paddingRight: 6 },
+});

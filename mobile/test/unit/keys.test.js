@@ -1,0 +1,189 @@
+import { totalPoints } from "@chalkbell/shared/scoring.js";
+import { range } from "es-toolkit";
+import { describe, expect, test } from "vitest";
+import {
+  numberRuns,
+  UNCHANGED,
+  withAnswers,
+  withCount,
+  withLetters,
+  withoutQuestion,
+  withQuestion,
+  withRange,
+} from "../../src/services/key-edits.js";
+import { editsOver, papersToEdit, successorOf } from "../../src/services/key-papers.js";
+import { readKeyText } from "../../src/services/key-text.js";
+
+const NEW_KEY = { questions: [], resultCount: 0 };
+
+const questionsOf = (text) => withAnswers([], readKeyText(text, NEW_KEY).answers);
+const lettersOf = (questions) => questions.map(({ correct }) => correct ?? "-").join("");
+const each = (questions, field) => questions.map((question) => question[field]);
+
+describe("typed or pasted answers", () => {
+  test.each([
+    "ABDCE",
+    "abdce",
+    " a b d c e\n",
+    "ABD CE",
+    "ABD\r\nCE",
+    "A, B, D, C, E.",
+    "A-B-D-C-E",
+    "A\tB\tD\tC\tE",
+    "A\nB\nD\nC\nE",
+    "A\n\nB\n\nD\n\nC\n\nE",
+    "\uFEFFAB\u200BD\u00A0CE",
+    "1-A 2-B 3-D 4-C 5-E",
+    "1. a\n2. b\n3. d\n4. c\n5. e",
+    "1)A, 2)B, 3)D, 4)C, 5)E",
+    "01 – A 02 – B 03 – D 04 – C 05 – E",
+    "1A2B3D4C5E",
+    '"1";"A"\n"2";"B"\n"3";"D"\n"4";"C"\n"5";"E"',
+    "1\tA\t4\tC\n2\tB\t5\tE\n3\tD",
+    "1\t2\t3\nA\tB\tD\n4\t5\nC\tE",
+    "9-A 1. Dönem 2. Yazılı\n\nSoru\tCevap\n1\tA\n2\tB\n3\tD\n4\tC\n5\tE",
+  ])("%j reads as ABDCE", (text) => {
+    expect(lettersOf(questionsOf(text))).toBe("ABDCE");
+  });
+
+  test.each([
+    ["", "empty"],
+    ["ABXDE", "foreign"],
+    ["ABÇDE", "foreign"],
+    ["AB*DE", "foreign"],
+    ["1-A/B 2-C", "foreign"],
+    ["A grubu\nABDCE", "foreign"],
+    ["1-A 2-iptal\n3-B", "foreign"],
+    ["AB-DE", "gap"],
+    ["A B - D", "gap"],
+    ["-A-B", "gap"],
+    ["A\n-\nC", "gap"],
+    ["A,,C", "gap"],
+    ["A\t\tC", "gap"],
+    ["\tB\tC", "gap"],
+    ["A\tB\t\nD\tE\tA", "gap"],
+    ["AB-\nDE", "gap"],
+    ["A\nB\n\nD", "gap"],
+    ["A BC D", "joined"],
+    ["1-AB 2-C", "unpaired"],
+    ["1- 2-BC 3-D", "unpaired"],
+    ["1-\n2-BC", "unpaired"],
+    ["1-5\nAB", "unpaired"],
+    ["A1 B2", "unpaired"],
+    ["1 2 3\nA B", "unpaired"],
+    ["1-A 2-B 1-C", "repeated"],
+    ["0-A", "outside"],
+    ["121-A", "outside"],
+  ])("%j is refused as %s", (text, reason) => {
+    expect(readKeyText(text, NEW_KEY).problem).toMatchObject({ reason });
+  });
+
+  test("more than 120 letters are refused", () => {
+    expect(readKeyText("A".repeat(121), NEW_KEY).problem).toEqual({ reason: "outside" });
+  });
+
+  test("numbered answers leave the other questions as they are", () => {
+    const questions = questionsOf("AAAA");
+    const { answers } = readKeyText("2-B 6-C", { ...NEW_KEY, questions });
+
+    expect(lettersOf(withAnswers(questions, answers))).toBe("ABAA-C");
+  });
+
+  test("letters start at the given question and skip written ones", () => {
+    const questions = withQuestion(questionsOf("AAAA"), 3, { kind: "written" });
+
+    expect(each(readKeyText("BC", { ...NEW_KEY, questions }, 2).answers, "no")).toEqual([2, 4]);
+  });
+
+  test("a letter for a written question is refused", () => {
+    const key = { ...NEW_KEY, questions: withCount([], 2, "written") };
+
+    expect(readKeyText("2-A", key).problem).toEqual({ reason: "written", no: 2 });
+  });
+
+  test("a key with results cannot grow", () => {
+    const key = { questions: questionsOf("AB"), resultCount: 1 };
+
+    expect(readKeyText("ABC", key).problem).toEqual({ reason: "fixed", no: 3 });
+  });
+});
+
+describe("editing questions", () => {
+  const FIRST_THREE = { from: 1, to: 3, points: null, pointsFor: "each", outcomeId: UNCHANGED };
+
+  test("a new key of any length is worth exactly 100", () => {
+    const totals = range(1, 121).map((count) => totalPoints(withCount([], count)));
+
+    expect(new Set(totals)).toEqual(new Set([100]));
+  });
+
+  test("an added question is worth what the last one is", () => {
+    expect(each(withCount(questionsOf("AB"), 3), "points")).toEqual([50, 50, 50]);
+  });
+
+  test("removing a question renumbers those after it", () => {
+    expect(withoutQuestion(questionsOf("ABC"), 2)).toMatchObject([
+      { no: 1, correct: "A" },
+      { no: 2, correct: "C" },
+    ]);
+  });
+
+  test("a further accepted answer does not displace the first", () => {
+    const [question] = withLetters(questionsOf("C"), 1, ["A", "C"]);
+
+    expect(question).toMatchObject({ correct: "C", alsoCorrect: ["A"] });
+  });
+
+  test("an answer leaves every other question the same object", () => {
+    const before = questionsOf("ABC");
+
+    const after = withLetters(before, 2, ["E"]);
+
+    expect(after.map((question) => before.includes(question))).toEqual([true, false, true]);
+  });
+
+  test("a range's total is shared among its questions that count", () => {
+    const questions = withQuestion(questionsOf("ABCD"), 2, { voided: true });
+
+    const shared = withRange(questions, { ...FIRST_THREE, points: 30, pointsFor: "total" });
+
+    expect(each(shared, "points")).toEqual([15, 25, 15, 25]);
+  });
+
+  test("a range's new subject clears only the outcomes of other subjects", () => {
+    const questions = [
+      { no: 1, subjectId: "maths", outcomeId: "sets" },
+      { no: 2, subjectId: "physics", outcomeId: "force" },
+    ];
+
+    const changed = withRange(questions, { ...FIRST_THREE, subjectId: "maths" });
+
+    expect(each(changed, "outcomeId")).toEqual(["sets", null]);
+  });
+
+  test("neighbouring numbers are worded as a run", () => {
+    expect(numberRuns([4, 9, 10, 11].map((no) => ({ no })))).toBe("4, 9–11");
+  });
+});
+
+describe("papers", () => {
+  const keyOf = (text) => ({ name: "", classIds: [], questions: questionsOf(text) });
+
+  test("classes without a key get an empty paper of their own", () => {
+    const papers = papersToEdit({ classIds: ["9A", "10A"] }, [{ id: "first", classIds: ["9A"] }]);
+
+    expect(papers[1]).toMatchObject({ classIds: ["10A"], questions: [] });
+  });
+
+  test("a deleted paper's edits go to what its classes now sit, and not to another's paper", () => {
+    const papers = [{ id: "first", classIds: ["9A"] }, { classIds: ["10A"] }];
+
+    expect(successorOf({ id: "deleted", classIds: ["10A"] }, papers)).toBe(papers[1]);
+  });
+
+  test("edits kept over a newer key leave a colleague's other questions alone", () => {
+    const kept = editsOver(keyOf("ACC"), { base: keyOf("AAA"), edits: keyOf("BBA") });
+
+    expect(lettersOf(kept.questions)).toBe("BBC");
+  });
+});
