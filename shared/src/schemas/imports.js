@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LANGUAGES } from "../languages.js";
+import { username } from "./accounts.js";
 import { id, ids, line } from "./fields.js";
 
 export const IMPORT_KINDS = ["students", "staff", "outcomes", "timetable"];
@@ -10,8 +11,8 @@ export const IMPORT_ENCODINGS = ["utf-8", "windows-1254", "windows-1252", "utf-1
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_ROWS = 50_000;
 
-// Each one is hashed slowly on purpose, while the administrator waits.
-export const MAX_PASSWORDS_AT_ONCE = 1000;
+// Each one is hashed slowly on purpose, and the phone waits only 15 s for the reply.
+export const MAX_PASSWORDS_AT_ONCE = 500;
 
 /** A timetable names rooms without saying how large they are. */
 export const NEW_ROOM_LAYOUT = { rows: 5, cols: 6 };
@@ -36,6 +37,7 @@ export const importSchema = importQuery
     decisions: jsonField(z.record(id, z.enum(["same", "different"]))),
     archiveIds: jsonField(ids(MAX_IMPORT_ROWS)),
     renewPasswords: z.stringbool(),
+    renewUsernames: jsonField(z.array(username).max(MAX_IMPORT_ROWS)),
     replace: z.stringbool(),
   })
   .partial();

@@ -34,7 +34,7 @@ async function withTemporaryPasswords({ store, user: actor }, users) {
   return waiting;
 }
 
-async function planStaff(school, entries, renewPasswords) {
+async function planStaff(school, entries, { renewPasswords, renewUsernames }) {
   const users = await school.store.users.all();
   const remainingAdmin = users.find(
     (user) => user.id === school.user.id && user.role === "admin" && canSignIn(user),
@@ -79,7 +79,9 @@ async function planStaff(school, entries, renewPasswords) {
   const waiting = await withTemporaryPasswords(school, known);
   // The row may be a namesake's, so the password of someone who left must not work again.
   const restored = known.filter((user) => user.archived);
-  const renewed = union(restored, renewPasswords ? waiting : []);
+  const named = new Set(renewUsernames);
+  const wantsNewSlip = (user) => renewPasswords || named.has(user.username);
+  const renewed = union(restored, waiting.filter(wantsNewSlip));
   const passwordCount = newcomers.length + renewed.length;
   if (passwordCount > MAX_PASSWORDS_AT_ONCE) {
     throw new Refusal("import_too_many_accounts", { limit: MAX_PASSWORDS_AT_ONCE });
@@ -103,16 +105,16 @@ async function writeStaff(school, { writes, newcomers, renewed }, passwords) {
   }));
 }
 
-export async function importStaff(school, upload, { apply, renewPasswords }) {
+export async function importStaff(school, upload, { apply, ...choices }) {
   const reading = await readInWorker(school, "staff", upload);
-  const preview = await planStaff(school, reading.entries, renewPasswords);
+  const preview = await planStaff(school, reading.entries, choices);
   if (!apply) return { reading, report: preview.report };
 
   const passwords = await Promise.all(
     range(preview.passwordCount).map(() => preparePasswordInTurn(school.now())),
   );
   return school.exclusively(async (school) => {
-    const plan = await planStaff(school, reading.entries, renewPasswords);
+    const plan = await planStaff(school, reading.entries, choices);
     if (plan.passwordCount > passwords.length) throw new Refusal("import_staff_changed");
     const accounts = await writeStaff(school, plan, passwords);
     return { reading, report: { ...plan.report, accounts } };

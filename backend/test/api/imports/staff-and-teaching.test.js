@@ -93,6 +93,25 @@ describe("staff", () => {
     expect(await opens(store, accounts[0])).toBe(true);
   });
 
+  test("renewing the accounts of a lost reply leaves earlier slips working", async () => {
+    const { admin, store } = await newSchool();
+    const { accounts: earlier } = await save(admin, ["Ali Öz,ali,"]);
+    const lines = ["Ali Öz,ali,", "Ece Sarı,ece,"];
+    await save(admin, lines);
+
+    const { accounts } = await save(admin, lines, { renewUsernames: ["ece"] });
+
+    expect(accounts).toMatchObject([{ username: "ece" }]);
+    expect(await opens(store, earlier[0])).toBe(true);
+  });
+
+  test("more accounts than one reply has time for are refused", async () => {
+    const { admin } = await newSchool();
+    const lines = Array.from({ length: 501 }, (_, index) => `Ali Öz,ali${index},`);
+
+    await expect(save(admin, lines)).rejects.toThrow("at most 500 passwords");
+  });
+
   test("a slip holds the code, username and password, with the name as text", async () => {
     const { admin, institution } = await newSchool();
     const { accounts } = await save(admin, ["<b>Ali</b>,ali.oz,"]);
