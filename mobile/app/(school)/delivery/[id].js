@@ -25,7 +25,7 @@ export default function DeliveryScreen() {
       footer={
         <>
           {read.data && <ResendButton key={id} batch={read.data} />}
-          <BigButton label={say("common.close")} onPress={goBack} />
+          <BigButton label={say("common.ok")} onPress={goBack} />
         </>
       }
     >

@@ -19,7 +19,9 @@ function Setback({ device, remote: { problem, command } }) {
     const advice = ADVISED_PROBLEMS.includes(problem.code) && say(`devices.advice.${problem.code}`);
     return <Callout kind="bad" title={explain(problem)} message={advice} />;
   }
-  if (command?.failure) {
+  // A board keeps trying a lock that failed, and may have managed it since.
+  const hasLockedSince = command?.type === "lock" && device.state === "locked";
+  if (command?.failure && !hasLockedSince) {
     const title = say(`devices.failed.${command.type}`);
     return <Callout kind="bad" title={title} message={explain(command.failure)} />;
   }
