@@ -22,7 +22,7 @@ export const useList = (path, params, options) =>
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 /** A list too long to fetch whole, as an array that CardList extends while scrolling. */
-export function usePagedList(path, params) {
+export function usePagedList(path, params, options) {
   const { api } = useSignedIn();
   return useInfiniteQuery({
     queryKey: [...readKey(path, params), "paged"],
@@ -33,6 +33,7 @@ export function usePagedList(path, params) {
     placeholderData: keepPreviousData,
     meta: FLEETING.meta,
     subscribed: useIsFocused(),
+    ...options,
   });
 }
 
