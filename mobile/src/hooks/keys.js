@@ -51,18 +51,20 @@ export function useTopicText(exam, key) {
   };
 }
 
-/** A write that resolves to the exam's keys as they now are, or to nothing if the user backs out. */
-function useKeysWrite(examId, write) {
+/** Changes the cached list without waiting for a read, and gives the new one. */
+function useChangeList(examId) {
   const { queryClient } = useSignedIn();
-  return useWrite((api, key) =>
-    write(api, key, (change) => queryClient.setQueryData(readKey(PATH, { examId }), change)),
-  );
+  return (change) => queryClient.setQueryData(readKey(PATH, { examId }), change);
 }
 
-/** Saves a key, after asking about any scores and printed sheets that this would change. */
+/**
+ * Saves a key, after asking about any scores and printed sheets that this would change. It resolves
+ * to the exam's keys as they now are, or to nothing if the user backs out.
+ */
 export function useSaveKey(examId) {
   const { confirm } = useFeedback();
   const { say } = useWording();
+  const changeList = useChangeList(examId);
 
   function userAgrees({ resultCount, changedCount, flaggedCount, outdatedSheetCount }) {
     const effects = compact([
@@ -79,7 +81,7 @@ export function useSaveKey(examId) {
     });
   }
 
-  return useKeysWrite(examId, async (api, key, changeList) => {
+  return useWrite(async (api, key) => {
     if (!key.id) {
       const added = await api.post(PATH, key);
       return changeList((keys) => uniqBy([...keys, added], ({ id }) => id));
@@ -90,11 +92,13 @@ export function useSaveKey(examId) {
   });
 }
 
+/** Asks, then deletes. It resolves as useSaveKey does. */
 export function useDeleteKey(examId) {
   const { confirm } = useFeedback();
   const { say } = useWording();
+  const changeList = useChangeList(examId);
 
-  return useKeysWrite(examId, async (api, key, changeList) => {
+  return useWrite(async (api, key) => {
     const { printedSheetCount: count } = await api.get(`${PATH}/${key.id}/sheets`);
     const effects = [say("keys.deleteMessage"), count > 0 && say("keys.effects.sheets", { count })];
     const isAgreed = await confirm({

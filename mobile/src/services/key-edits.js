@@ -32,11 +32,16 @@ export const withoutQuestion = (questions, no) =>
 
 /** The first of `sharers` take what does not divide, so that the total is exact. */
 function withSharedPoints(questions, sharers, total) {
-  const each = Math.floor(toUnits(total) / sharers.length);
-  const spare = toUnits(total) % sharers.length;
+  // Written marks are typed by hand, and nobody marks out of 16.6667.
+  const staysWhole = sharers.every(isWritten) && Number.isInteger(total) && total >= sharers.length;
+  const unitsPerStep = staysWhole ? toUnits(1) : 1;
+  const steps = toUnits(total) / unitsPerStep;
+
   return questions.map((question) => {
     const place = sharers.indexOf(question);
-    return place < 0 ? question : { ...question, points: toPoints(each + (place < spare ? 1 : 0)) };
+    if (place < 0) return question;
+    const share = Math.floor(steps / sharers.length) + (place < steps % sharers.length ? 1 : 0);
+    return { ...question, points: toPoints(share * unitsPerStep) };
   });
 }
 

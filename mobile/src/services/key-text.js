@@ -92,8 +92,9 @@ function reasonAgainst(no, { questions, resultCount }) {
  */
 export function readKeyText(typed, key, from = 1) {
   const text = withoutTitle(tidied(typed));
-  const foreign = text.match(FOREIGN);
-  if (foreign) return unclear("foreign", foreign[0]);
+  // The last such line is named, since the first may be a harmless title.
+  const foreign = text.split("\n").findLast((line) => FOREIGN.test(line));
+  if (foreign) return unclear("foreign", foreign.match(FOREIGN)[0]);
   if (lettersIn(text).length === 0) return { problem: { reason: "empty" } };
 
   const written = key.questions.filter(isWritten).map((question) => question.no);

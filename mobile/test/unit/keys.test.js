@@ -78,6 +78,10 @@ describe("typed or pasted answers", () => {
     expect(readKeyText(text, NEW_KEY).problem).toMatchObject({ reason });
   });
 
+  test("a refusal names the bad answer and not the title above it", () => {
+    expect(readKeyText("Soru Cevap\n1 F\n2 B", NEW_KEY).problem.text).toBe("F");
+  });
+
   test("more than 120 letters are refused", () => {
     expect(readKeyText("A".repeat(121), NEW_KEY).problem).toEqual({ reason: "outside" });
   });
@@ -115,6 +119,10 @@ describe("editing questions", () => {
     const totals = range(1, 121).map((count) => totalPoints(withCount([], count)));
 
     expect(new Set(totals)).toEqual(new Set([100]));
+  });
+
+  test("a new written key is in whole points", () => {
+    expect(each(withCount([], 3, "written"), "points")).toEqual([34, 33, 33]);
   });
 
   test("an added question is worth what the last one is", () => {

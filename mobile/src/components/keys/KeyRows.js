@@ -11,10 +11,15 @@ import { StatusTag } from "../StatusTag.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 
-function useWorth({ voided, points }) {
+// Where the first bubble's ring begins.
+const INDENT = NUMBER_WIDTH + 4;
+
+function useWorth(question) {
   const { say, number } = useWording();
-  if (voided) return say("keys.voided");
-  return say("keys.shortPoints", { count: points, points: number(points, 2) });
+  if (question.voided) return say("keys.voided");
+  // A written mark may not pass the points, so those are shown unrounded.
+  const points = number(question.points, isWritten(question) ? 4 : 2);
+  return say("keys.shortPoints", { count: question.points, points });
 }
 
 function NumberAndTag({ question }) {
@@ -38,10 +43,10 @@ function NumberAndTag({ question }) {
   );
 }
 
-function Caption({ color, children }) {
+function Caption({ children }) {
   if (!children) return null;
   return (
-    <Type variant="second" color={color} numberOfLines={1} style={styles.caption}>
+    <Type variant="second" numberOfLines={1} style={styles.caption}>
       {children}
     </Type>
   );
@@ -68,18 +73,21 @@ export const EditableRow = memo(function EditableRow(props) {
           onPress={() => onOpen(question)}
           style={styles.details}
         >
-          <Type
-            variant="tag"
-            color={voided ? kinds.warning.figure : palette.brandText}
-            maxFontSizeMultiplier={1.2}
-            style={styles.worth}
-          >
-            {worth}
-          </Type>
+          {isFlagged ? (
+            <Glyph name="alert-circle" size={22} color={kinds.bad.solid} />
+          ) : (
+            <Type
+              variant="tag"
+              color={voided ? kinds.warning.figure : palette.brandText}
+              maxFontSizeMultiplier={1.2}
+              style={styles.worth}
+            >
+              {worth}
+            </Type>
+          )}
           <Glyph name="chevron-forward" size={14} />
         </Tappable>
       </Across>
-      {isFlagged && <Caption color={kinds.bad.solid}>{say("keys.chooseAnswer")}</Caption>}
       <Caption>{topic}</Caption>
     </>
   );
@@ -103,7 +111,7 @@ export function ReadOnlyRow({ question, topic }) {
 }
 
 const styles = StyleSheet.create({
-  number: { width: NUMBER_WIDTH },
+  number: { width: INDENT },
   details: {
     flex: 1,
     minHeight: sizes.touch,
@@ -112,6 +120,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
   },
   worth: { flexShrink: 1, textAlign: "right" },
-  caption: { marginLeft: NUMBER_WIDTH + 4, marginBottom: 4 },
+  caption: { marginLeft: INDENT, marginBottom: 4 },
   readOnly: { paddingVertical: 6, paddingRight: 6 },
 });

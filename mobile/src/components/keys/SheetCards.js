@@ -57,6 +57,12 @@ export function PartsPanel({ batch, sharing }) {
   const { say } = useWording();
   const { sheetCount, partCount, pagesPerPart } = batch;
 
+  function spanOf(part) {
+    const first = (part - 1) * pagesPerPart + 1;
+    const last = Math.min(part * pagesPerPart, sheetCount);
+    return say(first === last ? "keys.sheets.single" : "keys.sheets.span", { first, last });
+  }
+
   return (
     <BottomPanel title={batch.name} onClose={sharing.closeSplit}>
       <Type variant="second">{say("keys.sheets.inParts", { sheetCount, pagesPerPart })}</Type>
@@ -67,10 +73,7 @@ export function PartsPanel({ batch, sharing }) {
           <MenuLine
             icon="document-outline"
             label={say("keys.sheets.part", { part })}
-            detail={say("keys.sheets.span", {
-              first: (part - 1) * pagesPerPart + 1,
-              last: Math.min(part * pagesPerPart, sheetCount),
-            })}
+            detail={spanOf(part)}
             accessibilityHint={say("keys.sheets.shareHint")}
             disabled={sharing.isBusy}
             onPress={() => sharing.sharePart(batch, part)}

@@ -12,10 +12,11 @@ export default function AnswerSheetsScreen() {
   const sessionRead = useSessionRecord(id);
   const header = useSessionHeader(sessionRead.data, "print", say("exams.steps.sheets"));
 
+  // Sheets name their seats, so a new plan starts afresh, with no PDF ticked off.
   return (
     <Page {...header}>
       <Loaded reads={[sessionRead, useSavedSeating(id)]}>
-        {(session, plan) => <SheetBatches session={session} plan={plan} />}
+        {(session, plan) => <SheetBatches key={plan.version} session={session} plan={plan} />}
       </Loaded>
     </Page>
   );
