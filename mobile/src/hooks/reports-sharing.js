@@ -1,7 +1,5 @@
-import { useShareFile, useSharePdf } from "./sharing.js";
+import { useShareFile, useSharePdf, XLSX } from "./sharing.js";
 import { useWording } from "./wording.js";
-
-const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 /** Each way of sharing takes a class as `{ classId, name }`, or nothing for every class in reach. */
 export function useExamSharing({ examId, title }) {

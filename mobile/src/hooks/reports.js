@@ -1,4 +1,5 @@
 import { reportQuery } from "@chalkbell/shared/schemas/reports.js";
+import { dateIn } from "@chalkbell/shared/time.js";
 import { mapValues, pick, pickBy } from "es-toolkit";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { dotted, shownSuccess } from "../services/report-figures.js";
@@ -54,12 +55,13 @@ export function useReportLinks() {
 }
 
 /** The date of a gap's lesson, if it has one. A plan that is still waiting to sync counts too. */
-export function usePlannedOn({ classId, outcomeId, plannedOn, examinedOn }) {
+export function usePlannedOn({ classId, outcomeId, plannedOn, examinedAt }) {
+  const { timeZone } = useSignedIn().institution;
   const drafted = useDrafts("/plans")
     .filter((draft) => !draft.problem)
     .map((draft) => draft.record)
     .filter((plan) => plan.classId === classId && plan.outcomeIds.includes(outcomeId))
-    .find((plan) => !examinedOn || plan.date >= examinedOn);
+    .find((plan) => !examinedAt || plan.date >= dateIn(examinedAt, timeZone));
   return drafted?.date ?? plannedOn;
 }
 

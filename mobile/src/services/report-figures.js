@@ -8,7 +8,7 @@ export function shownSuccess(success, threshold) {
   return isBelow(whole) === isBelow(success) ? whole : floor(success, 2);
 }
 
-export const weakestFirst = (outcomes) => sortBy(outcomes, ["success"]);
+export const weakestFirst = (lines) => sortBy(lines, ["success"]);
 
 export const outcomeLabel = ({ code, text }) => `${code} ${text}`;
 

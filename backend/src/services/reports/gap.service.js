@@ -51,7 +51,7 @@ export async function getGapDetail(school, query) {
     outcome: (await outcomesOf(school, [{ outcomeIds: [outcomeId] }]))[outcomeId],
     threshold,
     ...judge(results),
-    examinedOn: gap?.examinedOn ?? null,
+    examinedAt: gap?.examinedAt ?? null,
     plannedOn: gap?.plannedOn ?? null,
     questions,
     studentCount: students.length,

@@ -88,7 +88,7 @@ export async function gapFigures(school, filter) {
       classId: gap.classId,
       outcomeId: gap.outcomeId,
       success: rounded(gap.success),
-      examinedOn: dateOf(gap.lastStart),
+      examinedAt: gap.lastStart,
       plannedOn: plannedSince(gap),
     })),
   };

@@ -182,7 +182,7 @@ test("a gap's own report says when it was examined and when its lesson is", asyn
 
   const gap = await okBody(teacher.get("/reports/gap", { classId, outcomeId: outcome.id }));
 
-  expect(gap).toMatchObject({ examinedOn: "2027-01-06", plannedOn: "2027-01-11" });
+  expect(gap).toMatchObject({ examinedAt: "2027-01-06T06:00:00.000Z", plannedOn: "2027-01-11" });
 });
 
 test("the trend gives each exam's success, oldest first", async () => {

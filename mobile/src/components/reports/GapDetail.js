@@ -1,6 +1,6 @@
 import { useFigureWords, usePlannedOn, useReportLinks } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted } from "../../services/report-figures.js";
+import { dotted, weakestFirst } from "../../services/report-figures.js";
 import { EqualColumns } from "../Across.js";
 import { Callout } from "../Callout.js";
 import { FigureTile, RecordCard } from "../Cards.js";
@@ -17,7 +17,7 @@ function GapFigures({ gap }) {
   const { outcome, threshold, students } = gap;
   const studentsBelow = say("reports.studentsBelow", { percent: percent(threshold, 2) });
 
-  const questionBars = gap.questions.map((question) => ({
+  const questionBars = weakestFirst(gap.questions).map((question) => ({
     id: `${question.examId} ${question.no}`,
     label: dotted(say("reports.question", { no: question.no }), question.title),
     value: question.success,

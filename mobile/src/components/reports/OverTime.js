@@ -4,7 +4,7 @@ import { hasTopic } from "../../services/report-figures.js";
 import { EdgeCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
 import { Type } from "../Type.js";
-import { TrendChart } from "./TrendChart.js";
+import { ExamSeries } from "./ExamSeries.js";
 
 /** Success across exams. It is a read of its own, so a report is shown with or without it. */
 export function OverTime({ filters }) {
@@ -31,5 +31,5 @@ export function OverTime({ filters }) {
     value: hasTopic(filters) ? exam.success : exam.average,
     onPress: () => openExam(exam.examId, filters.classId),
   }));
-  return <TrendChart title={title} exams={exams} threshold={read.data.threshold} />;
+  return <ExamSeries title={title} exams={exams} threshold={read.data.threshold} />;
 }

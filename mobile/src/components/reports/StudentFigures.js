@@ -5,7 +5,7 @@ import { EqualColumns } from "../Across.js";
 import { FigureTile } from "../Cards.js";
 import { Scroller } from "../Scroller.js";
 import { OutcomeChart } from "./OutcomeChart.js";
-import { TrendChart } from "./TrendChart.js";
+import { ExamSeries } from "./ExamSeries.js";
 
 export function StudentFigures({ progress }) {
   const { say } = useWording();
@@ -39,7 +39,7 @@ export function StudentFigures({ progress }) {
           label={say("reports.toRevise")}
         />
       </EqualColumns>
-      <TrendChart title={say("reports.scores")} exams={examBars} threshold={threshold} />
+      <ExamSeries title={say("reports.scores")} exams={examBars} threshold={threshold} />
       <OutcomeChart outcomes={outcomes} threshold={threshold} />
     </Scroller>
   );

@@ -50,7 +50,7 @@ function TrendColumns({ exams, threshold }) {
 }
 
 /** `exams` are a SuccessChart's bars with a `date`, oldest first. They are listed newest first. */
-export function TrendChart({ title, exams, threshold }) {
+export function ExamSeries({ title, exams, threshold }) {
   const { date } = useWording();
   const drawn = exams.filter((exam) => exam.value !== null).slice(-MAX_COLUMNS);
   const bars = exams
