@@ -82,11 +82,11 @@ test("a shutdown that the board refuses is shown with its reason", async () => {
   await expectShown("The board's system refused to shut down: Access denied");
 });
 
-test("a command to an offline board is followed until the board is back", async () => {
-  const { manager, board, boardScreen, cutOff } = await schoolWithBoard();
+test("someone else's pending command is followed until it ends", async () => {
+  const { manager, teacher, board, boardScreen, cutOff } = await schoolWithBoard();
   await cutOff();
-  await openAs(manager, boardScreen);
-  await tap("Lock");
+  await manager.post(`/devices/${board.device.id}/commands`, { type: "lock" });
+  await openAs(teacher, boardScreen);
   await expectShown("Pending");
 
   await board.switchOff();
