@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useRoute } from "expo-router/react-navigation";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "../hooks/clock.js";
+import { useEveryDraft } from "../hooks/drafts.js";
 import { useBacklog, useOldestShownRead } from "../hooks/offline.js";
 import { useServerAnswers } from "../hooks/runtime.js";
 import { useWording } from "../hooks/wording.js";
@@ -44,8 +45,14 @@ export function ConnectionStrip() {
   const { say } = useWording();
   const router = useRouter();
   const isOnline = useServerAnswers();
-  const { waitingCount, attentionCount, isSlow } = useBacklog();
-  const open = useRoute().name === "unsent" ? undefined : () => router.push("/unsent");
+  const { name: screen } = useRoute();
+  const { waitingCount, isSlow, ...backlog } = useBacklog();
+  const refusedDrafts = useEveryDraft().filter((draft) => draft.problem);
+
+  // On the scanning screen the user is already attending to the photos.
+  const attentionCount =
+    screen === "exams/[id]/scan" ? refusedDrafts.length : backlog.attentionCount;
+  const open = screen === "unsent" ? undefined : () => router.push("/unsent");
 
   const backlogStrip = (kind, icon, text) => (
     <Strip kind={kind} icon={icon} onPress={open}>

@@ -8,7 +8,8 @@ const needsAttention = (unsent) => Boolean(unsent.problem || unsent.reading);
  * Counts drafts and queued photos in a store of `{ waitingCount, attentionCount, isSlow }`.
  * `isSlow` stays false for a save that goes through at once.
  */
-export function watchBacklog(queues) {
+export function watchBacklog(drafts, photos) {
+  const queues = [drafts, photos];
   const backlog = createStore(() => ({ waitingCount: 0, attentionCount: 0, isSlow: false }));
   let patience;
 

@@ -29,9 +29,9 @@ export async function openWorkspace({ phone, server, api, profile, reloadProfile
     },
     onRoundOver: () => queryClient.invalidateQueries(),
   });
-  const photoQueue = await openPhotoQueue({ phone, api, userId, outbox });
+  const photoQueue = await openPhotoQueue({ phone, api, userId });
   const unfinishedPlans = await openUnfinishedPlans(phone.storage, userId);
-  const { backlog, close: closeBacklog } = watchBacklog([outbox.drafts, photoQueue.photos]);
+  const { backlog, close: closeBacklog } = watchBacklog(outbox.drafts, photoQueue.photos);
   const ahead = createAheadFetcher({ api, cache, profile, isOnline: server.isOnline });
 
   async function catchUp() {

@@ -11,6 +11,7 @@ import {
   screen,
   tap,
 } from "../support/app.js";
+import { phoneOf } from "../support/phone.js";
 import { restartOffline, schoolForPlans, writePlan } from "../support/plans.js";
 import { newSchool, server } from "../support/server.js";
 
@@ -185,6 +186,15 @@ describe("with no network", () => {
 
     await expectShown("A101");
     await expectShown(/^Offline · last updated /);
+  });
+
+  test("an ended licence still blocks the app", async () => {
+    const phone = await phoneOf((await newSchool({ licenceExpires: "2020-08-31" })).teacher);
+    server.setFault({ offline: true });
+
+    await launch(phone);
+
+    await expectShown("Licence inactive – contact your administrator");
   });
 });
 

@@ -61,8 +61,9 @@ test.each([
   [PATIENCE_MS, true],
 ])("a draft sent after %i ms was called slow: %s", (waitMs, expected) => {
   const drafts = createStore(() => []);
+  const photos = createStore(() => []);
   const states = [];
-  watchBacklog([drafts]).backlog.subscribe((state) => states.push(state));
+  watchBacklog(drafts, photos).backlog.subscribe((state) => states.push(state));
 
   drafts.setState([{ problem: null }], true);
   vi.advanceTimersByTime(waitMs);

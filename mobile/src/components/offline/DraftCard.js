@@ -3,7 +3,7 @@ import { useDraftChoices } from "../../hooks/drafts.js";
 import { useWording } from "../../hooks/wording.js";
 import { rivalOf } from "../../services/draft-shelf.js";
 import { kinds } from "../../theme/index.js";
-import { EqualColumns } from "../Across.js";
+import { Across, EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { EdgeCard, RecordCard } from "../Cards.js";
 import { Type } from "../Type.js";
@@ -60,12 +60,15 @@ export function DraftCard({ draft }) {
       kind={kind}
       icon={icon}
       {...describe(draft, wording)}
-      trailing={<DraftTag draft={draft} />}
+      trailing={!draft.problem && <DraftTag draft={draft} />}
     >
       {draft.problem && (
-        <Type variant="label" color={kinds.bad.solid}>
-          {isConflict ? say("offline.conflict") : explain(draft.problem)}
-        </Type>
+        <Across wraps gap={6}>
+          <DraftTag draft={draft} />
+          <Type variant="label" color={kinds.bad.solid}>
+            {isConflict ? say("offline.conflict") : explain(draft.problem)}
+          </Type>
+        </Across>
       )}
       {isConflict && <BothVersions draft={draft} choices={choices} />}
       {draft.problem && !isConflict && (

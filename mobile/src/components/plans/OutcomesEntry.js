@@ -1,6 +1,8 @@
 import { sortBy } from "es-toolkit";
 import { useWatch } from "react-hook-form";
 import { useClassGaps, usePlanOutcomes } from "../../hooks/plans-editor.js";
+import { useFigureWords } from "../../hooks/reports.js";
+import { useSignedIn } from "../../hooks/runtime.js";
 import { useOutcomeList } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
@@ -8,7 +10,9 @@ import { NoChoicesYet } from "../NoChoicesYet.js";
 
 /** The subject's outcomes, with the class's gaps marked and first. */
 export function OutcomesEntry({ plan }) {
-  const { say, percent } = useWording();
+  const { say } = useWording();
+  const { gapThreshold } = useSignedIn().institution;
+  const figures = useFigureWords();
   const [classId, subjectId, outcomeIds] = useWatch({
     name: ["classId", "subjectId", "outcomeIds"],
   });
@@ -25,7 +29,7 @@ export function OutcomesEntry({ plan }) {
       tag: gaps.has(id) && {
         kind: "bad",
         icon: "alert-circle",
-        label: say("plans.gap", { success: percent(gaps.get(id)) }),
+        label: say("plans.gap", { success: figures.success(gaps.get(id), gapThreshold) }),
       },
     }),
   );

@@ -20,6 +20,7 @@ export function PlanEditor({ plan, route, isNew, onSaved }) {
   const { form, isResumed, forget } = usePlanForm(plan, route);
   const save = useDraftPlans(plan, (values) => [values]);
   const deletePlan = useDeletePlan(plan);
+  const isRefused = Boolean(plan.draft?.problem);
 
   function finish([saved]) {
     forget();
@@ -48,7 +49,7 @@ export function PlanEditor({ plan, route, isNew, onSaved }) {
       title={say(isNew ? "plans.newPlan" : "plans.lessonPlan")}
       form={form}
       save={save}
-      summary={!isNew && !form.formState.isDirty && copyButton}
+      summary={!isNew && !isRefused && !form.formState.isDirty && copyButton}
       onSaved={finish}
       onDiscard={forget}
       onRemove={isNew ? undefined : remove}
@@ -61,7 +62,7 @@ export function PlanEditor({ plan, route, isNew, onSaved }) {
           message={say("plans.unfinished")}
         />
       )}
-      {plan.draft?.problem && <RefusedPlan draft={plan.draft} />}
+      {isRefused && <RefusedPlan draft={plan.draft} />}
       <PlanFields plan={plan} />
     </EditorPage>
   );
