@@ -24,7 +24,7 @@ function KeyDoubts({ analysis, paper }) {
           tone="plain"
           icon="key-outline"
           label={say("reports.openKey")}
-          onPress={() => router.push(`/exams/${analysis.examId}/key`)}
+          onPress={() => router.push(`/exams/${analysis.examId}/key?paperId=${paper.paperId}`)}
         />
       )}
     </Callout>
