@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { launchChromium } from "../../support/chromium.js";
 import { openPreview, signInToPreview } from "../../support/preview-session.js";
@@ -66,6 +67,9 @@ async function scheduleForWholeSchool({ tap, fill }, title) {
   await tap("Exams");
   await tap("New session");
   await fill("Title", title);
+  await tap(/^Date: /);
+  await fill("Date", dateAfter(dateIn(new Date(), "UTC"), 7));
+  await tap("Done");
   for (const picker of ["Classes: Choose", "Rooms: Choose"]) {
     await tap(picker);
     await tap("Select all");

@@ -63,7 +63,7 @@ export function useFileImport(kind) {
 
   function save() {
     // A try whose reply was lost may have made these accounts, and their passwords went with it.
-    // The first try names them too, since Android resends a request unasked on a broken connection.
+    // The first try names them too, in case the system or a proxy resends the request unasked.
     const renewUsernames = union(owedSlips, newcomerUsernames(report));
     setOwedSlips(renewUsernames);
     saving.mutate(

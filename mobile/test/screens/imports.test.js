@@ -196,7 +196,7 @@ describe("the staff's temporary passwords", () => {
     expect(await passwordMatches(await passwordOf("Ali Öz", phone), hash)).toBe(true);
   });
 
-  test("arrive even if the phone resends the save unasked", async () => {
+  test("arrive even if the save is resent without the app knowing", async () => {
     const { admin } = await newSchool();
     const { http } = await pickFile(admin, "staff", csv(["Name", "Ali Öz"]));
     await expectShown("To add");

@@ -8,7 +8,7 @@ import { CardList } from "../Scroller.js";
 import { SearchEntry } from "../SearchEntry.js";
 import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
-import { LineCard } from "./LineCard.js";
+import { FileLineCard } from "./FileLineCard.js";
 
 const isSavedWithWarning = ({ action, notes }) =>
   notes.length > 0 && action !== "problem" && action !== "skipped";
@@ -54,7 +54,7 @@ export function FileLines({ kind, report, children }) {
     <CardList
       items={groups[shownGroup]}
       keyOf={(line) => line.key}
-      renderItem={(line) => <LineCard kind={kind} line={line} />}
+      renderItem={(line) => <FileLineCard kind={kind} line={line} />}
       header={header}
       empty={<Vacancy icon="search" title={say("common.noMatches")} />}
       refreshControl={undefined}

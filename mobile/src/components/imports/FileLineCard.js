@@ -9,7 +9,7 @@ import { Type } from "../Type.js";
 import { ACTION_LOOKS } from "./import-looks.js";
 
 /** One row of the file, and what becomes of it. */
-export const LineCard = memo(function LineCard({ kind, line }) {
+export const FileLineCard = memo(function FileLineCard({ kind, line }) {
   const { say, explain } = useWording();
   const { describe, place, earlier } = useRowWording(kind);
   const { action, record, before = {} } = line;
