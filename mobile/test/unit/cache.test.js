@@ -10,6 +10,8 @@ import { readKey } from "../../src/services/reads.js";
 import { diskOf, startServices } from "../support/bare-phone.js";
 import { memoryStorage } from "../support/memory-storage.js";
 
+const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 
 /** A function that gives what the next start of the app finds cached. */
@@ -111,11 +113,12 @@ describe("fetching ahead", async () => {
     vi.useRealTimers();
   });
 
-  async function supervisorOfTomorrow() {
+  async function supervisorOnDutySoon() {
     const school = await openTestSchool(fake);
     const { teacher: user, institution } = school;
     const classIds = [(await school.addClass({ students: 3 })).id];
-    const session = await school.addSession({ classIds, supervisorIds: [user.id] });
+    const start = inHours(2);
+    const session = await school.addSession({ start, classIds, supervisorIds: [user.id] });
     const storage = await diskOf(fake, user);
     const { api, server, setOnline } = await startServices({ fake, user, storage });
     const cache = await openQueryCache(storage, user.id);
@@ -125,7 +128,7 @@ describe("fetching ahead", async () => {
   }
 
   test("keeps what a supervisor's screens read, exactly as the server gives it", async () => {
-    const { session, api, run, restart } = await supervisorOfTomorrow();
+    const { session, api, run, restart } = await supervisorOnDutySoon();
     const { id, examId } = session;
 
     await run();
@@ -144,7 +147,7 @@ describe("fetching ahead", async () => {
   });
 
   test("asks for nothing that is still fresh", async () => {
-    const { run } = await supervisorOfTomorrow();
+    const { run } = await supervisorOnDutySoon();
     await run();
     fake.requests.length = 0;
 
@@ -154,7 +157,7 @@ describe("fetching ahead", async () => {
   });
 
   test("asks again for a duty's students once they are no longer fresh", async () => {
-    const { session, run } = await supervisorOfTomorrow();
+    const { session, run } = await supervisorOnDutySoon();
     await run();
     fake.requests.length = 0;
     vi.setSystemTime(Date.now() + FRESH_FOR_MS);
@@ -167,7 +170,7 @@ describe("fetching ahead", async () => {
   test.each([{ status: 500 }, { offline: true, times: 1 }])(
     "gets past a read that meets %o",
     async (fault) => {
-      const { session, run, setOnline, restart } = await supervisorOfTomorrow();
+      const { session, run, setOnline, restart } = await supervisorOnDutySoon();
       fake.setFault({ ...fault, path: "/api/reports" });
       await run();
       setOnline(true);
@@ -181,7 +184,7 @@ describe("fetching ahead", async () => {
   test("takes only the nearest of many large duties, and the very nearest last", async () => {
     const sessions = range(1, 9).map((hours) => ({
       id: `in-${hours}h`,
-      start: new Date(Date.now() + hours * 3_600_000).toISOString(),
+      start: inHours(hours),
       supervisorIds: ["ayse"],
       studentCount: MOST_STUDENTS / 2,
     }));
