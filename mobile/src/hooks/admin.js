@@ -34,11 +34,12 @@ export function useRemoveRecord(records) {
   const remove = useRemove(`/${records}`);
 
   async function askAndRemove(id, name) {
-    const { outcome } = await api.get(`/${records}/${id}/removal`);
+    const { outcome, outcomeCount } = await api.get(`/${records}/${id}/removal`);
     const words = (part) => say(`admin.removal.${outcome}.${part}`, { name });
+    const alsoGoing = outcomeCount ? [say("admin.removal.outcomes", { count: outcomeCount })] : [];
     const isAgreed = await confirm({
       title: words("title"),
-      message: words("message"),
+      message: [...alsoGoing, words("message")].join(" "),
       action: words("action"),
       isDestructive: true,
     });

@@ -144,6 +144,19 @@ test("a subject that nothing refers to is deleted after a question", async () =>
   await expectShown("No subjects yet");
 });
 
+test("the question before deleting a subject counts its outcomes", async () => {
+  const { admin, addSubject, addOutcome } = await newSchool();
+  const { id: subjectId } = await addSubject({ name: "Latin" });
+  await addOutcome({ subjectId });
+  await addOutcome({ subjectId });
+  await openAs(admin, "/manage/subjects");
+
+  await tap("Latin");
+  await tap("Remove");
+
+  await expectShown(/Its 2 learning outcomes are deleted too/);
+});
+
 test("a room that a past exam used moves to the archive", async () => {
   const { admin, addRoom, addSession, at } = await newSchool();
   const room = await addRoom({ name: "A101" });

@@ -49,11 +49,10 @@ export const schoolErrors = {
     tr: ({ count }) =>
       `Bu sınıf kaldırılamaz: ${count} öğrencisi var. Önce öğrencileri taşıyın veya kaldırın.`,
   },
-  subject_has_outcomes: {
+  outcome_in_use: {
     status: 409,
-    en: ({ count }) =>
-      `This subject cannot be removed: it has ${counted(count, "learning outcome")}. Remove them first.`,
-    tr: ({ count }) => `Bu ders kaldırılamaz: ${count} kazanımı var. Önce kazanımları kaldırın.`,
+    en: "An answer key or lesson plan uses this outcome, so it cannot move to another subject",
+    tr: "Bu kazanım bir cevap anahtarında veya ders planında kullanıldığı için başka bir derse taşınamaz",
   },
   room_has_boards: {
     status: 409,

@@ -1,6 +1,6 @@
 import { writeRecord } from "../references.js";
 import { requireFreeName } from "./names.js";
-import { deleteOrArchive, refuseIfAny, refuseIfTimetabled } from "./removal.service.js";
+import { deleteOrArchive, refuseIfTimetabled } from "./removal.service.js";
 
 export const saveSubject = (school, draft, id) =>
   school.exclusively(async ({ store }) => {
@@ -8,10 +8,13 @@ export const saveSubject = (school, draft, id) =>
     return writeRecord(store.subjects, id, draft);
   });
 
+/** Its outcomes go with it, each deleted or archived. */
 export const removeSubject = (school, id) =>
   school.exclusively(async (school) => {
-    const liveOutcomes = { subjectId: id, archived: false };
-    await refuseIfAny(school.store.outcomes, liveOutcomes, "subject_has_outcomes");
+    const { subjects, outcomes } = school.store;
     await refuseIfTimetabled(school, { subjectId: id });
-    return deleteOrArchive(school.store.subjects, id);
+
+    const own = await outcomes.all({ subjectId: id, archived: false });
+    for (const outcome of own) await deleteOrArchive(outcomes, outcome.id);
+    return { ...(await deleteOrArchive(subjects, id)), outcomeCount: own.length };
   });

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { okBody, clock, newSchool } from "../../support/backend.js";
+import { schoolWithKey } from "../../support/marked-exam.js";
 
 async function roomWithPastSession() {
   const school = await newSchool();
@@ -92,4 +93,23 @@ test("a student who has sat no exam yet is deleted, not archived", async () => {
   await admin.delete(`/students/${studentIds[0]}`);
 
   expect(await admin.get(`/students/${studentIds[0]}`)).toBeRefused(404, "not_found");
+});
+
+test("a subject that nothing uses is deleted with its outcomes", async () => {
+  const { admin, store, addOutcome } = await newSchool();
+  const { subjectId } = await addOutcome();
+
+  await okBody(admin.delete(`/subjects/${subjectId}`));
+
+  expect(await store.subjects.count()).toBe(0);
+  expect(await store.outcomes.count()).toBe(0);
+});
+
+test("removing a subject archives those of its outcomes that a key names", async () => {
+  const { admin, store, outcome, addOutcome } = await schoolWithKey();
+  await addOutcome({ subjectId: outcome.subjectId });
+
+  await okBody(admin.delete(`/subjects/${outcome.subjectId}`));
+
+  expect(await store.outcomes.all()).toMatchObject([{ id: outcome.id, archived: true }]);
 });

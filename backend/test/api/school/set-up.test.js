@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { markingBuilders, questionsFrom } from "../../../../dev/support/marking-builders.js";
 import { newSchool, okBody } from "../../support/backend.js";
 
 const LAYOUT = { rows: 5, cols: 6, blockedSeats: ["1-1"] };
@@ -76,4 +77,25 @@ test("asking what removing a lesson would do keeps the lesson", async () => {
 
   expect(await okBody(admin.get(`/lessons/${id}/removal`))).toEqual({ outcome: "deleted" });
   expect(await store.lessons.count()).toBe(1);
+});
+
+test("an outcome that nothing uses can move to another subject", async () => {
+  const { admin, addOutcome, addSubject } = await newSchool();
+  const moved = { ...(await addOutcome()), subjectId: (await addSubject()).id };
+
+  expect((await admin.put(`/outcomes/${moved.id}`, moved)).status).toBe(200);
+});
+
+test("an outcome that an answer key uses cannot move to another subject", async () => {
+  const school = await newSchool();
+  const outcome = await school.addOutcome();
+  const exam = await school.addExam({ subjectIds: [outcome.subjectId] });
+  const questions = questionsFrom("A", { outcomeId: outcome.id });
+  await markingBuilders(school).addKey({ examId: exam.id, questions });
+  const moved = { ...outcome, subjectId: (await school.addSubject()).id };
+
+  expect(await school.admin.put(`/outcomes/${outcome.id}`, moved)).toBeRefused(
+    409,
+    "outcome_in_use",
+  );
 });
