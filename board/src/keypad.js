@@ -1,5 +1,9 @@
 import { createHmac } from "node:crypto";
-import { UNLOCK_CODE_KINDS, unlockCode } from "@chalkbell/shared/boards/unlock-codes.js";
+import {
+  PRINTED_CODES_PER_BOARD,
+  UNLOCK_CODE_KINDS,
+  unlockCode,
+} from "@chalkbell/shared/boards/unlock-codes.js";
 import { unlockByHand } from "./actions.js";
 
 // An offline board cannot know how many codes were given out and never typed.
@@ -21,6 +25,20 @@ function findCode({ setup, usedCodes }, digits) {
     }
   }
   return undefined;
+}
+
+/** How many codes of each kind the board knows to have been given out. Printed ones come by the page. */
+export function knownCodeCounts({ setup, usedCodes }) {
+  const { app, printed } = setup.keypad.firstSerials;
+  const pageCountAt = (serial) => Math.floor(serial / PRINTED_CODES_PER_BOARD) + 1;
+  const pageCount = Math.max(
+    printed > 0 ? pageCountAt(printed) : 0,
+    ...usedCodes.printed.map(pageCountAt),
+  );
+  return {
+    app: Math.max(app, ...usedCodes.app.map((serial) => serial + 1)),
+    printed: pageCount * PRINTED_CODES_PER_BOARD,
+  };
 }
 
 function secondsToWait({ count, lastAt }, now) {

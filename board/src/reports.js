@@ -1,4 +1,5 @@
 import { MAX_REPORTED_EVENTS } from "@chalkbell/shared/boards/protocol.js";
+import { knownCodeCounts } from "./keypad.js";
 import { currentExam, currentMessage, shouldBeLocked } from "./screen.js";
 
 const CLOCK_TOLERANCE_MS = 2000;
@@ -19,6 +20,7 @@ function statusOf(board) {
     exam: isLocked ? currentExam(board) : null,
     lockFailure: shouldBeLocked(board) && !isLocked ? board.screenFailure : null,
     rules: state.setup?.rules.map(({ id, version }) => ({ id, version })),
+    codeCounts: state.setup && knownCodeCounts(state),
   };
 }
 

@@ -10,6 +10,7 @@ export const POLL_HOLD_MS = 25_000;
 export const COMMANDS_PER_REPLY = 20;
 export const MAX_REPORTED_EVENTS = 200;
 const MAX_DETAIL_LENGTH = 300;
+const MAX_CODE_COUNT = 1_000_000;
 
 // A board with a flat battery believes that it is 1970, and must still be able to report.
 const boardTimestamp = z.iso
@@ -57,5 +58,9 @@ export const boardReportSchema = z.object({
     .default(null),
   lockFailure: failure.nullable().default(null),
   rules: z.array(z.object({ id, version })).max(MAX_RULES).default([]),
+  codeCounts: z
+    .record(z.enum(UNLOCK_CODE_KINDS), z.int().min(0).max(MAX_CODE_COUNT))
+    .nullable()
+    .default(null),
   events: z.array(event).max(MAX_REPORTED_EVENTS).default([]),
 });

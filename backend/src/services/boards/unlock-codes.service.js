@@ -1,7 +1,11 @@
 import { createHmac } from "node:crypto";
-import { PRINTED_CODES_PER_BOARD, unlockCode } from "@chalkbell/shared/boards/unlock-codes.js";
+import {
+  PRINTED_CODES_PER_BOARD,
+  UNLOCK_CODE_KINDS,
+  unlockCode,
+} from "@chalkbell/shared/boards/unlock-codes.js";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { omit, range } from "es-toolkit";
+import { mapValues, omit, range } from "es-toolkit";
 import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
 import { byRoomAndName, canBeReached } from "./devices.service.js";
 
@@ -19,6 +23,18 @@ export function keypadSetup(device, secret) {
     key: keyOf(device, secret),
     firstSerials: { app, printed: Math.max(0, printed - PRINTED_CODES_PER_BOARD) },
   };
+}
+
+/** A database restored from a backup has forgotten codes that the board knows are spent. */
+export async function catchUpCodeCounts(school, board, reported) {
+  const isBehind = (kind) => countsOf(board)[kind] < reported[kind];
+  if (!UNLOCK_CODE_KINDS.some(isBehind)) return;
+
+  await inBoardsTurn(school, async ({ store }) => {
+    const counts = countsOf(await store.devices.getById(board.id));
+    const codeCounts = mapValues(counts, (count, kind) => Math.max(count, reported[kind]));
+    await store.devices.patch({ id: board.id }, { codeCounts });
+  });
 }
 
 async function issueCodes({ store, user, now }, device, { kind, count, secret }) {

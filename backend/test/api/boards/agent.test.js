@@ -195,20 +195,35 @@ test("a code from the app unlocks an offline board, and its use is recorded", as
   });
 });
 
+async function printCodes(admin) {
+  const page = await admin.post("/unlock-codes/print", { all: true });
+  return page.text.match(/\d{4} \d{4}/g).map((code) => code.replace(" ", ""));
+}
+
 test("a code printed while the board was offline unlocks it", async () => {
   const { admin, board, run } = await schoolWithAgent();
   await run("lock");
   board.network.unplug();
 
-  const page = await admin.post("/unlock-codes/print", { all: true });
-  board.display.type(
-    page.text
-      .match(/\d{4} \d{4}/g)
-      .at(-1)
-      .replace(" ", ""),
-  );
+  board.display.type((await printCodes(admin)).at(-1));
 
   await shows(board, { locked: false });
+});
+
+test("a database restored from a backup gives out no code that the board has spent", async () => {
+  const { admin, store, board, device, run } = await schoolWithAgent();
+  const { codeCounts } = await store.devices.getById(device.id);
+  const [spent] = await printCodes(admin);
+  await run("lock");
+  board.display.type(spent);
+  await shows(board, { locked: false });
+  await board.switchOff();
+
+  await store.devices.patch({ id: device.id }, { codeCounts });
+  await board.switchOn();
+  await run("lock");
+
+  expect(await printCodes(admin)).not.toContain(spent);
 });
 
 /** An exam-mode session from 09:00 to 10:00, which the board has stored. */

@@ -1,7 +1,7 @@
 import { COMMANDS_PER_REPLY } from "@chalkbell/shared/boards/protocol.js";
 
 const BOARD_COLUMNS = `
-  devices.id, devices.institution_id, devices.credential_hash,
+  devices.id, devices.institution_id, devices.credential_hash, devices.code_counts,
   institutions.time_zone, institutions.licence_expires`;
 
 const MARK_SEEN = `
@@ -20,7 +20,7 @@ const HAND_OVER_ORDERS = `
     )
     RETURNING id, position, type, payload, issued_at AS "issuedAt"
   )
-  SELECT ${BOARD_COLUMNS}, code_counts, language, institutions.name AS school, rooms.name AS room,
+  SELECT ${BOARD_COLUMNS}, language, institutions.name AS school, rooms.name AS room,
     (
       SELECT coalesce(json_agg(rule ORDER BY id), '[]') FROM (
         SELECT id, version, action, payload, days, time
