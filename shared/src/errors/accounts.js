@@ -74,6 +74,11 @@ export const accountErrors = {
     en: ({ username }) => `The username ${username} is already in use`,
     tr: ({ username }) => `${username} kullanıcı adı zaten kullanılıyor`,
   },
+  own_password_reset: {
+    status: 409,
+    en: "You cannot reset your own password. Change it from your account instead.",
+    tr: "Kendi parolanızı sıfırlayamazsınız. Hesabınızdan değiştirin.",
+  },
   last_administrator: {
     status: 409,
     en: "The institution needs at least one active administrator",

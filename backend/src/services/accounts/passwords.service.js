@@ -24,6 +24,8 @@ const storePassword = (school, userId, stored) =>
   });
 
 export async function resetPassword(school, userId) {
+  // Changing one's own password asks for the current one, and a reset would be a way round that.
+  if (userId === school.user?.id) throw new Refusal("own_password_reset");
   const { temporaryPassword, stored } = await prepareTemporaryPassword(school.now());
   return { ...(await storePassword(school, userId, stored)), temporaryPassword };
 }

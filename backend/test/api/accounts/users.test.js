@@ -81,3 +81,12 @@ test("editing the institution cannot change its licence", async () => {
 
   expect(body).toMatchObject({ name: "New name", licenceExpires: "2027-06-30" });
 });
+
+test("an administrator cannot reset their own password", async () => {
+  const { admin } = await newSchool();
+
+  expect(await admin.post(`/users/${admin.id}/password-reset`)).toBeRefused(
+    409,
+    "own_password_reset",
+  );
+});
