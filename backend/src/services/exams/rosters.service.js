@@ -2,7 +2,7 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { roomsChangedSince } from "@chalkbell/shared/seating.js";
 import { hasStarted, sessionEnd, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
-import { groupBy } from "es-toolkit";
+import { groupBy, negate, unionBy } from "es-toolkit";
 
 const idsOf = (entries) => entries.map((entry) => entry.studentId);
 
@@ -40,6 +40,15 @@ async function presentMembers({ store }, classIds) {
   return students.map((student) => ({ studentId: student.id, classId: student.classId }));
 }
 
+/** The `kept` entries as they are, and the other students of `members`. */
+const joining = (kept, members) => unionBy(kept, members, (entry) => entry.studentId);
+
+/** The entries that stay whoever changes class: those of students who already have a result. */
+async function markedEntries({ store }, { id, examId }, entries) {
+  const markedIds = new Set(idsOf(await store.results.all({ examId, sessionId: id })));
+  return entries.filter((entry) => markedIds.has(entry.studentId));
+}
+
 async function changeRoster(school, sessionId, { current, wanted }) {
   const { rosters, sessions } = school.store;
   const classBefore = new Map(current.map((entry) => [entry.studentId, entry.classId]));
@@ -74,17 +83,13 @@ async function flagIfRoomsChanged(school, session) {
 export async function fitRoster(school, session, before) {
   const current = before ? await school.store.rosters.forSessions([session.id]) : [];
   const admits = admitting(session);
-  let wanted = (await presentMembers(school, session.classIds)).filter(admits);
+  const members = (await presentMembers(school, session.classIds)).filter(admits);
 
+  // Once it has started, only the edit itself adds or drops students, whoever has changed class.
   const isFixed = before && hasStarted(before, school.now()) && hasStarted(session, school.now());
-  if (isFixed) {
-    // Only the edit itself adds or drops students, whoever has changed class since the start.
-    const kept = current.filter(admits);
-    const keptIds = new Set(idsOf(kept));
-    const wasAdmitted = admitting(before);
-    const added = wanted.filter((entry) => !wasAdmitted(entry) && !keptIds.has(entry.studentId));
-    wanted = [...kept, ...added];
-  }
+  const settled = isFixed ? current : await markedEntries(school, session, current);
+  const newcomers = isFixed ? members.filter(negate(admitting(before))) : members;
+  const wanted = joining(settled.filter(admits), newcomers);
   await changeRoster(school, session.id, { current, wanted });
 
   const isPostponed = before && hasEnded(before, school.now()) && !hasEnded(session, school.now());
@@ -104,7 +109,9 @@ export async function followClasses(school, classIds) {
   const entries = await store.rosters.forSessions(sessions.map((session) => session.id));
   const rosters = groupBy(entries, (entry) => entry.sessionId);
   for (const session of sessions) {
-    const wanted = members.filter(admitting(session));
-    await changeRoster(school, session.id, { current: rosters[session.id] ?? [], wanted });
+    const current = rosters[session.id] ?? [];
+    const marked = await markedEntries(school, session, current);
+    const wanted = joining(marked, members.filter(admitting(session)));
+    await changeRoster(school, session.id, { current, wanted });
   }
 }

@@ -4,7 +4,7 @@ import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
 import { difference, xor } from "es-toolkit";
 import { requireLive, writeRecord } from "../references.js";
 import { refuseClashes } from "./clashes.service.js";
-import { fitRoster, flagSeating } from "./rosters.service.js";
+import { fitRoster, flagSeating, hasEnded } from "./rosters.service.js";
 
 const withStatus = (school, session) => ({
   ...session,
@@ -29,12 +29,17 @@ export async function listSessions(school, query) {
   return { ...page, items: page.items.map((session) => withStatus(school, session)) };
 }
 
-async function checkMembers({ store }, { draft, before, exam }) {
-  await requireLive(store.rooms, draft.roomIds, before?.roomIds);
-  await requireLive(store.classes, draft.classIds, before?.classIds);
-  await requireLive(store.users, draft.supervisorIds, before?.supervisorIds);
+/** A past or cancelled session may keep what was archived meanwhile, unless it comes back into use. */
+async function refuseArchived({ store, now }, { draft, before }) {
+  const kept = draft.cancelled || hasEnded(draft, now()) ? before : undefined;
+  await requireLive(store.rooms, draft.roomIds, kept?.roomIds);
+  await requireLive(store.classes, draft.classIds, kept?.classIds);
+  await requireLive(store.users, draft.supervisorIds, kept?.supervisorIds);
   await requireLive(store.users, draft.markerIds, before?.markerIds);
+  await requireLive(store.students, draft.studentIds, before?.studentIds);
+}
 
+async function refuseStrays({ store }, { draft, before, exam }) {
   const [strayClass] = await store.classes.getByIds(difference(draft.classIds, exam.classIds));
   if (strayClass) throw new Refusal("class_outside_exam", { name: strayClass.name });
 
@@ -61,7 +66,8 @@ export const saveSession = (school, input, id) =>
     const classIds = input.classIds ?? exam.classIds;
     const draft = { ...input, classIds, cancelled: input.status === "cancelled" };
 
-    await checkMembers(school, { draft, before, exam });
+    await refuseArchived(school, { draft, before });
+    await refuseStrays(school, { draft, before, exam });
     if (!draft.cancelled) await refuseClashes(school, draft, id);
 
     const session = await writeRecord(store.sessions, id, draft);

@@ -50,9 +50,7 @@ async function withSubjects(school, { draft, before, exam }) {
     const outcome = outcomes[question.outcomeId];
     if (!outcome) return { ...question, subjectId: question.subjectId ?? onlySubjectId };
 
-    // An outcome that the key already has may have been moved to another subject since.
-    const isNew = !before?.outcomeIds.includes(outcome.id);
-    if (isNew && question.subjectId && question.subjectId !== outcome.subjectId) {
+    if (question.subjectId && question.subjectId !== outcome.subjectId) {
       throw new Refusal("outcome_outside_subject", { name: outcome.code });
     }
     return { ...question, subjectId: outcome.subjectId };

@@ -233,3 +233,38 @@ test("deleting an exam takes the results that its confirmation counted, and its 
   expect(confirmation).toEqual({ sessionCount: 1, resultCount: 2 });
   expect([await store.results.count(), await store.answerKeys.count()]).toEqual([0, 0]);
 });
+
+async function markedBeforeTheSession() {
+  const school = await schoolWithKey({ inDays: 1 });
+  const [result] = await school.mark("ABCD");
+  const path = `/students/${result.studentId}`;
+  const student = await okBody(school.admin.get(path));
+  const move = async () =>
+    school.admin.put(path, { ...student, classId: (await school.addClass()).id });
+  return { ...school, result, path, move };
+}
+
+test("a student who was marked before their session starts can change class", async () => {
+  const { move } = await markedBeforeTheSession();
+
+  expect((await move()).status).toBe(200);
+});
+
+test("a student who was marked before their session starts is archived when removed", async () => {
+  const { admin, path } = await markedBeforeTheSession();
+
+  await okBody(admin.delete(path));
+
+  expect(await okBody(admin.get(path))).toMatchObject({ archived: true });
+});
+
+test("editing a coming session keeps a marked student who has changed class", async () => {
+  const { manager, session, move } = await markedBeforeTheSession();
+  await move();
+
+  const edited = await okBody(
+    manager.put(`/sessions/${session.id}`, { ...session, durationMin: 40 }),
+  );
+
+  expect(edited.studentCount).toBe(session.studentCount);
+});

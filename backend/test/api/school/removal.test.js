@@ -113,3 +113,40 @@ test("removing a subject archives those of its outcomes that a key names", async
 
   expect(await store.outcomes.all()).toMatchObject([{ id: outcome.id, archived: true }]);
 });
+
+async function sessionInRemovedRoom({ inDays, status }) {
+  const { admin, addSession, at } = await newSchool();
+  const session = await addSession({ start: at("09:00", { inDays }), status });
+  await okBody(admin.delete(`/rooms/${session.roomIds[0]}`));
+  return {
+    at,
+    change: (changes) => admin.put(`/sessions/${session.id}`, { ...session, ...changes }),
+  };
+}
+
+test("a cancelled session cannot come back in a room that was removed meanwhile", async () => {
+  const { change } = await sessionInRemovedRoom({ inDays: 1, status: "cancelled" });
+
+  expect(await change({ status: "scheduled" })).toBeRefused(409, "record_archived");
+});
+
+test("a past session cannot take a removed room into the future", async () => {
+  const { change, at } = await sessionInRemovedRoom({ inDays: -1 });
+
+  expect(await change({ start: at("09:00", { inDays: 1 }) })).toBeRefused(409, "record_archived");
+});
+
+test("a past session in a removed room can still be corrected", async () => {
+  const { change } = await sessionInRemovedRoom({ inDays: -1 });
+
+  expect((await change({ durationMin: 40 })).status).toBe(200);
+});
+
+test("a make-up cannot name a student who has left", async () => {
+  const { admin, examId, studentIds, sessionDraft } = await schoolWithKey();
+  await admin.delete(`/students/${studentIds[0]}`);
+
+  const response = await admin.post("/sessions", await sessionDraft({ examId, studentIds }));
+
+  expect(response).toBeRefused(409, "record_archived");
+});
