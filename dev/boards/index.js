@@ -5,7 +5,7 @@ import {
   redeemPairingCode,
 } from "@chalkbell/backend/services/boards/pairing.service.js";
 import { sendCommand } from "@chalkbell/backend/services/boards/commands.service.js";
-import { byRoomAndName } from "@chalkbell/backend/services/boards/devices.service.js";
+import { byRoomAndName } from "@chalkbell/backend/services/boards/device-status.js";
 import { enterSchool } from "@chalkbell/backend/services/school-context.js";
 import { findPairing, pairBoard } from "@chalkbell/board/pairing.js";
 import { uniqBy } from "es-toolkit";

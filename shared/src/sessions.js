@@ -5,14 +5,22 @@ export const sessionEnd = ({ start, durationMin }) => instantAfter(start, durati
 
 export const hasStarted = (session, now) => new Date(session.start) <= now;
 
+export const hasEnded = (session, now) => new Date(sessionEnd(session)) <= now;
+
 export function sessionStatus(session, now) {
   if (session.cancelled) return "cancelled";
   if (!hasStarted(session, now)) return "scheduled";
-  return now < new Date(sessionEnd(session)) ? "in_progress" : "finished";
+  return hasEnded(session, now) ? "finished" : "in_progress";
 }
 
 export const supervisesOrMarks = (user, session) =>
   session.supervisorIds.includes(user.id) || session.markerIds.includes(user.id);
+
+/** A supervisor with no room of their own watches all of the session's. */
+export function roomIdsWatchedBy(session, supervisorId) {
+  const duty = session.duties.find((posted) => posted.supervisorId === supervisorId);
+  return duty ? [duty.roomId] : session.roomIds;
+}
 
 /** "09:00–09:40" */
 export const sessionHours = (session, timeZone) =>

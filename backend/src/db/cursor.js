@@ -19,3 +19,12 @@ export function readCursor(cursor, order) {
   if (!fits) throw new Refusal("bad_cursor");
   return values;
 }
+
+/** For a list that is ordered by one whole number. */
+export const cursorAt = (position) => writeCursor({ position }, ["position"]);
+
+export function positionIn(cursor) {
+  const [position] = readCursor(cursor, ["position"]);
+  if (!Number.isSafeInteger(position) || position < 0) throw new Refusal("bad_cursor");
+  return position;
+}

@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import pg from "pg";
 
 const CHANNEL = "board_wake_ups";
@@ -8,20 +9,17 @@ const SILENCE_MS = 10_000;
 
 /** Who is waiting on which key: a device's id or an institution's. */
 export function waitingRoom() {
-  const waiting = new Map();
-  const wake = (key) => [...(waiting.get(key) ?? [])].forEach((listener) => listener());
+  const waiting = new EventEmitter().setMaxListeners(0);
+  const wake = (key) => waiting.emit(key);
 
   return {
     wake,
-    wakeAll: () => [...waiting.keys()].forEach(wake),
+    wakeAll: () => waiting.eventNames().forEach(wake),
 
     /** Gives the function that unsubscribes. */
     subscribe(key, listener) {
-      const listeners = waiting.get(key) ?? new Set();
-      waiting.set(key, listeners.add(listener));
-      return () => {
-        if (listeners.delete(listener) && listeners.size === 0) waiting.delete(key);
-      };
+      waiting.on(key, listener);
+      return () => waiting.off(key, listener);
     },
   };
 }

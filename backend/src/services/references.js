@@ -13,16 +13,3 @@ export async function requireLive(queries, ids, alreadyHas = []) {
   const archived = records.find((record) => record.archived);
   if (archived) throw new Refusal("record_archived", { name: labelOf(archived) });
 }
-
-/** The live record, other than `ownId`, that already holds a value which must be unique. */
-export async function findHolder(queries, filter, ownId) {
-  const holder = await queries.findFirst({ ...filter, archived: false });
-  return holder?.id === ownId ? undefined : holder;
-}
-
-/** Updates the record with this id, or with no id inserts one. */
-export const writeRecord = (queries, id, draft) =>
-  id ? queries.update(id, draft) : queries.insert(draft);
-
-/** A page of the live records, or of the archived ones when the query asks for those. */
-export const pageOf = (queries, query) => queries.page({ archived: false, ...query });

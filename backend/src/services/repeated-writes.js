@@ -1,5 +1,5 @@
-import { createHash } from "node:crypto";
 import { isEqual, pick } from "es-toolkit";
+import { digest } from "../auth/secrets.js";
 
 // A phone that lost a reply sends its write again, perhaps after someone has edited the record.
 // So a record keeps a digest of each of its latest writes, in `writeDigests`. A write is
@@ -9,10 +9,7 @@ const WRITES_REMEMBERED = 20;
 const DIGEST_LENGTH = 16;
 
 const digestOf = ({ version, content }) =>
-  createHash("sha256")
-    .update(JSON.stringify([version, content]))
-    .digest("base64url")
-    .slice(0, DIGEST_LENGTH);
+  digest(JSON.stringify([version, content])).slice(0, DIGEST_LENGTH);
 
 export const holdsContent = (record, content) =>
   isEqual(pick(record, Object.keys(content)), content);

@@ -8,13 +8,19 @@ export function enterSchool({ database, now, newSeed, workers }, { institution, 
   function on(store) {
     const transaction = (work) => store.transaction((inner) => work(on(inner)));
 
-    // Overlapping inserts deadlock on the exclusion constraint, and a removal must not race a
-    // booking, so a school changes its records and calendar one write at a time.
-    const exclusively = (work) =>
+    /** Runs `work` in a transaction that holds the school's lock of this name. */
+    const withLock = (name, work, options) =>
       transaction(async (school) => {
-        await school.store.lock("records");
+        await school.store.lock(name, options);
         return work(school);
       });
+
+    // Overlapping inserts deadlock on the exclusion constraint, and a removal must not race a
+    // booking, so a school changes its records and calendar one write at a time.
+    const exclusively = (work) => withLock("records", work);
+
+    /** Results and plans are saved side by side, while the records that they name keep still. */
+    const alongside = (work) => withLock("records", work, { shared: true });
 
     /** Gives what `work` would give or throw, and changes nothing. */
     async function rehearse(work) {
@@ -39,7 +45,9 @@ export function enterSchool({ database, now, newSeed, workers }, { institution, 
       newSeed,
       workers,
       transaction,
+      withLock,
       exclusively,
+      alongside,
       rehearse,
     };
   }

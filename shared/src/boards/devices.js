@@ -1,7 +1,7 @@
 import { getTimezoneOffset } from "date-fns-tz";
 import { MINUTE_MS } from "../time.js";
 
-export const PRESENCE_MS = 2 * MINUTE_MS;
+const PRESENCE_MS = 2 * MINUTE_MS;
 const CLOCK_TOLERANCE_SECONDS = 60;
 
 /** "online", "locked", "off" or "offline". `state` is what the board last said, if anything. */

@@ -71,3 +71,8 @@ export const answerKeyQuery = listQuery({ examId: id });
 export const resultQuery = listQuery({ examId: id, classId: id, studentId: id, sessionId: id });
 
 export const markingQuery = z.object({ sessionId: id, classId: id }).partial();
+
+export const sheetsQuery = z.object({ roomId: id, classId: id }).partial();
+export const sheetsPartQuery = sheetsQuery.extend({
+  part: z.coerce.number().int().min(1).default(1),
+});

@@ -8,7 +8,7 @@ import {
   listUsers,
   removeUser,
 } from "../../services/accounts/users.service.js";
-import { keptRecordRoutes } from "../school/kept-records.routes.js";
+import { keptRecordRoutes } from "../kept-records.js";
 
 export const router = keptRecordRoutes({
   records: "users",

@@ -4,8 +4,8 @@ import { bearerToken } from "../../middleware/identify.js";
 import { takes } from "../../middleware/takes.js";
 import { byAddress, throttle } from "../../middleware/throttle.js";
 import { recordBoardReport } from "../../services/boards/board-reports.service.js";
-import { pollHolder } from "../../services/boards/news.service.js";
 import { admitBoard, redeemPairingCode } from "../../services/boards/pairing.service.js";
+import { pollHolder } from "../../services/boards/polls.service.js";
 import { apiRouter } from "../router.js";
 
 /** What the agent on a board calls. */

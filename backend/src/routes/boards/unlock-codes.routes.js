@@ -2,11 +2,10 @@ import { historyQuery, targetsSchema } from "@chalkbell/shared/schemas/boards.js
 import { allow } from "../../middleware/allow.js";
 import { takes } from "../../middleware/takes.js";
 import { throttle } from "../../middleware/throttle.js";
-import { unlockCodesPage } from "../../print/boards/unlock-codes.js";
 import {
   issueAppCode,
-  issuePrintedCodes,
   listIssuedCodes,
+  printCodes,
 } from "../../services/boards/unlock-codes.service.js";
 import { apiRouter } from "../router.js";
 
@@ -44,8 +43,8 @@ export function unlockCodeRoutes(parts) {
     allow("devices.write"),
     takes({ body: targetsSchema }),
     async (req, res) => {
-      const boards = await issuePrintedCodes(req.school, req.input.body, tokenSecret);
-      res.status(201).type("html").send(unlockCodesPage(req.school, boards));
+      const page = await printCodes(req.school, req.input.body, tokenSecret);
+      res.status(201).type("html").send(page);
     },
   );
 

@@ -2,13 +2,18 @@ import { withVersion } from "@chalkbell/shared/schemas/fields.js";
 import { lessonQuery, lessonSchema } from "@chalkbell/shared/schemas/school.js";
 import { allow } from "../../middleware/allow.js";
 import { takes } from "../../middleware/takes.js";
-import { removeLesson, saveLesson } from "../../services/school/lessons.service.js";
+import {
+  getLesson,
+  listLessons,
+  removeLesson,
+  saveLesson,
+} from "../../services/school/lessons.service.js";
 import { apiRouter } from "../router.js";
 
 export const router = apiRouter();
 
 router.get("/lessons", allow("school.read"), takes({ query: lessonQuery }), async (req, res) => {
-  res.json(await req.school.store.lessons.page(req.input.query));
+  res.json(await listLessons(req.school, req.input.query));
 });
 
 router.post("/lessons", allow("school.write"), takes({ body: lessonSchema }), async (req, res) => {
@@ -16,7 +21,7 @@ router.post("/lessons", allow("school.write"), takes({ body: lessonSchema }), as
 });
 
 router.get("/lessons/:id", allow("school.read"), async (req, res) => {
-  res.json(await req.school.store.lessons.getById(req.params.id));
+  res.json(await getLesson(req.school, req.params.id));
 });
 
 router.put(

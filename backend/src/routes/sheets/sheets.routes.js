@@ -1,5 +1,4 @@
-import { id } from "@chalkbell/shared/schemas/fields.js";
-import { z } from "zod";
+import { sheetsPartQuery, sheetsQuery } from "@chalkbell/shared/schemas/marking.js";
 import { allow } from "../../middleware/allow.js";
 import { takesFile } from "../../middleware/takes-file.js";
 import { takes } from "../../middleware/takes.js";
@@ -9,43 +8,36 @@ import { countSheetsToPrint, printAnswerSheets } from "../../services/sheets/pri
 import { scanSheet } from "../../services/sheets/scanning.service.js";
 import { apiRouter } from "../router.js";
 
-const sheetsQuery = z.object({ roomId: id, classId: id }).partial();
-const partQuery = sheetsQuery.extend({ part: z.coerce.number().int().min(1).default(1) });
+export const router = apiRouter();
 
-export function sheetRoutes() {
-  const router = apiRouter();
+router.get(
+  "/sessions/:id/answer-sheets",
+  allow("seating.read"),
+  takes({ query: sheetsQuery }),
+  async (req, res) => {
+    res.json(await countSheetsToPrint(req.school, req.params.id, req.input.query));
+  },
+);
 
-  router.get(
-    "/sessions/:id/answer-sheets",
-    allow("seating.read"),
-    takes({ query: sheetsQuery }),
-    async (req, res) => {
-      res.json(await countSheetsToPrint(req.school, req.params.id, req.input.query));
-    },
-  );
+router.get(
+  "/sessions/:id/print/answer-sheets",
+  allow("seating.read"),
+  takes({ query: sheetsPartQuery }),
+  async (req, res) => {
+    res.send(await printAnswerSheets(req.school, req.params.id, req.input.query));
+  },
+);
 
-  router.get(
-    "/sessions/:id/print/answer-sheets",
-    allow("seating.read"),
-    takes({ query: partQuery }),
-    async (req, res) => {
-      res.send(await printAnswerSheets(req.school, req.params.id, req.input.query));
-    },
-  );
+router.get("/answer-keys/:id/sheets", allow("keys.read"), async (req, res) => {
+  const paper = await getKey(req.school, req.params.id);
+  res.json({ printedSheetCount: await countPrintedSheets(req.school, paper) });
+});
 
-  router.get("/answer-keys/:id/sheets", allow("keys.read"), async (req, res) => {
-    const paper = await getKey(req.school, req.params.id);
-    res.json({ printedSheetCount: await countPrintedSheets(req.school, paper) });
-  });
-
-  router.post(
-    "/exams/:id/scans",
-    allow("results.write"),
-    takesFile("photo", { megabytes: 15 }),
-    async (req, res) => {
-      res.json(await scanSheet(req.school, req.params.id, req.file.buffer));
-    },
-  );
-
-  return router;
-}
+router.post(
+  "/exams/:id/scans",
+  allow("results.write"),
+  takesFile("photo", { megabytes: 15 }),
+  async (req, res) => {
+    res.json(await scanSheet(req.school, req.params.id, req.file.buffer));
+  },
+);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { refuseIfStale } from "../records.js";
 import { enterSchool } from "../school-context.js";
 import { addUser } from "./users.service.js";
 
@@ -25,8 +26,7 @@ export async function createInstitution(parts, fields, firstAdmin) {
 
 export const changeInstitution = (school, { version, ...changes }) =>
   school.exclusively(async ({ store }) => {
-    const current = await store.institution.get();
-    if (version !== current.version) throw new Refusal("stale_version", { current });
+    refuseIfStale({ version }, await store.institution.get());
     await store.wakeBoards();
     return store.institution.update(changes);
   });

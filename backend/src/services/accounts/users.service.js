@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { pick } from "es-toolkit";
-import { findHolder, pageOf } from "../references.js";
+import { findHolder, pageOf } from "../records.js";
 import { deleteOrArchive, refuseIfBooked, refuseIfTimetabled } from "../school/removal.service.js";
 import { prepareTemporaryPassword } from "./passwords.service.js";
 

@@ -10,7 +10,7 @@ import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
 import { may, overseesSchool } from "@chalkbell/shared/roles.js";
 import { countBy, keyBy, omit } from "es-toolkit";
 import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
-import { byRoomAndName, canBeReached, stateAt } from "./devices.service.js";
+import { byRoomAndName, canBeReached, stateAt } from "./device-status.js";
 
 function describeCommand(stored, now) {
   const command = omit(commandAt(stored, now), ["institutionId", "position"]);

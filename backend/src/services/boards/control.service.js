@@ -1,7 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { lessonsInProgress } from "@chalkbell/shared/lessons.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { hasStarted } from "@chalkbell/shared/sessions.js";
+import { hasStarted, roomIdsWatchedBy } from "@chalkbell/shared/sessions.js";
 import { DAY_MS, instantAfter } from "@chalkbell/shared/time.js";
 import { difference, unionBy } from "es-toolkit";
 
@@ -20,8 +20,7 @@ export async function currentRoomIds({ store, user, institution, now }) {
   if (!session || !hasStarted(session, now())) return teachingIn;
 
   // A supervisor who has a room gets none of the session's others, even one on their timetable.
-  const duty = session.duties.find(({ supervisorId }) => supervisorId === user.id);
-  return [...(duty ? [duty.roomId] : session.roomIds), ...difference(teachingIn, session.roomIds)];
+  return [...roomIdsWatchedBy(session, user.id), ...difference(teachingIn, session.roomIds)];
 }
 
 export async function requireControl(school, devices) {
@@ -43,8 +42,4 @@ export async function getTargets({ store }, { all, roomIds, deviceIds }) {
 }
 
 /** Puts a school's commands and codes in one order, without waiting behind a long import. */
-export const inBoardsTurn = (school, work) =>
-  school.transaction(async (school) => {
-    await school.store.lock("boards");
-    return work(school);
-  });
+export const inBoardsTurn = (school, work) => school.withLock("boards", work);

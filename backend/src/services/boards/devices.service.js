@@ -1,48 +1,10 @@
-import { clockWarnings, deviceState, isReachable } from "@chalkbell/shared/boards/devices.js";
-import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { compareNames, matchesSearch } from "@chalkbell/shared/text.js";
-import { pick } from "es-toolkit";
-import { cursorAt, positionIn } from "../../db/queries/boards/history.js";
+import { matchesSearch } from "@chalkbell/shared/text.js";
+import { cursorAt, positionIn } from "../../db/cursor.js";
+import { refuseIfStale } from "../records.js";
 import { requireLive } from "../references.js";
 import { currentRoomIds, inBoardsTurn } from "./control.service.js";
+import { byRoomAndName, describeDevice } from "./device-status.js";
 import { issuePairingCode } from "./pairing.service.js";
-
-export const stateAt = ({ lastReport, lastSeen }, now) =>
-  deviceState({ state: lastReport?.state, lastSeen }, now);
-
-export const canBeReached = (device, now) => isReachable({ state: stateAt(device, now) });
-
-export const byRoomAndName = (a, b) =>
-  compareNames(a.roomName, b.roomName) || compareNames(a.name, b.name);
-
-/** The device as the user sees it, with nothing secret. */
-function describeDevice({ institution, user, now }, ownRoomIds, device) {
-  const { lastReport: report } = device;
-  const isAhead = (instant) => new Date(instant) > now();
-  const isCurrentRoom = ownRoomIds.includes(device.roomId);
-  return {
-    ...pick(device, [
-      "id",
-      "name",
-      "roomId",
-      "roomName",
-      "lastSeen",
-      "pairingExpiresAt",
-      "version",
-    ]),
-    state: stateAt(device, now()),
-    paired: Boolean(device.credentialHash),
-    message: report?.message && isAhead(report.message.until) ? report.message : null,
-    exam: report?.exam && isAhead(report.exam.end) ? report.exam : null,
-    lockFailure: report?.lockFailure ?? null,
-    timeZone: report?.timeZone ?? null,
-    clockSkewSeconds: report?.clockSkewSeconds ?? null,
-    warnings: report ? clockWarnings(report, institution, now()) : [],
-    isCurrentRoom,
-    canControl: isCurrentRoom || overseesSchool(user),
-  };
-}
 
 export async function getDevice(school, id) {
   const device = await school.store.devices.getById(id);
@@ -81,8 +43,7 @@ export const addDevice = (school, draft) =>
 export const editDevice = (school, draft, id) =>
   school.exclusively(async (school) => {
     const { store } = school;
-    const current = await getDevice(school, id);
-    if (draft.version !== current.version) throw new Refusal("stale_version", { current });
+    refuseIfStale(draft, await getDevice(school, id));
     await requireLive(store.rooms, [draft.roomId]);
     await store.devices.update(id, draft);
     await store.wakeBoards([id]);

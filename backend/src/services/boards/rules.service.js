@@ -2,7 +2,7 @@ import { payloadFor } from "@chalkbell/shared/boards/commands.js";
 import { nextRunOf } from "@chalkbell/shared/boards/rule-times.js";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { MAX_RULES } from "@chalkbell/shared/schemas/boards.js";
-import { writeRecord } from "../references.js";
+import { writeRecord } from "../records.js";
 
 const heldRules = (device) => device.lastReport?.rules ?? [];
 

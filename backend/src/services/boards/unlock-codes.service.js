@@ -6,8 +6,9 @@ import {
 } from "@chalkbell/shared/boards/unlock-codes.js";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { mapValues, omit, range } from "es-toolkit";
+import { unlockCodesPage } from "../../print/boards/unlock-codes.js";
 import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
-import { byRoomAndName, canBeReached } from "./devices.service.js";
+import { byRoomAndName, canBeReached } from "./device-status.js";
 
 const signerWith = (key) => (text) => createHmac("sha256", key).update(text).digest("hex");
 
@@ -63,8 +64,8 @@ export const issueAppCode = (school, deviceId, secret) =>
     return { deviceId, code };
   });
 
-/** Gives `{ name, roomName, codes }` for each of the chosen boards that is paired. */
-export const issuePrintedCodes = (school, targets, secret) =>
+/** A page of new codes for each of the chosen boards that is paired. */
+export const printCodes = (school, targets, secret) =>
   inBoardsTurn(school, async (school) => {
     const devices = (await getTargets(school, targets)).filter((device) => device.credentialHash);
     if (devices.length === 0) throw new Refusal("device_not_paired");
@@ -76,7 +77,7 @@ export const issuePrintedCodes = (school, targets, secret) =>
       boards.push({ name: device.name, roomName: device.roomName, codes });
     }
     await school.store.wakeBoards();
-    return boards;
+    return unlockCodesPage(school, boards);
   });
 
 export async function listIssuedCodes({ store }, deviceId, query) {

@@ -1,32 +1,16 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { roomsChangedSince } from "@chalkbell/shared/seating.js";
-import { hasStarted, sessionEnd, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
-import { groupBy, negate, unionBy } from "es-toolkit";
+import { hasStarted } from "@chalkbell/shared/sessions.js";
+import { groupBy, negate, pick, unionBy } from "es-toolkit";
+import { flagSeating } from "../seating/attention.service.js";
+import { getSessionOnDuty } from "./duties.service.js";
 
 const idsOf = (entries) => entries.map((entry) => entry.studentId);
-
-export const hasEnded = (session, now) => new Date(sessionEnd(session)) <= now;
-
-/** The session, for a manager or for a teacher who supervises or marks it. */
-export async function getSessionOnDuty({ store, user }, sessionId) {
-  const session = await store.sessions.getById(sessionId);
-  if (!overseesSchool(user) && !supervisesOrMarks(user, session))
-    throw new Refusal("not_permitted");
-  return session;
-}
+const bySession = (entries) => groupBy(entries, (entry) => entry.sessionId);
 
 export async function getRoster(school, sessionId) {
   await getSessionOnDuty(school, sessionId);
   return school.store.rosters.forSessions([sessionId]);
 }
-
-/** A saved seating plan is never changed silently: it is marked as needing attention. */
-export const flagSeating = ({ store }, sessionFilter) =>
-  store.sessions.patch(
-    { ...sessionFilter, seatingStatus: "ready" },
-    { seatingStatus: "attention" },
-  );
 
 function admitting(session) {
   const classIds = new Set(session.classIds);
@@ -44,9 +28,12 @@ async function presentMembers({ store }, classIds) {
 const joining = (kept, members) => unionBy(kept, members, (entry) => entry.studentId);
 
 /** The entries that stay whoever changes class: those of students who already have a result. */
-async function markedEntries({ store }, { id, examId }, entries) {
-  const markedIds = new Set(idsOf(await store.results.all({ examId, sessionId: id })));
-  return entries.filter((entry) => markedIds.has(entry.studentId));
+async function markedEntries({ store }, sessions) {
+  const results = await store.results.all({
+    examId: sessions.map((session) => session.examId),
+    sessionId: sessions.map((session) => session.id),
+  });
+  return results.map((result) => pick(result, ["sessionId", "studentId", "classId"]));
 }
 
 async function changeRoster(school, sessionId, { current, wanted }) {
@@ -72,28 +59,19 @@ async function changeRoster(school, sessionId, { current, wanted }) {
   await flagSeating(school, { id: sessionId });
 }
 
-/** A past plan is not flagged when its rooms change, so it is checked if it comes back into use. */
-async function flagIfRoomsChanged(school, session) {
-  const layouts = await school.store.seats.layoutsForSession(session.id);
-  const rooms = await school.store.rooms.getByIds(session.roomIds);
-  if (roomsChangedSince(layouts, rooms)) await flagSeating(school, { id: session.id });
-}
-
 /** Brings the roster in line with a session that was just saved. `before` is what it replaced. */
 export async function fitRoster(school, session, before) {
-  const current = before ? await school.store.rosters.forSessions([session.id]) : [];
   const admits = admitting(session);
   const members = (await presentMembers(school, session.classIds)).filter(admits);
+  if (!before) return changeRoster(school, session.id, { current: [], wanted: members });
 
+  const current = await school.store.rosters.forSessions([session.id]);
   // Once it has started, only the edit itself adds or drops students, whoever has changed class.
-  const isFixed = before && hasStarted(before, school.now()) && hasStarted(session, school.now());
-  const settled = isFixed ? current : await markedEntries(school, session, current);
+  const isFixed = hasStarted(before, school.now()) && hasStarted(session, school.now());
+  const settled = isFixed ? current : await markedEntries(school, [session]);
   const newcomers = isFixed ? members.filter(negate(admitting(before))) : members;
   const wanted = joining(settled.filter(admits), newcomers);
-  await changeRoster(school, session.id, { current, wanted });
-
-  const isPostponed = before && hasEnded(before, school.now()) && !hasEnded(session, school.now());
-  if (isPostponed) await flagIfRoomsChanged(school, session);
+  return changeRoster(school, session.id, { current, wanted });
 }
 
 /** After students join or leave these classes, updates each session that has yet to start. */
@@ -106,12 +84,11 @@ export async function followClasses(school, classIds) {
     school,
     sessions.flatMap((session) => session.classIds),
   );
-  const entries = await store.rosters.forSessions(sessions.map((session) => session.id));
-  const rosters = groupBy(entries, (entry) => entry.sessionId);
+  const rosters = bySession(await store.rosters.forSessions(sessions.map((session) => session.id)));
+  const marked = bySession(await markedEntries(school, sessions));
   for (const session of sessions) {
     const current = rosters[session.id] ?? [];
-    const marked = await markedEntries(school, session, current);
-    const wanted = joining(marked, members.filter(admitting(session)));
+    const wanted = joining(marked[session.id] ?? [], members.filter(admitting(session)));
     await changeRoster(school, session.id, { current, wanted });
   }
 }

@@ -1,10 +1,12 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { sessionStatus } from "@chalkbell/shared/sessions.js";
-import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
-import { difference, xor } from "es-toolkit";
-import { requireLive, writeRecord } from "../references.js";
+import { hasEnded, sessionStatus } from "@chalkbell/shared/sessions.js";
+import { difference } from "es-toolkit";
+import { startingWithin } from "../date-range.js";
+import { refuseIfStale, writeRecord } from "../records.js";
+import { requireLive } from "../references.js";
+import { flagSeating, haveRoomsChanged } from "../seating/attention.service.js";
 import { refuseClashes } from "./clashes.service.js";
-import { fitRoster, flagSeating, hasEnded } from "./rosters.service.js";
+import { fitRoster } from "./rosters.service.js";
 
 const withStatus = (school, session) => ({
   ...session,
@@ -16,15 +18,13 @@ export const getSession = async (school, id) =>
 
 export async function listSessions(school, query) {
   const { from, to, roomId, classId, supervisorId, markerId, ...rest } = query;
-  const midnight = (date) => instantAt(date, "00:00", school.institution.timeZone);
   const page = await school.store.sessions.page({
     ...rest,
     roomIds: roomId,
     classIds: classId,
     supervisorIds: supervisorId,
     markerIds: markerId,
-    startsFrom: from && midnight(from),
-    startsBefore: to && midnight(dateAfter(to, 1)),
+    ...startingWithin({ from, to }, school.institution.timeZone),
   });
   return { ...page, items: page.items.map((session) => withStatus(school, session)) };
 }
@@ -55,9 +55,7 @@ export const saveSession = (school, input, id) =>
   school.exclusively(async (school) => {
     const { store } = school;
     const before = id && (await getSession(school, id));
-    if (before && before.version !== input.version) {
-      throw new Refusal("stale_version", { current: before });
-    }
+    if (before) refuseIfStale(input, before);
     const exam = await store.exams.getById(input.examId);
     const changesExam = before && before.examId !== exam.id;
     if (changesExam && (await store.results.count({ examId: before.examId, sessionId: id })) > 0) {
@@ -74,8 +72,9 @@ export const saveSession = (school, input, id) =>
     await store.sessions.replaceBookings(session);
     await store.sessions.replaceDuties(session.id, draft.duties);
     await fitRoster(school, session, before);
-    if (before && xor(before.roomIds, session.roomIds).length > 0)
+    if (before && (await haveRoomsChanged(school, session, before))) {
       await flagSeating(school, { id });
+    }
     if (session.examMode || before?.examMode) await store.wakeBoards();
     return getSession(school, session.id);
   });

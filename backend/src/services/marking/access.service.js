@@ -1,7 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { coversClass } from "@chalkbell/shared/papers.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { hasStarted, sessionStatus, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
+import { hasEnded, hasStarted, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { groupBy, orderBy, uniq } from "es-toolkit";
 
 /** What the user may do in one exam. `sessions` are those of its sessions that are not cancelled. */
@@ -12,7 +12,7 @@ export function rightsIn({ user, now }, sessions) {
   const marking = onDuty.filter((session) => isMarker(session) || hasStarted(session, now()));
   const markingSessionIds = marking.map((session) => session.id);
   const mayEditKeys = oversees || sessions.some(isMarker);
-  const isOver = sessions.every((session) => sessionStatus(session, now()) === "finished");
+  const isOver = sessions.every((session) => hasEnded(session, now()));
 
   const isSatIn = (paper) => (session) => session.classIds.some((id) => coversClass(paper, id));
   const seesCorrect = (paper) => mayEditKeys || marking.some(isSatIn(paper));
@@ -56,17 +56,6 @@ export async function getMarkingAccess(school, examId) {
   const access = await getExamAccess(school, examId);
   if (!access.mayMarkSomeone) throw new Refusal("not_permitted");
   return access;
-}
-
-export async function dutySessions({ store, user }) {
-  const supervised = await store.sessions.all({ supervisorIds: user.id, cancelled: false });
-  const marked = await store.sessions.all({ markerIds: user.id, cancelled: false });
-  return [...supervised, ...marked];
-}
-
-export async function ownClassIds({ store, user }) {
-  const classes = await store.classes.all({ teacherIds: user.id });
-  return classes.map((classGroup) => classGroup.id);
 }
 
 /** Of a student's roster entries, the one for the session that they most likely sat, if any. */

@@ -1,8 +1,9 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { omit } from "es-toolkit";
+import { dutySessions } from "../exams/duties.service.js";
 import { outcomesOf } from "../outcome-names.js";
-import { dutySessions, rightsByExam } from "./access.service.js";
+import { rightsByExam } from "./access.service.js";
 
 export const withoutCorrect = (question) => omit(question, ["correct", "alsoCorrect"]);
 

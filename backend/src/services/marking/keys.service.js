@@ -2,7 +2,8 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { coversClass, sameLayout } from "@chalkbell/shared/papers.js";
 import { isTotalOnly, scoreOf } from "@chalkbell/shared/scoring.js";
 import { isEqual, omit, partition, uniq, xor } from "es-toolkit";
-import { flagSeating } from "../exams/rosters.service.js";
+import { refuseIfStale } from "../records.js";
+import { flagSeating } from "../seating/attention.service.js";
 import { countPrintedSheets, isPrintedFor } from "../sheets/codes.service.js";
 import { getExamAccess } from "./access.service.js";
 import { checkedKey } from "./key-checks.service.js";
@@ -29,9 +30,7 @@ async function planChange(school, id, draft) {
   const before = await school.store.answerKeys.getById(id);
   const exam = await getEditableExam(school, before.examId);
   if (draft.examId !== before.examId) throw new Refusal("key_changes_exam");
-  if (draft.version !== before.version) {
-    throw new Refusal("stale_version", { current: await getKey(school, id) });
-  }
+  refuseIfStale(draft, await getKey(school, id));
   const key = await checkedKey(school, { draft, before, exam });
 
   const results = await school.store.results.all({ paperId: id });

@@ -3,7 +3,8 @@ import { paperForClass } from "@chalkbell/shared/papers.js";
 import { totalPoints } from "@chalkbell/shared/scoring.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { difference, groupBy, keyBy, pick, uniq, uniqBy } from "es-toolkit";
-import { getExamAccess, likeliestEntry, ownClassIds } from "./access.service.js";
+import { ownClassIds } from "../school/classes.service.js";
+import { getExamAccess, likeliestEntry } from "./access.service.js";
 import { showKeys } from "./key-reading.service.js";
 import { visibleAnswers } from "./result-reading.service.js";
 

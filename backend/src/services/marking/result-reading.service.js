@@ -2,15 +2,10 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { isTotalOnly, pointsPerOutcome, totalPoints } from "@chalkbell/shared/scoring.js";
 import { keyBy, omit, uniq } from "es-toolkit";
+import { dutySessions } from "../exams/duties.service.js";
 import { withoutDigests } from "../repeated-writes.js";
-import {
-  dutySessions,
-  getExamAccess,
-  ownClassIds,
-  rightsByExam,
-  rightsIn,
-  rosterEntriesOf,
-} from "./access.service.js";
+import { ownClassIds } from "../school/classes.service.js";
+import { getExamAccess, rightsByExam, rightsIn, rosterEntriesOf } from "./access.service.js";
 
 export function visibleAnswers(result, paper, rights) {
   const answersHidden = !isTotalOnly(result) && !rights.seesStudentAnswers(paper);

@@ -46,10 +46,8 @@ const storedValues = ({ user, now }, { paper, current }, write) => ({
 
 /** Runs `work(school, marking)` in a transaction, for a user who may mark this student. */
 const markingStudent = (school, { examId, studentId }, work) =>
-  school.transaction(async (school) => {
+  school.alongside(async (school) => {
     const { store } = school;
-    // Results share this lock with each other. It only keeps keys and rosters still meanwhile.
-    await store.lock("records", { shared: true });
     const access = await getMarkingAccess(school, examId);
     const { classId, sessionId } = await getCandidate(school, access, studentId);
     const paper = paperForClass(await store.answerKeys.all({ examId }), classId);

@@ -62,10 +62,8 @@ async function checkReferences({ store }, { classId, subjectId, outcomeIds }, be
 
 /** Adds a plan, or with a `version` changes one. Repeating either changes nothing. */
 export const savePlan = (school, { id = randomUUID(), version, ...content }) =>
-  school.transaction(async (school) => {
+  school.alongside(async (school) => {
     const { store, user } = school;
-    // Shared with other plans and results. It keeps a class or outcome from being removed meanwhile.
-    await store.lock("records", { shared: true });
     await store.lock(`plan ${id}`);
     const write = { version, content };
     const before = await (version === undefined

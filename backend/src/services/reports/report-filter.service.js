@@ -1,7 +1,8 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { dateAfter, dateIn, instantAt } from "@chalkbell/shared/time.js";
-import { ownClassIds } from "../marking/access.service.js";
+import { dateIn } from "@chalkbell/shared/time.js";
+import { startingWithin } from "../date-range.js";
+import { ownClassIds } from "../school/classes.service.js";
 
 const FILTERED_RECORDS = {
   examId: "exams",
@@ -28,13 +29,11 @@ async function reportableClassIds(school, classId) {
 /** The store's filter for a query. Every report and export starts here, where a teacher is held to their classes. */
 export async function reportFilter(school, query) {
   const { classId, from, to, ...rest } = query;
-  const midnight = (date) => instantAt(date, "00:00", school.institution.timeZone);
   await refuseUnknownIds(school, query);
   return {
     ...rest,
     classIds: await reportableClassIds(school, classId),
-    startsFrom: from && midnight(from),
-    startsBefore: to && midnight(dateAfter(to, 1)),
+    ...startingWithin({ from, to }, school.institution.timeZone),
   };
 }
 

@@ -1,5 +1,5 @@
-import { pageOf, requireLive, writeRecord } from "../references.js";
-import { requireFreeName } from "./names.js";
+import { pageOf, requireFreeName, writeRecord } from "../records.js";
+import { requireLive } from "../references.js";
 import {
   deleteOrArchive,
   refuseIfAny,

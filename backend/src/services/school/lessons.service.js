@@ -1,7 +1,12 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { lessonsClash } from "@chalkbell/shared/lessons.js";
 import { groupBy, union } from "es-toolkit";
-import { requireLive, writeRecord } from "../references.js";
+import { writeRecord } from "../records.js";
+import { requireLive } from "../references.js";
+
+export const getLesson = ({ store }, id) => store.lessons.getById(id);
+
+export const listLessons = ({ store }, query) => store.lessons.page(query);
 
 /** Makes each lesson's teacher one of its class's teachers. */
 export async function addTeachersToClasses({ store }, lessons) {

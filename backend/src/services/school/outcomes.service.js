@@ -1,5 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { findHolder, requireLive, writeRecord } from "../references.js";
+import { findHolder, writeRecord } from "../records.js";
+import { requireLive } from "../references.js";
 import { deleteOrArchive } from "./removal.service.js";
 
 /** Keys, reports and plans store an outcome's subject beside it, and would be left with the old one. */

@@ -2,8 +2,8 @@ import { parseOrRefuse } from "@chalkbell/shared/schemas/problems.js";
 import { seriesNames } from "@chalkbell/shared/schemas/room-series.js";
 import { roomSchema } from "@chalkbell/shared/schemas/school.js";
 import { hasSameLayout } from "@chalkbell/shared/seating.js";
-import { flagSeating } from "../exams/rosters.service.js";
-import { requireFreeName } from "./names.js";
+import { requireFreeName } from "../records.js";
+import { flagSeating } from "../seating/attention.service.js";
 import {
   deleteOrArchive,
   refuseIfAny,

@@ -1,7 +1,9 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { flagSeating, followClasses } from "../exams/rosters.service.js";
-import { findHolder, pageOf, requireLive, writeRecord } from "../references.js";
+import { followClasses } from "../exams/rosters.service.js";
+import { findHolder, pageOf, writeRecord } from "../records.js";
+import { requireLive } from "../references.js";
+import { flagSeating } from "../seating/attention.service.js";
 import { deleteOrArchive } from "./removal.service.js";
 
 const visibleTo = (user) => (overseesSchool(user) ? {} : { knownTo: user.id });

@@ -1,5 +1,4 @@
-import { writeRecord } from "../references.js";
-import { requireFreeName } from "./names.js";
+import { requireFreeName, writeRecord } from "../records.js";
 import { deleteOrArchive, refuseIfTimetabled } from "./removal.service.js";
 
 export const saveSubject = (school, draft, id) =>

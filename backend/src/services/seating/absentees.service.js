@@ -1,6 +1,6 @@
 import { indexById, countAttendance } from "@chalkbell/shared/seating.js";
+import { hasEnded } from "@chalkbell/shared/sessions.js";
 import { groupBy, pick, uniq } from "es-toolkit";
-import { hasEnded } from "../exams/rosters.service.js";
 import { readPlan } from "./saved-plan.js";
 
 const idsOf = (records) => records.map((record) => record.id);

@@ -1,5 +1,5 @@
 import packDocument from "../../print/seating/pack.js";
-import { getSessionOnDuty } from "../exams/rosters.service.js";
+import { getSessionOnDuty } from "../exams/duties.service.js";
 import { needsWorker, refuseTooLarge } from "./plan-size.js";
 import { readPlan } from "./saved-plan.js";
 

@@ -1,6 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { difference } from "es-toolkit";
-import { getSessionOnDuty } from "../exams/rosters.service.js";
+import { getSessionOnDuty } from "../exams/duties.service.js";
 import { getSeating } from "./seating.service.js";
 
 /** Changes only the students in `entries`, so that one room's register never undoes another's. */

@@ -1,8 +1,8 @@
 import { paperForClass } from "@chalkbell/shared/papers.js";
 import { attentionReasons, indexById, usableIn } from "@chalkbell/shared/seating.js";
 import { roomCapacity } from "@chalkbell/shared/rooms.js";
+import { hasEnded } from "@chalkbell/shared/sessions.js";
 import { countBy, keyBy, memoize, pick } from "es-toolkit";
-import { hasEnded } from "../exams/rosters.service.js";
 
 async function readSaved({ store }, session) {
   if (session.seatingStatus === "none") return { layouts: [], seats: [] };

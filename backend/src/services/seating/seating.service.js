@@ -1,8 +1,8 @@
-import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { countPairs, totalCapacity } from "@chalkbell/shared/seating.js";
 import { pick } from "es-toolkit";
 import autoSeat from "../../auto-seat/auto-seat.js";
-import { getSessionOnDuty } from "../exams/rosters.service.js";
+import { getSessionOnDuty } from "../exams/duties.service.js";
+import { refuseIfStale } from "../records.js";
 import { needsWorker, refuseTooLarge } from "./plan-size.js";
 import { readPlan, writePlan } from "./saved-plan.js";
 import { checkSeats, refuseOverCapacity } from "./seat-checks.js";
@@ -53,7 +53,7 @@ export async function proposeSeatingTheRest(school, sessionId, input) {
 export const saveSeating = (school, sessionId, { version, seats }) =>
   school.exclusively(async (school) => {
     const current = await getSeating(school, sessionId);
-    if (version !== current.version) throw new Refusal("stale_version", { current });
+    refuseIfStale({ version }, current);
 
     const plan = { ...current, seats };
     refuseOverCapacity(plan);

@@ -4,7 +4,7 @@ import { compareNames } from "@chalkbell/shared/text.js";
 import { dateIn, timeIn, wordDate } from "@chalkbell/shared/time.js";
 import { chunk, groupBy, keyBy, sortBy } from "es-toolkit";
 import { answerSheetsDocument } from "../../print/answer-sheets/document.js";
-import { getSessionOnDuty } from "../exams/rosters.service.js";
+import { getSessionOnDuty } from "../exams/duties.service.js";
 import { issueSheets, layoutOfSheet } from "./codes.service.js";
 
 const PAGES_PER_PART = 60;

@@ -1,16 +1,15 @@
-import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
+import { roomIdsWatchedBy } from "@chalkbell/shared/sessions.js";
 import { difference, groupBy, uniq } from "es-toolkit";
 import { classTimetablePages } from "../../print/weeks/class-timetable.js";
 import { dutyRosterPages } from "../../print/weeks/duty-roster.js";
+import { startingWithin } from "../date-range.js";
 
 /** The live sessions of these dates in time order, and a way to name their rooms. */
-async function readRange({ store, institution }, { from, to }, filter) {
-  const midnight = (date) => instantAt(date, "00:00", institution.timeZone);
+async function readRange({ store, institution }, range, filter) {
   const sessions = await store.sessions.all({
     ...filter,
     cancelled: false,
-    startsFrom: midnight(from),
-    startsBefore: midnight(dateAfter(to, 1)),
+    ...startingWithin(range, institution.timeZone),
   });
   const rooms = await store.rooms.getByIds(uniq(sessions.flatMap((session) => session.roomIds)));
   const names = new Map(rooms.map((room) => [room.id, room.name]));
@@ -33,12 +32,6 @@ export async function printClassTimetable(school, { classId, ...range }) {
     range,
     classes: classes.map(({ id, name }) => ({ name, entries: byClass[id] ?? [] })),
   });
-}
-
-/** A supervisor with no room of their own watches all of the session's. */
-function roomIdsWatchedBy(session, supervisorId) {
-  const duty = session.duties.find((posted) => posted.supervisorId === supervisorId);
-  return duty ? [duty.roomId] : session.roomIds;
 }
 
 function unwatchedRoomIds(session) {

@@ -1,12 +1,11 @@
 import { recordQueries } from "../../record-driver.js";
+import { columnOf } from "../column-of.js";
 
 export const DEVICE = { table: "devices", fields: ["roomId", "name"], sortBy: ["name"] };
 
 // What pairing and the board write is read-only here, so that an edit cannot put back an old value.
 const computed = {
-  roomName: `(
-    SELECT name FROM rooms WHERE (institution_id, id) = (devices.institution_id, devices.room_id)
-  )`,
+  roomName: columnOf("rooms", "name", { owner: "devices", key: "room_id" }),
   pairingExpiresAt: "pairing_expires_at",
   credentialHash: "credential_hash",
   lastSeen: "last_seen",

@@ -1,13 +1,4 @@
-import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { readCursor, writeCursor } from "../../cursor.js";
-
-export const cursorAt = (position) => writeCursor({ position }, ["position"]);
-
-export function positionIn(cursor) {
-  const [position] = readCursor(cursor, ["position"]);
-  if (!Number.isSafeInteger(position) || position < 0) throw new Refusal("bad_cursor");
-  return position;
-}
+import { cursorAt, positionIn } from "../../cursor.js";
 
 /** A page of a board's history. `selectBefore(position, count)` gives its rows, newest first. */
 export async function historyPage({ cursor, limit }, selectBefore) {

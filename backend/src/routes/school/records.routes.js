@@ -9,11 +9,9 @@ import {
   saveStudent,
 } from "../../services/school/students.service.js";
 import { removeSubject, saveSubject } from "../../services/school/subjects.service.js";
-import { keptRecordRoutes } from "./kept-records.routes.js";
-import { router as lessonRoutes } from "./lessons.routes.js";
-import { router as setUpRoutes } from "./set-up.routes.js";
+import { keptRecordRoutes } from "../kept-records.js";
 
-export const schoolRoutes = [
+export const routers = [
   keptRecordRoutes({
     records: "rooms",
     schema: schemas.roomSchema,
@@ -52,6 +50,4 @@ export const schoolRoutes = [
     save: saveOutcome,
     remove: removeOutcome,
   }),
-  lessonRoutes,
-  setUpRoutes,
 ];

@@ -1,9 +1,9 @@
 import { withVersion } from "@chalkbell/shared/schemas/fields.js";
-import { allow } from "../../middleware/allow.js";
-import { takes } from "../../middleware/takes.js";
-import { pageOf } from "../../services/references.js";
-import { restoreRecord } from "../../services/school/removal.service.js";
-import { apiRouter } from "../router.js";
+import { allow } from "../middleware/allow.js";
+import { takes } from "../middleware/takes.js";
+import { pageOf } from "../services/records.js";
+import { restoreRecord } from "../services/school/removal.service.js";
+import { apiRouter } from "./router.js";
 
 /** The routes of a kind of record that all staff read and administrators keep. */
 export function keptRecordRoutes({
