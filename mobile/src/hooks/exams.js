@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { monthSpan } from "../services/calendar.js";
 import { useFeedback } from "./feedback.js";
 import { useSignedIn } from "./runtime.js";
-import { FLEETING, useList, useRead, useRemove, useSave } from "./server-data.js";
+import { FLEETING, useList, useRead, useRemove, useSave, useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
 
 export const useExamList = () => useList("/exams");
@@ -15,6 +15,11 @@ export const useMonthSessions = (date) => useList("/sessions", monthSpan(date));
 
 export const useSupervisedSessions = () =>
   useList("/sessions", { supervisorId: useSignedIn().user.id });
+
+export const useCreateExams = (exams) =>
+  useWrite(async (api) => {
+    for (const exam of exams) await api.post("/exams", exam);
+  });
 
 /** The fields of a make-up for those absent from a session, with that session's length and markers. */
 export function useMakeUpDraft(sessionId) {

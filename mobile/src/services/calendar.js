@@ -1,5 +1,7 @@
-import { dateAfter, mondayOf } from "@chalkbell/shared/time.js";
+import { dateAfter, dateIn, instantAt, mondayOf } from "@chalkbell/shared/time.js";
 import { range } from "es-toolkit";
+
+const USUAL_START = "09:00";
 
 const firstOfMonth = (date) => `${date.slice(0, 7)}-01`;
 
@@ -23,4 +25,11 @@ export function weeksOfMonth(date) {
 export function monthSpan(date) {
   const days = weeksOfMonth(date).flat();
   return { from: days[0], to: days.at(-1) };
+}
+
+/** Where a new session's form starts: that day's morning, or tomorrow's once today's has gone. */
+export function suggestedStart(date, now, timeZone) {
+  const morning = instantAt(date, USUAL_START, timeZone);
+  const isGone = date === dateIn(now, timeZone) && new Date(morning) <= now;
+  return isGone ? instantAt(dateAfter(date, 1), USUAL_START, timeZone) : morning;
 }

@@ -1,9 +1,19 @@
+import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { sessionStatus } from "@chalkbell/shared/sessions.js";
 import { dateIn } from "@chalkbell/shared/time.js";
 import { difference, zip } from "es-toolkit";
 
 export const dutyRoomId = (session, user) =>
   session.duties.find((duty) => duty.supervisorId === user.id)?.roomId;
+
+/** The session's rooms whose boards the user may control because of it, while it is in progress. */
+export function roomsInCharge(session, user, now) {
+  if (sessionStatus(session, now) !== "in_progress") return [];
+  if (overseesSchool(user)) return session.roomIds;
+  if (!session.supervisorIds.includes(user.id)) return [];
+  const ownRoomId = dutyRoomId(session, user);
+  return ownRoomId ? [ownRoomId] : session.roomIds;
+}
 
 /** Of a supervisor's sessions in time order: today's, and the next one if today's are over. */
 export function pressingDuties(sessions, now, timeZone) {

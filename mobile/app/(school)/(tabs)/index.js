@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { PlusButton } from "../../../src/components/BigButton.js";
+import { AdminNotices } from "../../../src/components/exams/AdminNotices.js";
 import { EveryExam } from "../../../src/components/exams/EveryExam.js";
 import { ExamCalendar } from "../../../src/components/exams/ExamCalendar.js";
 import { Page } from "../../../src/components/Page.js";
@@ -15,6 +16,7 @@ export default function ExamsTab() {
   const { say } = useWording();
   const router = useRouter();
   const mayWrite = useMay("sessions.write");
+  const isAdmin = useMay("school.write");
   const today = useToday();
   const { view = "month", date = today } = useLocalSearchParams();
 
@@ -22,12 +24,15 @@ export default function ExamsTab() {
   const add = mayWrite
     ? () => router.push(isList ? "/exams/new" : `/sessions/new?date=${date}`)
     : undefined;
-  const views = (
-    <Segments
-      choices={VIEWS.map((value) => ({ value, label: say(`exams.views.${value}`) }))}
-      value={view}
-      onChange={(chosen) => router.setParams({ view: chosen })}
-    />
+  const header = (
+    <>
+      {isAdmin && <AdminNotices />}
+      <Segments
+        choices={VIEWS.map((value) => ({ value, label: say(`exams.views.${value}`) }))}
+        value={view}
+        onChange={(chosen) => router.setParams({ view: chosen })}
+      />
+    </>
   );
 
   return (
@@ -44,10 +49,10 @@ export default function ExamsTab() {
       }
     >
       {isList ? (
-        <EveryExam header={views} onCreate={add} />
+        <EveryExam header={header} onCreate={add} />
       ) : (
         <ExamCalendar
-          header={views}
+          header={header}
           view={view}
           date={date}
           onDateChange={(chosen) => router.setParams({ date: chosen })}

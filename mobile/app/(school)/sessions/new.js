@@ -1,11 +1,12 @@
-import { dateAfter, instantAt } from "@chalkbell/shared/time.js";
+import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { SessionEditor } from "../../../src/components/exams/SessionEditor.js";
 import { LoadedPage } from "../../../src/components/LoadedPage.js";
-import { useToday } from "../../../src/hooks/clock.js";
 import { useExamList, useMakeUpDraft } from "../../../src/hooks/exams.js";
 import { useSignedIn } from "../../../src/hooks/runtime.js";
 import { useWording } from "../../../src/hooks/wording.js";
+import { suggestedStart } from "../../../src/services/calendar.js";
 
 const BLANK = {
   durationMin: 40,
@@ -20,7 +21,8 @@ const BLANK = {
 export default function NewSessionScreen() {
   const { timeZone } = useSignedIn().institution;
   const { say } = useWording();
-  const tomorrow = dateAfter(useToday(), 1);
+  const [openedAt] = useState(() => new Date());
+  const tomorrow = dateAfter(dateIn(openedAt, timeZone), 1);
   const { date = tomorrow, examId = null, makeUpFor } = useLocalSearchParams();
   const examsRead = useExamList();
   const makeUpRead = useMakeUpDraft(makeUpFor);
@@ -33,7 +35,7 @@ export default function NewSessionScreen() {
   const draft = (exams, makeUp) => ({
     ...BLANK,
     examId,
-    start: instantAt(date, "09:00", timeZone),
+    start: suggestedStart(date, openedAt, timeZone),
     classIds: exams.find((exam) => exam.id === examId)?.classIds ?? [],
     ...makeUp,
   });

@@ -9,6 +9,7 @@ import { Loaded } from "../Loaded.js";
 import { CardList } from "../Scroller.js";
 import { SearchEntry } from "../SearchEntry.js";
 import { Vacancy } from "../Vacancy.js";
+import { RoundButton } from "./RoundButton.js";
 
 export function EveryExam({ onCreate, header }) {
   const { say } = useWording();
@@ -23,16 +24,17 @@ export function EveryExam({ onCreate, header }) {
       say("common.classCount", { count: exam.classIds.length }),
     ].join(" · ");
 
-  const empty = search ? (
-    <Vacancy icon="search" title={say("common.noMatches")} />
-  ) : (
-    <Vacancy
-      kind="exams"
-      icon="document-text"
-      title={say("exams.noneYet")}
-      action={onCreate && { label: say("exams.createOne"), icon: "add", onPress: onCreate }}
-    />
-  );
+  const empty =
+    exams.data?.length > 0 ? (
+      <Vacancy icon="search" title={say("common.noMatches")} />
+    ) : (
+      <Vacancy
+        kind="exams"
+        icon="document-text"
+        title={say("exams.noneYet")}
+        action={onCreate && { label: say("exams.createOne"), icon: "add", onPress: onCreate }}
+      />
+    );
 
   return (
     <CardList
@@ -40,7 +42,8 @@ export function EveryExam({ onCreate, header }) {
       header={
         <>
           {header}
-          <SearchEntry value={search} onChange={setSearch} />
+          {onCreate && <RoundButton />}
+          {exams.data?.length > 0 && <SearchEntry value={search} onChange={setSearch} />}
         </>
       }
       empty={<Loaded reads={[exams]}>{() => empty}</Loaded>}

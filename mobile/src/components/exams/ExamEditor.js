@@ -17,6 +17,7 @@ export function ExamTitleAndSubjects() {
       <ChoiceEntry
         name="subjectIds"
         label={say("common.subjects")}
+        placeholder={say("exams.optional")}
         choices={asChoices(subjects.data)}
         empty={<NoChoicesYet read={subjects} />}
       />

@@ -1,5 +1,6 @@
 import { useFormContext, useWatch } from "react-hook-form";
-import { asChoices, useClassList, useRoomList, useStaffList } from "../../hooks/school.js";
+import { useClassList } from "../../hooks/school.js";
+import { useRoomChoices, useStaffChoices } from "../../hooks/session-choices.js";
 import { useObstacleFinder } from "../../hooks/session-editor.js";
 import { useWording } from "../../hooks/wording.js";
 import { fittingDuties } from "../../services/duties.js";
@@ -9,21 +10,21 @@ import { NoChoicesYet } from "../NoChoicesYet.js";
 import { DutyFields } from "./DutyFields.js";
 
 /** A picker that marks each record with whatever is in its way, and warns of those chosen. */
-function BookingEntry({ name, read, records = read.data, describe, findObstacle, ...entry }) {
+function BookingEntry({ name, read, choices, findObstacle, ...entry }) {
   const { say } = useWording();
   const chosen = useWatch({ name });
 
-  const choices = asChoices(records).map((choice, index) => {
+  const marked = choices.map((choice) => {
     const obstacle = findObstacle(choice.value);
     return {
       ...choice,
       obstacle,
-      detail: [describe?.(records[index]), obstacle?.reason].filter(Boolean).join(" · "),
+      detail: [choice.detail, obstacle?.reason].filter(Boolean).join(" · "),
       tag: obstacle?.isClash && { kind: "bad", icon: "time", label: say("exams.busy") },
       isDiscouraged: obstacle?.isClash,
     };
   });
-  const troubled = choices.filter((choice) => choice.obstacle && chosen.includes(choice.value));
+  const troubled = marked.filter((choice) => choice.obstacle && chosen.includes(choice.value));
   const busy = troubled.filter(({ obstacle }) => obstacle.isClash).map(({ label }) => label);
   const notes = troubled
     .filter(({ obstacle }) => !obstacle.isClash)
@@ -33,7 +34,7 @@ function BookingEntry({ name, read, records = read.data, describe, findObstacle,
     <>
       <ChoiceEntry
         name={name}
-        choices={choices}
+        choices={marked}
         warning={busy.length > 0 ? say("exams.busyThen", { names: busy.join(", ") }) : undefined}
         empty={<NoChoicesYet read={read} />}
         {...entry}
@@ -49,13 +50,22 @@ function BookingEntry({ name, read, records = read.data, describe, findObstacle,
 export function SessionBookingFields({ exam, seatSummary }) {
   const { say } = useWording();
   const { getValues, setValue } = useFormContext();
-  const [id, start, durationMin, classIds] = useWatch({
-    name: ["id", "start", "durationMin", "classIds"],
+  const [id, start, durationMin, classIds, supervisorIds, markerIds] = useWatch({
+    name: ["id", "start", "durationMin", "classIds", "supervisorIds", "markerIds"],
   });
   const findObstacle = useObstacleFinder({ id, start, durationMin, classIds });
   const classes = useClassList();
-  const rooms = useRoomList();
-  const staff = useStaffList();
+  const rooms = useRoomChoices();
+  const supervisors = useStaffChoices(supervisorIds);
+  const markers = useStaffChoices(markerIds);
+
+  const classChoices = (classes.data ?? [])
+    .filter((classGroup) => !exam || exam.classIds.includes(classGroup.id))
+    .map((classGroup) => ({
+      value: classGroup.id,
+      label: classGroup.name,
+      detail: say("common.studentCount", { count: classGroup.studentIds.length }),
+    }));
 
   const dropLostDuties = () =>
     setValue("duties", fittingDuties(getValues()), { shouldDirty: true });
@@ -66,19 +76,13 @@ export function SessionBookingFields({ exam, seatSummary }) {
         name="classIds"
         label={say("common.classes")}
         read={classes}
-        records={classes.data?.filter(
-          (classGroup) => !exam || exam.classIds.includes(classGroup.id),
-        )}
-        describe={(classGroup) =>
-          say("common.studentCount", { count: classGroup.studentIds.length })
-        }
+        choices={classChoices}
         findObstacle={findObstacle}
       />
       <BookingEntry
         name="roomIds"
         label={say("common.rooms")}
-        read={rooms}
-        describe={(room) => say("common.seatCount", { count: room.capacity })}
+        {...rooms}
         findObstacle={findObstacle}
         note={seatSummary}
         onChange={dropLostDuties}
@@ -86,7 +90,8 @@ export function SessionBookingFields({ exam, seatSummary }) {
       <BookingEntry
         name="supervisorIds"
         label={say("exams.supervisors")}
-        read={staff}
+        placeholder={say("exams.optional")}
+        {...supervisors}
         findObstacle={findObstacle}
         onChange={dropLostDuties}
       />
@@ -95,8 +100,9 @@ export function SessionBookingFields({ exam, seatSummary }) {
         name="markerIds"
         label={say("exams.markers")}
         hint={say("exams.markersHint")}
-        choices={asChoices(staff.data)}
-        empty={<NoChoicesYet read={staff} />}
+        placeholder={say("exams.optional")}
+        choices={markers.choices}
+        empty={<NoChoicesYet read={markers.read} />}
       />
     </>
   );

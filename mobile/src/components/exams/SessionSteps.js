@@ -3,6 +3,8 @@ import { hasStarted } from "@chalkbell/shared/sessions.js";
 import { useRouter } from "expo-router";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
+import { roomsInCharge } from "../../services/duties.js";
+import { resultsHref, scanHref } from "../../services/result-links.js";
 import { RecordCard } from "../Cards.js";
 import { GroupHeading } from "../Type.js";
 import { SeatingTag } from "./SessionTags.js";
@@ -15,6 +17,8 @@ export function SessionSteps({ session, now }) {
   const router = useRouter();
   const { id, examId } = session;
   const isUnderWay = hasStarted(session, now);
+  const roomIds = roomsInCharge(session, user, now);
+  const target = { examId, sessionId: id };
 
   const preparing = (
     <>
@@ -38,8 +42,9 @@ export function SessionSteps({ session, now }) {
         links={{
           register: `/sessions/${id}/register`,
           boards: "/devices",
-          scan: isUnderWay && `/exams/${examId}/scan?sessionId=${id}`,
-          results: isUnderWay && `/exams/${examId}/results?sessionId=${id}`,
+          message: roomIds.length > 0 && `/message?roomIds=${roomIds.join(",")}`,
+          scan: isUnderWay && scanHref(target),
+          results: isUnderWay && resultsHref(target),
           report: isUnderWay && `/reports?examId=${examId}`,
           absent: isUnderWay && overseesSchool(user) && `/sessions/${id}/absent`,
         }}

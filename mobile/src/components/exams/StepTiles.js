@@ -13,6 +13,7 @@ const LOOKS = {
   register: { kind: "brand", icon: "checkbox" },
   absent: { kind: "brand", icon: "person-remove" },
   boards: { kind: "devices", icon: "tv", isTab: true },
+  message: { kind: "messages", icon: "megaphone" },
   scan: { kind: "exams", icon: "scan" },
   results: { kind: "exams", icon: "list" },
   report: { kind: "reports", icon: "stats-chart", isTab: true },

@@ -11,6 +11,7 @@ import { kinds } from "../../theme/index.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { WriteProblem } from "../Callout.js";
+import { TheirsOrMine } from "../exams/TheirsOrMine.js";
 import { Page } from "../Page.js";
 import { Type } from "../Type.js";
 import { CountPanel } from "./CountPanel.js";
@@ -18,7 +19,6 @@ import { KeyMenu } from "./KeyMenu.js";
 import { EditableRow } from "./KeyRows.js";
 import { KeyStart, KeyTools } from "./KeyTools.js";
 import { KeyTotal } from "./KeyTotal.js";
-import { NewerKey } from "./NewerKey.js";
 import { PaperPills } from "./PaperPills.js";
 import { PastePanel } from "./PastePanel.js";
 import { QuestionList } from "./QuestionList.js";
@@ -76,9 +76,15 @@ export function KeyEditor({ exam, keys, start, ...header }) {
 
   const footer = hasQuestions && (
     <>
-      {/* NewerKey explains a newer version, and offers the way on. */}
+      {/* TheirsOrMine explains a newer version, and offers the way on. */}
       {saving.error?.code !== "stale_version" && <WriteProblem problem={saving.error} />}
-      {draft.isOvertaken && !saving.isPending && <NewerKey draft={draft} />}
+      {draft.isOvertaken && !saving.isPending && (
+        <TheirsOrMine
+          title={say("keys.newer.title")}
+          message={say("keys.newer.message")}
+          draft={draft}
+        />
+      )}
       {showsUnanswered && unanswered.length > 0 && (
         <Type variant="label" color={kinds.bad.solid} numberOfLines={3} aria-live="polite">
           {say("keys.unanswered", { count: unanswered.length, numbers: numberRuns(unanswered) })}

@@ -2,28 +2,20 @@ import { isOverCapacity } from "@chalkbell/shared/seating.js";
 import { useWording } from "../../hooks/wording.js";
 import { Across, EqualColumns, Grow } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { Callout } from "../Callout.js";
+import { TheirsOrMine } from "../exams/TheirsOrMine.js";
 import { GlyphButton } from "../Tappable.js";
-
-function WhosePlan({ draft }) {
-  const { say } = useWording();
-  return (
-    <Callout
-      kind="warning"
-      title={say("seating.overtaken")}
-      message={say("seating.overtakenAdvice")}
-    >
-      <EqualColumns>
-        <BigButton tone="plain" label={say("seating.takeTheirs")} onPress={draft.takeTheirs} />
-        <BigButton tone="plain" label={say("seating.keepMine")} onPress={draft.keepMine} />
-      </EqualColumns>
-    </Callout>
-  );
-}
 
 export function PlanButtons({ draft }) {
   const { say } = useWording();
-  if (draft.isOvertaken) return <WhosePlan draft={draft} />;
+  if (draft.isOvertaken) {
+    return (
+      <TheirsOrMine
+        title={say("seating.overtaken")}
+        message={say("seating.overtakenAdvice")}
+        draft={draft}
+      />
+    );
+  }
 
   // Saving a plan unchanged says that someone has looked at what needed attention.
   const hasNews = draft.isChanged || draft.plan.status === "attention";
@@ -40,7 +32,7 @@ export function PlanButtons({ draft }) {
       <Grow>
         <EqualColumns>
           <BigButton
-            tone="plain"
+            tone={draft.plan.seats.length === 0 ? "main" : "plain"}
             icon="shuffle"
             label={say("seating.autoSeat")}
             isBusy={draft.proposing === "auto"}

@@ -32,7 +32,7 @@ export function SeatFace({ student, kind, icons = [], isChosen }) {
       <Type variant="label" color={figure} {...SEAT_TEXT}>
         {student.className}
       </Type>
-      <Type variant="small" color={palette.text} {...SEAT_TEXT}>
+      <Type variant="small" color={palette.text} {...SEAT_TEXT} numberOfLines={2}>
         {nameOnSeat(student.fullName)}
       </Type>
     </View>

@@ -42,13 +42,10 @@ export function SeatingPlan({ session, saved, ...header }) {
     const needsLook = toCheck.some((each) => each.id === id);
     return {
       id,
+      name,
       label: `${name} · ${used}/${total}`,
       icon: needsLook ? "warning" : undefined,
-      "aria-label": say(needsLook ? "seating.roomToCheck" : "seating.roomUse", {
-        name,
-        used,
-        total,
-      }),
+      state: say(needsLook ? "seating.roomToCheck" : "seating.roomUse", { used, total }),
     };
   }
 

@@ -45,9 +45,9 @@ export function SessionRegister({ session, plan, start, ...header }) {
 
   const pillFor = (each) => ({
     id: each.id,
-    label: each.name,
+    name: each.name,
     icon: PROGRESS_ICONS[progressOf(each)],
-    "aria-label": `${each.name}, ${say(`seating.register.${progressOf(each)}`)}`,
+    state: say(`seating.register.${progressOf(each)}`),
   });
 
   const top = (

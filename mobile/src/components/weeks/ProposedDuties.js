@@ -1,5 +1,5 @@
 import { sortBy, sumBy, without } from "es-toolkit";
-import { useRoomList, useStaffList } from "../../hooks/school.js";
+import { useRoomChoices, useStaffChoices } from "../../hooks/session-choices.js";
 import { useObstacleFinder } from "../../hooks/session-editor.js";
 import { useWording } from "../../hooks/wording.js";
 import { dutyCounter, withDutyChanged } from "../../services/exam-week.js";
@@ -11,23 +11,15 @@ import { GroupHeading } from "../Type.js";
 /** Each room of a proposed session with its supervisor. Either can be swapped for one that is free. */
 export function ProposedDuties({ week, session, onChange }) {
   const { say } = useWording();
-  const { data: rooms = [] } = useRoomList();
-  const { data: staff = [] } = useStaffList();
+  const rooms = useRoomChoices();
+  const staff = useStaffChoices(session.supervisorIds);
   const findObstacle = useObstacleFinder(session, without(week.sessions, session));
   const dutiesOf = dutyCounter(week.sessions);
 
-  const roomChoices = rooms.map(({ id, name, capacity }) => ({
-    value: id,
-    label: name,
-    detail: say("common.seatCount", { count: capacity }),
-  }));
-  const staffChoices = sortBy(
-    staff.filter((user) => user.active),
-    [(user) => dutiesOf(user.id)],
-  ).map(({ id, displayName }) => ({
-    value: id,
-    label: displayName,
-    detail: say("weeks.dutyCount", { count: dutiesOf(id) }),
+  const ownRooms = (rooms.read.data ?? []).filter(({ id }) => session.roomIds.includes(id));
+  const staffChoices = sortBy(staff.choices, [({ value }) => dutiesOf(value)]).map((choice) => ({
+    ...choice,
+    detail: say("weeks.dutyCount", { count: dutiesOf(choice.value) }),
   }));
 
   const isTaken = (id) =>
@@ -44,7 +36,7 @@ export function ProposedDuties({ week, session, onChange }) {
     <>
       <GroupHeading>{say("weeks.roomsAndSupervisors")}</GroupHeading>
       <SeatsForStudents
-        seats={sumBy(rooms, (room) => (session.roomIds.includes(room.id) ? room.capacity : 0))}
+        seats={sumBy(ownRooms, (room) => room.capacity)}
         students={session.studentCount}
       />
       {session.duties.map(({ roomId, supervisorId }, index) => (
@@ -52,7 +44,7 @@ export function ProposedDuties({ week, session, onChange }) {
           <ChoicePill
             isRequired
             label={say("common.room")}
-            choices={onOffer(roomChoices, roomId)}
+            choices={onOffer(rooms.choices, roomId)}
             value={roomId}
             onChange={(id) => onChange(withDutyChanged(session, index, { roomId: id }))}
           />

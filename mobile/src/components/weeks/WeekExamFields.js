@@ -4,6 +4,7 @@ import { useExamList } from "../../hooks/exams.js";
 import { useWording } from "../../hooks/wording.js";
 import { BigButton } from "../BigButton.js";
 import { EdgeCard } from "../Cards.js";
+import { RoundButton } from "../exams/RoundButton.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { NumberEntry } from "../fields/TextEntry.js";
 import { NoChoicesYet } from "../NoChoicesYet.js";
@@ -35,6 +36,7 @@ export function WeekExamFields() {
         choices={choices}
         empty={<NoChoicesYet read={read} message={say("weeks.createExamsFirst")} />}
       />
+      {chosen.length === 0 && <RoundButton />}
       <NumberEntry name="durationMin" label={say("exams.duration")} />
       {!showsEach && chosen.length > 1 && (
         <BigButton

@@ -1,4 +1,5 @@
-import { useRoomList, useStaffList } from "../../hooks/school.js";
+import { useWatch } from "react-hook-form";
+import { useRoomChoices, useStaffChoices } from "../../hooks/session-choices.js";
 import { useWording } from "../../hooks/wording.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { SwitchEntry } from "../fields/SwitchEntry.js";
@@ -6,36 +7,22 @@ import { NoChoicesYet } from "../NoChoicesYet.js";
 
 export function WeekStaffingFields() {
   const { say } = useWording();
-  const rooms = useRoomList();
-  const staff = useStaffList();
-
-  const roomChoices = (rooms.data ?? []).map((room) => ({
-    value: room.id,
-    label: room.name,
-    detail: say("common.seatCount", { count: room.capacity }),
-  }));
-  const staffChoices = (staff.data ?? [])
-    .filter((user) => user.active)
-    .map((user) => ({
-      value: user.id,
-      label: user.displayName,
-      detail: say(`common.roles.${user.role}`),
-      isDiscouraged: user.role !== "teacher",
-    }));
+  const rooms = useRoomChoices();
+  const staff = useStaffChoices(useWatch({ name: "supervisorIds" }));
 
   return (
     <>
       <ChoiceEntry
         name="roomIds"
         label={say("common.rooms")}
-        choices={roomChoices}
-        empty={<NoChoicesYet read={rooms} />}
+        choices={rooms.choices}
+        empty={<NoChoicesYet read={rooms.read} />}
       />
       <ChoiceEntry
         name="supervisorIds"
         label={say("exams.supervisors")}
-        choices={staffChoices}
-        empty={<NoChoicesYet read={staff} />}
+        choices={staff.choices}
+        empty={<NoChoicesYet read={staff.read} />}
       />
       <SwitchEntry name="examMode" label={say("exams.examMode")} hint={say("exams.examModeHint")} />
     </>
