@@ -16,21 +16,28 @@ const pickedFolder = () => new Directory(Paths.cache, "DocumentPicker");
 
 function fileToShare(name) {
   sharedFolder().create({ idempotent: true });
-  return new File(sharedFolder(), name.replace(/[^\p{L}\p{N}.]+/gu, "-").slice(-100));
+  const file = new File(sharedFolder(), name.replace(/[^\p{L}\p{N}.]+/gu, "-").slice(-100));
+  file.create({ overwrite: true });
+  return file;
+}
+
+function deleteIfThere(fileOrFolder) {
+  if (fileOrFolder.exists) fileOrFolder.delete();
 }
 
 export const documents = {
   async sharePdf({ html, name }) {
-    const { uri } = await printToFileAsync({ html, ...A4 });
+    // Expo Go on Android prints into a folder that the app may not read, so the file cannot be moved.
+    const { uri, base64 } = await printToFileAsync({ html, base64: true, ...A4 });
+    deleteIfThere(new File(uri));
     const file = fileToShare(`${name}.pdf`);
-    await new File(uri).move(file, { overwrite: true });
+    file.write(base64, { encoding: "base64" });
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 
   /** `bytes` is a Uint8Array, and `name` has its extension. */
   async shareFile({ bytes, name, mimeType }) {
     const file = fileToShare(name);
-    file.create({ overwrite: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
@@ -46,8 +53,7 @@ export const documents = {
 
   /** Shared and picked files hold names, marks and passwords, so they go at sign-out. */
   forgetShared() {
-    for (const folder of [sharedFolder(), pickedFolder()]) {
-      if (folder.exists) folder.delete();
-    }
+    deleteIfThere(sharedFolder());
+    deleteIfThere(pickedFolder());
   },
 };

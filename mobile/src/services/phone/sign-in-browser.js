@@ -21,7 +21,9 @@ export const signInBrowser = {
 
   /** Every link that opens the app, including the one that launched it. */
   onLink(listener) {
-    Linking.getInitialURL().then((url) => url && listener(url));
+    // getInitialURL misses a link that brings back an app which Android had killed.
+    const launchLink = Linking.getLinkingURL();
+    if (launchLink) listener(launchLink);
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },
