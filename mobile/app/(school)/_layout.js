@@ -2,9 +2,9 @@ import { may } from "@chalkbell/shared/roles.js";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { useMemo } from "react";
-import { Portal } from "react-native-paper";
 import { useStore } from "zustand";
 import { ScreenCrashPage } from "../../src/components/CrashPage.js";
+import { PanelHost } from "../../src/components/PanelHost.js";
 import { SignedInContext, useRuntime } from "../../src/hooks/runtime.js";
 
 // A screen opened by a link still has the tabs to go back to.
@@ -18,7 +18,7 @@ export default function SignedInLayout() {
   return (
     <SignedInContext value={signedIn}>
       <QueryClientProvider client={workspace.queryClient}>
-        <Portal.Host>
+        <PanelHost>
           <Stack
             unstable_screenErrorBoundary={ScreenCrashPage}
             screenOptions={{ headerShown: false }}
@@ -28,7 +28,7 @@ export default function SignedInLayout() {
               <Stack.Screen name="manage" />
             </Stack.Protected>
           </Stack>
-        </Portal.Host>
+        </PanelHost>
       </QueryClientProvider>
     </SignedInContext>
   );

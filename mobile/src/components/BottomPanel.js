@@ -10,9 +10,11 @@ import {
 import { Portal } from "react-native-paper";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePanelLayer } from "../hooks/panels.js";
 import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
 import { Across, Grow } from "./Across.js";
+import { Coverable } from "./Coverable.js";
 import { GlyphButton } from "./Tappable.js";
 import { Type } from "./Type.js";
 
@@ -24,6 +26,7 @@ import { Type } from "./Type.js";
 export function BottomPanel({ title, isTall, onClose, children }) {
   const { say } = useWording();
   const { top, bottom } = useSafeAreaInsets();
+  const { isCovered } = usePanelLayer();
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -40,29 +43,30 @@ export function BottomPanel({ title, isTall, onClose, children }) {
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + 40 }]}
-        aria-modal
-        role="dialog"
-        onAccessibilityEscape={onClose}
-      >
-        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Animated.View
-          entering={FadeInDown.duration(160)}
-          style={[styles.panel, isTall && styles.tall, { paddingBottom: bottom + 12 }]}
+      <Coverable isCovered={isCovered}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: top + 40 }]}
+          role="dialog"
+          onAccessibilityEscape={onClose}
         >
-          <Across>
-            <Grow>
-              <Type variant="title" role="heading" numberOfLines={2}>
-                {title}
-              </Type>
-            </Grow>
-            <GlyphButton icon="close" label={say("common.close")} onPress={onClose} />
-          </Across>
-          {children}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Animated.View
+            entering={FadeInDown.duration(160)}
+            style={[styles.panel, isTall && styles.tall, { paddingBottom: bottom + 12 }]}
+          >
+            <Across>
+              <Grow>
+                <Type variant="title" role="heading" numberOfLines={2}>
+                  {title}
+                </Type>
+              </Grow>
+              <GlyphButton icon="close" label={say("common.close")} onPress={onClose} />
+            </Across>
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Portal>
   );
 }

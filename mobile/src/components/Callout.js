@@ -43,6 +43,19 @@ export function Callout({
   );
 }
 
+/** One line in a footer on why its button did nothing. It is read out when it appears. */
+export function ProblemLine({ text }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  return (
+    <Type variant="label" color={kinds.bad.solid} numberOfLines={3}>
+      {text}
+    </Type>
+  );
+}
+
 /** Why a write failed, or nothing if it did not. */
 export function WriteProblem({ problem }) {
   const { say, explain } = useWording();

@@ -4,11 +4,10 @@ import { useGoBack, useLeaveGuard } from "../hooks/leaving.js";
 import { useWording } from "../hooks/wording.js";
 import { kinds } from "../theme/index.js";
 import { BigButton } from "./BigButton.js";
-import { WriteProblem } from "./Callout.js";
+import { ProblemLine, WriteProblem } from "./Callout.js";
 import { Page } from "./Page.js";
 import { Scroller } from "./Scroller.js";
 import { GlyphButton } from "./Tappable.js";
-import { Type } from "./Type.js";
 
 /**
  * A form screen. `form` is from useSchemaForm and `save` is a mutation, which gets the form's
@@ -65,11 +64,7 @@ export function EditorPage({
     <>
       <WriteProblem problem={save.error} />
       {summary}
-      {Object.keys(errors).length > 0 && (
-        <Type variant="label" color={kinds.bad.solid} aria-live="polite">
-          {say("common.checkFields")}
-        </Type>
-      )}
+      {Object.keys(errors).length > 0 && <ProblemLine text={say("common.checkFields")} />}
       <BigButton
         icon={saveIcon}
         label={saveLabel ?? say("common.save")}

@@ -1,11 +1,12 @@
 import { useMemo, useState } from "react";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Snackbar } from "react-native-paper";
 import { FeedbackContext } from "../hooks/feedback.js";
 import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
 import { EqualColumns } from "./Across.js";
 import { BigButton } from "./BigButton.js";
+import { Coverable } from "./Coverable.js";
 import { Type } from "./Type.js";
 
 const NOTE_MS = 3000;
@@ -53,7 +54,12 @@ export function FeedbackHost({ children }) {
       problem.code === "unreachable"
         ? confirm({ title: explain(problem), message: say("common.connectAndRetry") })
         : confirm({ title: say("common.notDone"), message: explain(problem) });
-    return { confirm, showProblem, notify: setNote };
+    function notify(text) {
+      setNote(text);
+      // The Snackbar is a live region, which only Android reads out.
+      if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+    }
+    return { confirm, showProblem, notify };
   }, [say, explain]);
 
   function answer(isAgreed) {
@@ -63,7 +69,7 @@ export function FeedbackHost({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <Coverable isCovered={Boolean(question)}>{children}</Coverable>
       {note && (
         <Snackbar
           key={note}

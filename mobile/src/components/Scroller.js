@@ -57,6 +57,8 @@ export function CardList({
       ListEmptyComponent={empty}
       ListFooterComponent={paged?.isFetchingNextPage ? <ActivityIndicator /> : null}
       onEndReached={fetchMore}
+      // Android would detach a field that the keyboard pushes out of view, and so close the keyboard.
+      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh()}

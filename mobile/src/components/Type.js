@@ -8,6 +8,8 @@ export function Type({ variant = "body", color, centered, style, ...props }) {
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      // Unlike View, a phone's Text ignores aria-live.
+      accessibilityLiveRegion={props["aria-live"]}
       style={[typeScale[variant], color && { color }, centered && { textAlign: "center" }, style]}
       {...props}
     />

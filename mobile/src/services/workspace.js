@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { watchBacklog } from "./backlog.js";
 import { createAheadFetcher } from "./fetch-ahead.js";
@@ -43,14 +44,16 @@ export async function openWorkspace({ phone, server, api, profile, reloadProfile
   }
 
   const stopWatchingServer = server.onReconnect(catchUp);
-  const foreground = AppState.addEventListener(
-    "change",
-    (state) => state === "active" && catchUp(),
-  );
+  const foreground = AppState.addEventListener("change", (state) => {
+    if (state === "active") catchUp();
+    // React Query polls only while focused, and cannot tell that by itself on a phone.
+    focusManager.setFocused(state === "active");
+  });
 
   function close() {
     stopWatchingServer();
     foreground.remove();
+    focusManager.setFocused(undefined);
     ahead.close();
     outbox.close();
     photoQueue.close();

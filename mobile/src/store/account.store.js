@@ -64,7 +64,11 @@ export function createAccountStore({ phone, server }) {
     start() {
       // A keychain that cannot be read must lead to sign-in, not to an endless splash screen.
       resume().catch(leave);
-      return () => store.getState().workspace?.close();
+      return () => {
+        store.getState().workspace?.close();
+        // Android can mount the app again with this same store, as after a change of font size.
+        store.setState({ isLoaded: false });
+      };
     },
 
     async enter(tokens) {

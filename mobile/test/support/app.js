@@ -9,11 +9,16 @@ export { screen };
 
 const routes = getMockContext(path.join(__dirname, "../../app"));
 
-/** Starts the whole app on this phone. To kill it, call `screen.unmount()`. */
-export async function launch(phone) {
-  const Chalkbell = createChalkbell({ routes, phone });
+export async function mount(Chalkbell) {
   render(<Chalkbell />);
   await screen.findAllByRole(/heading|button/);
+}
+
+/** Starts the whole app on this phone, and gives its root. To kill it, call `screen.unmount()`. */
+export async function launch(phone) {
+  const Chalkbell = createChalkbell({ routes, phone });
+  await mount(Chalkbell);
+  return Chalkbell;
 }
 
 export const goTo = (href) => act(async () => router.push(href));

@@ -16,6 +16,8 @@ export function TextBox({ label, error, hint, multiline, ...props }) {
         accessibilityLabel={label}
         error={Boolean(error)}
         multiline={multiline}
+        // iOS brings a field of several lines above the keyboard only if it does not scroll itself.
+        scrollEnabled={!multiline}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={palette.faintText}
         style={[styles.input, !multiline && styles.oneLine]}
@@ -58,6 +60,8 @@ export function NumberBox({ value, onChange, hasDecimals, ...props }) {
   return (
     <TextBox
       inputMode={hasDecimals ? "decimal" : "numeric"}
+      // An iPhone's number pad has no key that closes it, unless one is asked for.
+      returnKeyType="done"
       selectTextOnFocus
       value={Object.is(toNumber(typed), value) ? typed : formatted}
       onChangeText={type}
