@@ -8,9 +8,10 @@ import { RingGauge } from "./rings.js";
 
 const FAINTEST_RING = 0.03 * BLACK;
 const SHARE_OF_USUAL_INK = 0.3;
+// How far a partly hidden block may lie from where its neighbours suggest.
 const MAX_SURPRISE = 0.75 * RADIUS;
 
-/** The shift that the nearest anchors suggest for this place. */
+/** The shift that anchors (corner marks and blocks already fitted) suggest, the nearest most. */
 function expectedShift(anchors, place) {
   const weightOf = (anchor) => distanceBetween(anchor.place, place) ** -4;
   const average = (axis) =>
@@ -18,8 +19,11 @@ function expectedShift(anchors, place) {
   return { x: average("x"), y: average("y") };
 }
 
-/** The rows at their fitted places, each with how crisp its block is and whether it shows whole. */
-function inspect(grid, rings, rows, fitted) {
+/**
+ * The rows at their fitted places, each with whether all its rings show, and its block's
+ * `crispness`: how much darker an empty ring is than its centre, which falls with blur.
+ */
+function checkRings(grid, rings, rows, fitted) {
   const hollow = fitted.map(grid.indexOf).filter((at) => rings.hollowness(at) > FAINTEST_RING);
   const crispness = median([0, ...hollow.map((at) => rings.hollowness(at))]) / BLACK;
   const leastInk = SHARE_OF_USUAL_INK * median(hollow.map((at) => rings.ink(at)));
@@ -28,13 +32,7 @@ function inspect(grid, rings, rows, fitted) {
   const remaining = [...fitted];
   return rows.map((row) => {
     const bubbles = remaining.splice(0, row.bubbles.length);
-    return {
-      no: row.no,
-      choices: row.choices,
-      bubbles,
-      crispness,
-      isHidden: !bubbles.every(shows),
-    };
+    return { ...row, bubbles, crispness, isHidden: !bubbles.every(shows) };
   });
 }
 
@@ -64,7 +62,7 @@ export function alignRows(grid, frame) {
 
     const expected = expectedShift(anchors, block.place);
     const fitted = fitBlock(grid, rings, block.bubbles, expected);
-    const rows = inspect(grid, rings, block.rows, fitted);
+    const rows = checkRings(grid, rings, block.rows, fitted);
     const found = centreOf(fitted);
     const shift = { x: found.x - block.place.x, y: found.y - block.place.y };
 

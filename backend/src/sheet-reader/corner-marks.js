@@ -69,6 +69,7 @@ function inkAlong(photo, { x, y, radius }, ray) {
   return { ray, start, end };
 }
 
+/** A better centre and radius, the `hole` as a share of that, and how far from round it is. */
 function traceRing(photo, place) {
   const spans = RAYS.map((ray) => inkAlong(photo, place, ray));
   const radius = median(spans.map((span) => span.end));

@@ -19,6 +19,7 @@ export function soften(values, width) {
   return result;
 }
 
+/** The image at a third of its size, each value the sum of three by three pixels. */
 function sumsOfNine({ pixels, width }, smallWidth, smallHeight) {
   const sums = new Int16Array(smallWidth * smallHeight);
   for (let y = 0; y < 3 * smallHeight; y += 1) {
@@ -36,6 +37,7 @@ const larger = (a, b) => a - ((a - b) & ((a - b) >> 31));
 
 /** Raises each value to the largest in the square of nine by nine round it. */
 function spreadLargest(values, width) {
+  // Steps of 1 and then 3 reach four values to each side: first across, and then down.
   for (const stride of [1, 3, width, 3 * width]) {
     const before = values.slice();
     const end = values.length - stride;

@@ -3,6 +3,7 @@ import { distanceBetween, pixelsWithin } from "./geometry.js";
 // Under half the distance between rows, so that the search cannot settle on the next one.
 // Every other pixel is enough, since bending takes up the rest.
 const BLOCK_SHIFTS = pixelsWithin(7.7).filter(({ x, y }) => (x + y) % 2 === 0);
+// How many pixels away a bubble then looks for its own ring.
 const REACH = 2;
 
 // Keeps a block of one or two rows from being stretched on little evidence.
@@ -10,6 +11,7 @@ const STIFFNESS = 20;
 
 const moved = (point, shift) => ({ x: point.x + shift.x, y: point.y + shift.y });
 
+/** Moves the block, unbent, to where the most of its bubbles lie in hollow rings. */
 function slide(grid, rings, bubbles) {
   const centres = grid.offsetsOf(bubbles);
   let best = { shift: { x: 0, y: 0 }, total: 0 };

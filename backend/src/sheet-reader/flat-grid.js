@@ -11,6 +11,9 @@ const MARGIN_IN_RADII = 5.5;
 /**
  * The part of the photo that holds the bubbles, straightened and evenly lit, with the layout's
  * rows of bubbles where they would be on a page that lay quite flat.
+ *
+ * Each pixel has its `brightness` in the photo (0 to 255), the brightness that bare `paper` would
+ * have there, and its `darkness` against that paper (0 to BLACK).
  */
 export function flattenGrid({ photo, corners, layout }) {
   const rows = layout.rows.filter((row) => row.bubbles.length > 0);

@@ -1,40 +1,12 @@
 import { clamp, median } from "es-toolkit";
+import { CERTAIN_MARK, DARKEST_ERASURE, LIKELY_MARK, TRACE } from "./strength.js";
 
-// Strengths, as measure-marks.js gives them.
-const TRACE = 0.09;
-export const LIKELY_MARK = 0.24;
-const LIGHTEST_HABIT = 0.3;
-const DARKEST_ERASURE = 0.33;
-const CERTAIN_MARK = 0.42;
+// However lightly a student presses, the bars fall no lower than these strengths.
+const LOWEST_BARS = { rival: 0.09, mark: 0.21, sure: 0.27 };
 
 const MARKS_FOR_A_HABIT = 5;
 const STRAY_RIM = 0.08;
-
-function judgeRow({ marks, isHidden, isGrainy }, usual) {
-  const [first, second] = marks.toSorted((a, b) => b.strength - a.strength);
-  const choicesFrom = (least) =>
-    marks.filter((mark) => mark.strength >= least).map((mark) => mark.choice);
-
-  // Beside a firm mark, a much lighter one is what an eraser left.
-  const marked = choicesFrom(clamp(first.strength / 2, LIKELY_MARK, DARKEST_ERASURE));
-  const answer = marked.length > 1 ? "*" : (marked[0] ?? "");
-  const doubt = (reason, seen = marked) => ({ answer, reason, seen });
-
-  if (isHidden) return doubt("covered");
-  if (marked.length > 1) return doubt("multiple");
-
-  if (first.strength < TRACE) {
-    if (marks.some((mark) => mark.isOnShadowEdge)) return doubt("covered");
-    const strays = marks.filter((mark) => mark.rim > STRAY_RIM).map((mark) => mark.choice);
-    return strays.length > 0 ? doubt("stray", strays) : { answer };
-  }
-  // A student who presses lightly throughout is not doubted on every row, but less counts as a rival.
-  const sureStrength = clamp(0.75 * usual, LIGHTEST_HABIT, CERTAIN_MARK);
-  const rival = clamp(Math.min(first.strength, usual) / (isGrainy ? 3 : 2), TRACE, LIKELY_MARK);
-  if (first.strength < sureStrength) return doubt("faint", choicesFrom(rival));
-  if (second.strength >= rival) return doubt("erasure", choicesFrom(rival));
-  return { answer };
-}
+const ROWS_TO_EACH_SIDE = 2;
 
 /** How firmly this student marks, where there are enough marks to tell. */
 function usualStrength(rows) {
@@ -44,10 +16,52 @@ function usualStrength(rows) {
   return strengths.length >= MARKS_FOR_A_HABIT ? median(strengths) : 1;
 }
 
+/**
+ * The strengths at which a bubble counts as a `mark`, is `sure` enough to pass unseen, or is a
+ * `rival` that puts the strongest in doubt. They follow the student's usual strength, so that one
+ * who presses lightly throughout is not doubted on every row.
+ */
+function barsFor({ isBlurred, isGrainy }, strongest, usual) {
+  const lightestMark = clamp(0.6 * usual, LOWEST_BARS.mark, LIKELY_MARK);
+  // Where a second tick could have lost its shape, the amount of ink is all there is to go by.
+  const toRival = isBlurred || isGrainy ? strongest.fill : strongest.strength;
+  return {
+    // Beside a firm mark, a much lighter one is what an eraser left.
+    mark: clamp(strongest.strength / 2, lightestMark, DARKEST_ERASURE),
+    sure: clamp(0.75 * usual, LOWEST_BARS.sure, CERTAIN_MARK),
+    rival: clamp(Math.min(toRival, usual) / 2, LOWEST_BARS.rival, LIKELY_MARK),
+  };
+}
+
+const choicesWhere = (marks, holds) => marks.filter(holds).map((mark) => mark.choice);
+
+function judgeRow(row, usual) {
+  const { marks, isHidden, isOnShadowEdge } = row;
+  const [strongest, next] = marks.toSorted((a, b) => b.strength - a.strength);
+  const bars = barsFor(row, strongest, usual);
+  const marked = choicesWhere(marks, (mark) => mark.strength >= bars.mark);
+  const answer = marked.length > 1 ? "*" : (marked[0] ?? "");
+  const doubt = (reason, seen) => ({ answer, reason, seen });
+
+  if (isHidden) return doubt("covered", marked);
+  if (marked.length > 1) return doubt("multiple", marked);
+
+  if (strongest.strength < TRACE) {
+    if (isOnShadowEdge) return doubt("covered", []);
+    const strays = choicesWhere(marks, (mark) => mark.rim > STRAY_RIM);
+    return strays.length > 0 ? doubt("stray", strays) : { answer };
+  }
+
+  const rivals = choicesWhere(marks, (mark) => mark === strongest || mark.strength >= bars.rival);
+  if (strongest.strength < bars.sure) return doubt("faint", rivals);
+  if (next.strength >= bars.rival) return doubt("erasure", rivals);
+  return { answer };
+}
+
 /** Whether the row's one mark lines up with something that lies over the rows next to it. */
 function continuesCover({ answer }, neighbours) {
   const reasons = neighbours.filter((row) => row.seen?.includes(answer)).map((row) => row.reason);
-  // A pen that lies along a column shows only as a run of second marks.
+  // A pale pen that lies along a column may show only as a run of second marks.
   return (
     reasons.includes("covered") || reasons.filter((reason) => reason === "multiple").length > 1
   );
@@ -58,7 +72,8 @@ export function judgeMarks(rows) {
   const usual = usualStrength(rows);
   const judged = rows.map((row) => ({ ...row, ...judgeRow(row, usual) }));
   return judged.map((row, index) => {
-    const neighbours = judged.slice(Math.max(0, index - 2), index + 3);
+    const first = Math.max(0, index - ROWS_TO_EACH_SIDE);
+    const neighbours = judged.slice(first, index + ROWS_TO_EACH_SIDE + 1);
     if (row.reason || !continuesCover(row, neighbours)) return row;
     return { ...row, reason: "covered", seen: [row.answer] };
   });

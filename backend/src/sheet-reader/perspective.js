@@ -44,6 +44,8 @@ export function brightnessAt({ pixels, width, height }, x, y) {
 
 // Perspective is as good as even over this many pixels.
 const RUN = 16;
+// Positions are whole numbers of 65,536ths of a pixel, so `>> 16` gives the pixel, and
+// `>> 8 & 255` how far into it, in 256ths.
 const UNIT = 1 << 16;
 
 /** As brightnessAt for each pixel of a run, but in fixed point, which is several times faster. */

@@ -7,6 +7,7 @@ import { boxAround, centreOf } from "./geometry.js";
 import { judgeMarks } from "./judge-marks.js";
 import { measureMarks } from "./measure-marks.js";
 import { perspectiveOf, straighten } from "./perspective.js";
+import { DARKEST_TICK } from "./strength.js";
 
 // Where the printed rings are fainter than this, a thin tick could vanish altogether.
 const LEAST_CRISPNESS = 0.07;
@@ -15,14 +16,16 @@ const CROP_PIXELS_PER_MM = 6;
 function refuseUnlessRingsShow(rows) {
   const showing = rows.filter((row) => !row.isHidden);
   if (showing.length < rows.length / 2) throw new Refusal("photo_rows_hidden");
-  if (medianBy(showing, (row) => row.crispness) < LEAST_CRISPNESS)
-    throw new Refusal("photo_blurred");
+  const crispness = medianBy(showing, (row) => row.crispness);
+  if (crispness < LEAST_CRISPNESS) throw new Refusal("photo_blurred");
 }
 
 /** Firm marks read well through grain, but a sheet of light ones needs a better photo. */
 function refuseIfLostInGrain(rows) {
-  const lost = rows.filter((row) => row.isGrainy && row.reason === "faint");
-  if (lost.length > Math.max(2, rows.length / 10)) throw new Refusal("photo_blurred");
+  const isLightlyMarked = ({ answer, reason, marks }) =>
+    (answer !== "" || reason === "faint") && marks.every((mark) => mark.fill < DARKEST_TICK);
+  const atRisk = rows.filter((row) => row.isGrainy && isLightlyMarked(row));
+  if (atRisk.length > Math.max(2, rows.length / 3)) throw new Refusal("photo_blurred");
 }
 
 /** The row's bubbles, each in the middle of an equal share of the width, as a data URI. */

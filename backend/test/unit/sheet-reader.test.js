@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { range } from "es-toolkit";
 import sharp from "sharp";
 import { beforeAll, describe, expect, test } from "vitest";
@@ -6,7 +7,13 @@ import { seededChance } from "../../../dev/sheet-photos/chance.js";
 import { photographSheet } from "../../../dev/sheet-photos/index.js";
 import { markedPage } from "../../../dev/sheet-photos/marked-page.js";
 import { specimenSheet } from "../../../dev/sheet-photos/specimen.js";
-import { CODE_SQUARE, CORNER_MARK, sheetLayout } from "../../src/print/answer-sheets/layout.js";
+import {
+  CODE_SQUARE,
+  CORNER_MARK,
+  NEWEST_LAYOUT_VERSION,
+  sheetLayout,
+} from "../../src/print/answer-sheets/layout.js";
+import { judgeMarks } from "../../src/sheet-reader/judge-marks.js";
 import locateSheet from "../../src/sheet-reader/locate-sheet.js";
 import readAnswers from "../../src/sheet-reader/read-answers.js";
 
@@ -33,6 +40,12 @@ const readScan = async (page) => read((await flatScan(page)).toBuffer(), page.sh
 const bubbleAt = (no, choice) =>
   SHORT.layout.rows[no - 1].bubbles.find((bubble) => bubble.choice === choice);
 
+const onEachAnswer = (draw) =>
+  ANSWERS.map((choice, index) => draw(bubbleAt(index + 1, choice))).join("");
+
+const thinTick = ({ x, y }) =>
+  `<path d="M${x - 1.7} ${y}l1.2 1.4 2.6-3.6" fill="none" stroke="#000" stroke-width="0.4" opacity="0.45"/>`;
+
 test("the first layout never changes, since its sheets are on paper", () => {
   const layouts = range(1, 121).map((count) =>
     sheetLayout({ layoutVersion: 1, kinds: Array(count).fill("choice") }),
@@ -42,6 +55,23 @@ test("the first layout never changes, since its sheets are on paper", () => {
 
   expect(digest.digest("hex")).toBe("da7d0baa22b722864f6115eac25a37aecc9ac559");
 });
+
+// These photos stand for sheets that are already on paper, so they are never made again.
+test.each(range(1, NEWEST_LAYOUT_VERSION + 1))(
+  "the stored photo of a layout %i sheet is still read",
+  async (layoutVersion) => {
+    const stored = (ending) =>
+      readFile(
+        new URL(`../fixtures/answer-sheets/layout-${layoutVersion}.${ending}`, import.meta.url),
+      );
+    const truth = JSON.parse(await stored("json"));
+    const layout = sheetLayout({ layoutVersion, kinds: Array.from(truth.answers, () => "choice") });
+
+    const { code, answers } = await read(stored("jpg"), { layout });
+
+    expect({ code, answers: answers.map((answer) => answer || "-").join("") }).toEqual(truth);
+  },
+);
 
 describe("marks", () => {
   test("every way of marking is read", async () => {
@@ -57,6 +87,38 @@ describe("marks", () => {
       answers: Array(10).fill(""),
       doubts: [],
     });
+  });
+
+  test("overflowing marks that join up down one letter are not taken for a pen", async () => {
+    expect(await readScan({ marks: Array(10).fill({ C: "overflowing" }) })).toMatchObject({
+      answers: Array(10).fill("C"),
+      doubts: [],
+    });
+  });
+
+  test("a sheet that is all in faint pencil is read with nothing in doubt", async () => {
+    const drawing = onEachAnswer(
+      ({ x, y }) => `<circle cx="${x}" cy="${y}" r="2.3" opacity="0.285"/>`,
+    );
+
+    expect(await readScan({ marks: [], drawing })).toMatchObject({ answers: ANSWERS, doubts: [] });
+  });
+
+  test("a blurred sheet of thin pencil ticks is read with nothing in doubt", async () => {
+    const scan = await flatScan({ marks: [], drawing: onEachAnswer(thinTick) });
+
+    expect(await read(scan.blur(2.5).toBuffer())).toMatchObject({ answers: ANSWERS, doubts: [] });
+  });
+
+  test("in a blurred row, a smudge with as much ink as the tick beside it is in doubt", () => {
+    const marks = [
+      { choice: "A", fill: 0.17, strength: 0.17 },
+      { choice: "B", fill: 0.2, strength: 1.2 },
+    ];
+
+    expect(judgeMarks([{ marks, isBlurred: true }])).toMatchObject([
+      { answer: "B", reason: "erasure", seen: ["A", "B"] },
+    ]);
   });
 
   test("an erasure beside a mark is passed over", async () => {
@@ -130,6 +192,20 @@ describe("things in the way", () => {
     const { doubts } = await readScan({ marks: [], drawing });
 
     expect(doubts).toContainEqual(expect.objectContaining({ no: 3, reason: "covered" }));
+  });
+
+  test.each([
+    ["a black pen from the side", "#111", 0],
+    ["a black pen from below", "#111", 90],
+    ["a pale pen at a slant", "#999", 40],
+  ])("the point of %s is not taken for a mark", async (_pen, colour, turn) => {
+    const { x, y } = bubbleAt(10, "E");
+    const placing = `translate(${x} ${y}) rotate(${turn})`;
+    const drawing = `<path transform="${placing}" d="M-2 .4L18 4H130V-4H18L-2 -.4z" fill="${colour}"/>`;
+
+    const { doubts } = await readScan({ marks: [], drawing });
+
+    expect(doubts).toContainEqual(expect.objectContaining({ no: 10, reason: "covered" }));
   });
 
   test("a row that looks blank under the edge of a sharp shadow is in doubt", async () => {
