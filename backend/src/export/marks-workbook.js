@@ -1,9 +1,8 @@
 import { answerTo, earnedOn, isTotalOnly, totalPoints } from "@chalkbell/shared/scoring.js";
-import { foldForSearch } from "@chalkbell/shared/text.js";
+import { compareNames, foldForSearch } from "@chalkbell/shared/text.js";
 import { uniqBy } from "es-toolkit";
 import writeExcelFile from "write-excel-file/node";
 import { reportWords } from "../print/reports/words.js";
-import { byStudentNumber } from "../services/reports/figures.js";
 
 // Excel allows 31 characters, and some are kept for telling two sheets apart.
 const MAX_SHEET_NAME = 24;
@@ -68,7 +67,7 @@ function classSheet({ title, className, date, paper, results, missing }, words) 
     markHeading(words.total, words.figure(totalPoints(questions))),
     text(words.note),
   ];
-  const students = [...results, ...missing].sort(byStudentNumber);
+  const students = [...results, ...missing].sort((a, b) => compareNames(a.number, b.number));
   const numbers = students.map((student) => student.number);
   const names = students.map((student) => student.fullName);
   const notes = students.map((student) => noteOn(student, words) ?? "");

@@ -1,5 +1,6 @@
+import { sumBy } from "es-toolkit";
 import { html } from "./html.js";
-import { masthead, sheet } from "./paper.js";
+import { numberedSheets } from "./paper.js";
 
 const CONTENT_HEIGHT_MM = 249;
 
@@ -9,32 +10,47 @@ export const strip = (heightMm, content) => ({
   markup: html`<div style="height: ${heightMm}mm">${content}</div>`,
 });
 
-/** Each section is `{ heading, strips }`. Its heading, if any, is repeated after a page break. */
-function fillPages(sections) {
-  const pages = [[]];
-  let usedMm = 0;
-  const place = ({ heightMm, markup }) => {
-    pages.at(-1).push(markup);
-    usedMm += heightMm;
-  };
+/**
+ * Deals lists of `{ headingMm, rows }`, each row with its `heightMm`, onto pages. A list's parts
+ * after a page break are marked `isContinued`. With `keepWhole`, only one longer than a page is split.
+ */
+export function breakIntoPages(lists, { keepWhole = false } = {}) {
+  const pages = [];
+  let spaceMm = 0;
 
-  for (const { heading = strip(0), strips } of sections) {
-    for (const [index, next] of strips.entries()) {
-      const neededMm = next.heightMm + (index === 0 ? heading.heightMm : 0);
-      const breaks = usedMm + neededMm > CONTENT_HEIGHT_MM;
-      if (breaks) {
-        pages.push([]);
-        usedMm = 0;
+  function startPart(list, { neededMm, isContinued }) {
+    if (list.headingMm + neededMm > spaceMm) {
+      pages.push([]);
+      spaceMm = CONTENT_HEIGHT_MM;
+    }
+    const part = { ...list, rows: [], isContinued };
+    pages.at(-1).push(part);
+    spaceMm -= list.headingMm;
+    return part;
+  }
+
+  for (const list of lists.filter(({ rows }) => rows.length > 0)) {
+    const neededMm = keepWhole ? sumBy(list.rows, (row) => row.heightMm) : list.rows[0].heightMm;
+    let part = startPart(list, { neededMm, isContinued: false });
+    for (const row of list.rows) {
+      if (row.heightMm > spaceMm) {
+        part = startPart(list, { neededMm: row.heightMm, isContinued: true });
       }
-      if (breaks || index === 0) place(heading);
-      place(next);
+      part.rows.push(row);
+      spaceMm -= row.heightMm;
     }
   }
   return pages;
 }
 
-/** As many numbered sheets as the sections need, each under the same masthead. */
-export const flowedSheets = (header, sections) =>
-  fillPages(sections).map((content, index, pages) =>
-    sheet(masthead({ ...header, folio: `${index + 1} / ${pages.length}` }), content),
-  );
+/** The sheets that sections of `{ heading, strips }` fill. A heading is repeated after a page break. */
+export function flowedSheets(header, sections) {
+  const lists = sections.map(({ heading = strip(0), strips }) => ({
+    heading,
+    headingMm: heading.heightMm,
+    rows: strips,
+  }));
+  const markupOf = ({ heading, rows }) => [heading, ...rows].map(({ markup }) => markup);
+  const pages = breakIntoPages(lists).map((parts) => parts.map(markupOf));
+  return numberedSheets(header, pages);
+}

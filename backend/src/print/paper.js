@@ -69,7 +69,7 @@ const PAPER_STYLE = html`<style>
 </style>`;
 
 /** The top 23 mm of a sheet, which leaves 186 by 249 mm for its content. */
-export const masthead = ({ school, title, subtitle, place, when, folio }) =>
+const masthead = ({ school, title, subtitle, place, when, folio }) =>
   html`<header class="masthead">
     <div><span class="one-line">${school}</span><span class="aside">${folio}</span></div>
     <div>
@@ -81,6 +81,12 @@ export const masthead = ({ school, title, subtitle, place, when, folio }) =>
 
 /** One A4 side. What does not fit is cut off, so callers split long lists over several. */
 export const sheet = (...content) => html`<section class="sheet">${content}</section>`;
+
+/** A numbered sheet for the content of each page, all under one masthead. */
+export const numberedSheets = (header, pages) =>
+  pages.map((content, index) =>
+    sheet(masthead({ ...header, folio: `${index + 1} / ${pages.length}` }), content),
+  );
 
 /** A self-contained document for expo-print. `style` is a further `<style>` element. */
 export const paperDocument = ({ language, title, style, sheets }) =>

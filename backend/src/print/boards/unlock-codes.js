@@ -1,8 +1,8 @@
 import { PRINTED_CODES_PER_BOARD, spacedCode } from "@chalkbell/shared/boards/unlock-codes.js";
-import { dateIn, timeIn, wordDate } from "@chalkbell/shared/time.js";
 import { chunk } from "es-toolkit";
 import { html } from "../html.js";
-import { masthead, paperDocument, sheet } from "../paper.js";
+import { numberedSheets, paperDocument } from "../paper.js";
+import { wordInstant } from "../when.js";
 
 const BOARDS_PER_SHEET = 12;
 
@@ -55,16 +55,14 @@ const boardTable = ({ roomName, name, codes }) =>
   </table>`;
 
 export function unlockCodesPage({ institution, now }, boards) {
-  const { language, timeZone, name: school } = institution;
+  const { language, name: school } = institution;
   const { title, subtitle, advice } = WORDS[language];
-  const when = `${wordDate(dateIn(now(), timeZone), language)}, ${timeIn(now(), timeZone)}`;
+  const when = wordInstant(now(), institution);
 
-  const sheets = chunk(boards, BOARDS_PER_SHEET).map((onSheet, index, all) =>
-    sheet(
-      masthead({ school, title, subtitle, when, folio: `${index + 1} / ${all.length}` }),
-      html`<p class="advice">${advice}</p>`,
-      onSheet.map(boardTable),
-    ),
-  );
+  const pages = chunk(boards, BOARDS_PER_SHEET).map((onSheet) => [
+    html`<p class="advice">${advice}</p>`,
+    onSheet.map(boardTable),
+  ]);
+  const sheets = numberedSheets({ school, title, subtitle, when }, pages);
   return paperDocument({ language, title, style: STYLE, sheets });
 }

@@ -1,7 +1,7 @@
-import { dateIn, timeIn, wordDate } from "@chalkbell/shared/time.js";
 import { chunk } from "es-toolkit";
 import { html } from "../html.js";
 import { paperDocument, sheet } from "../paper.js";
+import { wordInstant } from "../when.js";
 
 const SLIPS_PER_SHEET = 10;
 const LONG_VALUE = 20;
@@ -74,8 +74,6 @@ const credential = (label, value) =>
 /** Slips to cut apart, from `{ displayName, username, temporaryPassword, temporaryUntil }`. */
 export function passwordSlipsDocument({ name, code, language, timeZone }, accounts) {
   const words = WORDS[language];
-  const when = (instant) =>
-    `${wordDate(dateIn(instant, timeZone), language)}, ${timeIn(instant, timeZone)}`;
 
   const slip = ({ displayName, username, temporaryPassword, temporaryUntil }) =>
     html`<article class="slip">
@@ -87,7 +85,10 @@ export function passwordSlipsDocument({ name, code, language, timeZone }, accoun
         ${credential(words.code, code)} ${credential(words.username, username)}
         ${credential(words.password, temporaryPassword)}
       </dl>
-      <p>${words.advice} ${temporaryUntil && words.until(when(temporaryUntil))}</p>
+      <p>
+        ${words.advice}
+        ${temporaryUntil && words.until(wordInstant(temporaryUntil, { language, timeZone }))}
+      </p>
     </article>`;
 
   return paperDocument({

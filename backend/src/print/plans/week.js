@@ -2,7 +2,7 @@ import { wordDate } from "@chalkbell/shared/time.js";
 import { flowedSheets, strip } from "../flow.js";
 import { html } from "../html.js";
 import { paperDocument } from "../paper.js";
-import { wrapLines } from "./wrap.js";
+import { wrapLines } from "../text-width.js";
 
 const LINE_MM = 5;
 // The 160 mm beside the labels, at 10 pt.

@@ -1,7 +1,7 @@
 import { compareNames } from "@chalkbell/shared/text.js";
 import { chunk, groupBy, sortBy, sum } from "es-toolkit";
 import { html } from "../html.js";
-import { textWidthMm } from "./text-width.js";
+import { textWidthMm } from "../text-width.js";
 
 // Each function here gives the content of as many pages as its list needs.
 

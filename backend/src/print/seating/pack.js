@@ -4,7 +4,7 @@ import { indexById } from "@chalkbell/shared/seating.js";
 import { sessionWhen } from "@chalkbell/shared/sessions.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { groupBy, keyBy } from "es-toolkit";
-import { masthead, paperDocument, sheet } from "../paper.js";
+import { numberedSheets, paperDocument } from "../paper.js";
 import { classNotice, doorList, paperCounts, signatureList, unseatedList } from "./lists.js";
 import { roomGrid } from "./room-grid.js";
 import { PACK_STYLE } from "./style.js";
@@ -85,9 +85,7 @@ export default function packDocument({ institution, session, plan, supervisors, 
 
   function sheetsOf({ heading, place, pages }) {
     const head = { school: institution.name, title, subtitle: heading + warning, place, when };
-    return pages.map((content, index) =>
-      sheet(masthead({ ...head, folio: `${index + 1}/${pages.length}` }), content),
-    );
+    return numberedSheets(head, pages);
   }
 
   const handouts = (section ? [section] : PACK_SECTIONS).flatMap((name) => SECTIONS[name](pack));

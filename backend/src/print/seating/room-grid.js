@@ -1,7 +1,7 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
 import { chunk, clamp, keyBy, minBy, range } from "es-toolkit";
 import { html } from "../html.js";
-import { textWidthMm } from "./text-width.js";
+import { textWidthMm } from "../text-width.js";
 
 // The most seats that fit a page with full names in 8 point: narrow, tall seats or wide, low ones.
 const PAGE_SHAPES = [

@@ -1,8 +1,8 @@
 import { sessionListPages } from "./session-lists.js";
-import { WEEK_WORDING } from "./wording.js";
+import { WEEK_WORDS } from "./words.js";
 
 export function classTimetablePages({ institution, range, classes }) {
-  const words = WEEK_WORDING[institution.language];
+  const words = WEEK_WORDS[institution.language];
   const lists = classes.map((list) => ({ ...list, note: words.exams(list.entries.length) }));
   return sessionListPages({ institution, range, title: words.timetable, lists });
 }

@@ -1,9 +1,9 @@
 import { html } from "../html.js";
 import { sessionListPages } from "./session-lists.js";
-import { WEEK_WORDING } from "./wording.js";
+import { WEEK_WORDS } from "./words.js";
 
 export function dutyRosterPages({ institution, range, supervisors, unwatched }) {
-  const words = WEEK_WORDING[institution.language];
+  const words = WEEK_WORDS[institution.language];
   const signed = supervisors.map((list) => ({
     ...list,
     note: html`${words.duties(list.entries.length)} · ${words.signature} <i class="blank"></i>`,

@@ -1,10 +1,10 @@
 import { sessionHours } from "@chalkbell/shared/sessions.js";
 import { dateIn, wordDate } from "@chalkbell/shared/time.js";
 import { memoize, uniq } from "es-toolkit";
+import { breakIntoPages } from "../flow.js";
 import { html } from "../html.js";
-import { masthead, paperDocument, sheet } from "../paper.js";
-import { breakIntoPages } from "./page-breaks.js";
-import { WEEK_WORDING } from "./wording.js";
+import { numberedSheets, paperDocument } from "../paper.js";
+import { WEEK_WORDS } from "./words.js";
 
 // A sheet cuts off what overflows, so each row's height is fixed here from the length of its text.
 // The letters per line allow for capitals, and for the space lost where a line breaks.
@@ -88,19 +88,18 @@ const listTable = ({ name, note, rows, isContinued }, words) =>
 /** A table for each of `lists`, which are `{ name, note, entries: [{ session, roomNames }] }`. */
 export function sessionListPages({ institution, range, title, lists }) {
   const { language, timeZone } = institution;
-  const words = WEEK_WORDING[language];
+  const words = WEEK_WORDS[language];
   const whenOf = memoize((session) => ({
     date: wordDate(dateIn(session.start, timeZone), language, words.dayPattern),
     hours: sessionHours(session, timeZone),
   }));
 
-  const tables = lists
-    .filter((list) => list.entries.length > 0)
-    .map((list) => ({
-      ...list,
-      rows: list.entries.map((entry) => rowFor(entry, { words, whenOf })),
-    }));
-  const pages = breakIntoPages(tables, HEADING_MM).map((parts) =>
+  const tables = lists.map((list) => ({
+    ...list,
+    headingMm: HEADING_MM,
+    rows: list.entries.map((entry) => rowFor(entry, { words, whenOf })),
+  }));
+  const pages = breakIntoPages(tables, { keepWhole: true }).map((parts) =>
     parts.map((part) => listTable(part, words)),
   );
   if (pages.length === 0) pages.push(html`<p>${words.nothing}</p>`);
@@ -108,9 +107,6 @@ export function sessionListPages({ institution, range, title, lists }) {
   const subtitle = uniq([range.from, range.to])
     .map((date) => wordDate(date, language))
     .join(" – ");
-  const sheets = pages.map((content, index) => {
-    const folio = words.page(index + 1, pages.length);
-    return sheet(masthead({ school: institution.name, title, subtitle, folio }), content);
-  });
+  const sheets = numberedSheets({ school: institution.name, title, subtitle }, pages);
   return paperDocument({ language, title, style: STYLE, sheets });
 }

@@ -2,8 +2,9 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { paperForClass } from "@chalkbell/shared/papers.js";
 import { totalPoints } from "@chalkbell/shared/scoring.js";
 import { compareNames } from "@chalkbell/shared/text.js";
-import { difference, groupBy, keyBy, pick, uniq, uniqBy } from "es-toolkit";
+import { difference, groupBy, keyBy, pick, uniqBy } from "es-toolkit";
 import { ownClassIds } from "../school/classes.service.js";
+import { seatsByStudent } from "../seating/saved-plan.js";
 import { getExamAccess, likeliestEntry } from "./access.service.js";
 import { showKeys } from "./key-reading.service.js";
 import { visibleAnswers } from "./result-reading.service.js";
@@ -38,14 +39,12 @@ async function unscheduledStudents({ store }, { exam, sessions }) {
 }
 
 /** Each saved seat by session and student, with its turn in a walk through the rooms. */
-async function savedPlaces({ store }, sessions) {
-  const roomIds = uniq(sessions.flatMap((session) => session.roomIds));
-  const rooms = keyBy(await store.rooms.getByIds(roomIds), (room) => room.id);
+async function savedPlaces(school, sessions) {
   const places = new Map();
   for (const session of sessions) {
-    for (const { studentId, roomId, row, col } of await store.seats.forSession(session.id)) {
-      const seat = { roomId, roomName: rooms[roomId].name, row, col };
-      places.set(placeKey(session.id, studentId), { seat, turn: places.size });
+    for (const saved of Object.values(await seatsByStudent(school, session))) {
+      const seat = pick(saved, ["roomId", "roomName", "row", "col"]);
+      places.set(placeKey(session.id, saved.studentId), { seat, turn: places.size });
     }
   }
   return places;

@@ -59,6 +59,17 @@ export async function readPlan(school, session) {
   };
 }
 
+/** Each student's usable seat, with its `roomName` and its `order` in a walk through the rooms. */
+export async function seatsByStudent(school, session) {
+  const saved = await readSaved(school, session);
+  const rooms = await readRooms(school, session, saved.layouts);
+  const roomsById = indexById(rooms);
+  const seats = saved.seats
+    .filter(usableIn(rooms))
+    .map((seat, order) => ({ ...seat, order, roomName: roomsById.get(seat.roomId).name }));
+  return keyBy(seats, (seat) => seat.studentId);
+}
+
 function statusOnSaving({ students, seats }) {
   if (seats.length === 0) return "none";
   return seats.length === students.length ? "ready" : "attention";

@@ -1,22 +1,14 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { paperForClass } from "@chalkbell/shared/papers.js";
 import { compareNames } from "@chalkbell/shared/text.js";
-import { dateIn, timeIn, wordDate } from "@chalkbell/shared/time.js";
-import { chunk, groupBy, keyBy, sortBy } from "es-toolkit";
+import { chunk, groupBy, sortBy } from "es-toolkit";
 import { answerSheetsDocument } from "../../print/answer-sheets/document.js";
+import { wordInstant } from "../../print/when.js";
 import { getSessionOnDuty } from "../exams/duties.service.js";
+import { seatsByStudent } from "../seating/saved-plan.js";
 import { issueSheets, layoutOfSheet } from "./codes.service.js";
 
 const PAGES_PER_PART = 60;
-
-async function seatsByStudent({ store }, session) {
-  const rooms = keyBy(await store.rooms.getByIds(session.roomIds), (room) => room.id);
-  const seats = await store.seats.forSession(session.id);
-  return keyBy(
-    seats.map((seat, order) => ({ ...seat, order, roomName: rooms[seat.roomId].name })),
-    (seat) => seat.studentId,
-  );
-}
 
 /** A class's pages are in name order. Any others are in seat order, with the unseated last. */
 async function planPages(school, session, { roomId, classId }) {
@@ -72,9 +64,8 @@ export async function printAnswerSheets(school, sessionId, { part, ...choice }) 
     return { session, pages: await withCodes(school, parts[part - 1]) };
   });
 
-  const { name, language, timeZone } = school.institution;
-  const day = wordDate(dateIn(session.start, timeZone), language);
-  const when = `${day}, ${timeIn(session.start, timeZone)}`;
+  const { name, language } = school.institution;
+  const when = wordInstant(session.start, school.institution);
   return answerSheetsDocument({
     language,
     exam: { school: name, title: session.examTitle, when },

@@ -1,20 +1,16 @@
 import { expect, test } from "vitest";
 import { studentIdsIn } from "../../../../dev/sheet-photos/index.js";
 import { okBody } from "../../support/backend.js";
-import { refusal, schoolWithExam } from "./school-with-exam.js";
+import { schoolWithExam } from "./school-with-exam.js";
 
-function seatInOneRow({ store, session, room }, studentIds) {
-  const { id: roomId, rows, cols, blockedSeats } = room;
-  return store.seats.replacePlan(session.id, {
-    layouts: [{ roomId, rows, cols, blockedSeats, seatedCount: studentIds.length }],
-    seats: studentIds.map((studentId, index) => ({
-      roomId,
-      studentId,
-      row: 2,
-      col: index + 1,
-      pinned: false,
-    })),
-  });
+function seatInOneRow({ manager, session, room }, studentIds) {
+  const seats = studentIds.map((studentId, index) => ({
+    roomId: room.id,
+    studentId,
+    row: 2,
+    col: index + 1,
+  }));
+  return okBody(manager.put(`/sessions/${session.id}/seating`, { version: 0, seats }));
 }
 
 test("a room's sheets come in seat order", async () => {
@@ -31,6 +27,16 @@ test("a student without a seat still gets a sheet, after those who have one", as
   await seatInOneRow(exam, [seated]);
 
   expect(studentIdsIn(await exam.printed())).toEqual([seated, unseated]);
+});
+
+test("no sheet is printed for a seat that was blocked after seating", async () => {
+  const exam = await schoolWithExam();
+  const { admin, room, studentIds } = exam;
+  await seatInOneRow(exam, studentIds);
+
+  await okBody(admin.put(`/rooms/${room.id}`, { ...room, blockedSeats: ["2-1"] }));
+
+  expect(studentIdsIn(await exam.printed({ roomId: room.id }))).toEqual([studentIds[1]]);
 });
 
 test("a class's sheets are for its own students and its own paper", async () => {
@@ -70,14 +76,25 @@ test("sheets are in the school's language", async () => {
 });
 
 test("more than 60 sheets are split into parts", async () => {
-  const { manager, session, printed, print } = await schoolWithExam({ students: 61 });
+  const { printed } = await schoolWithExam({ students: 61 });
+
+  const parts = [await printed(), await printed({ part: 2 })];
+
+  expect(parts.map((part) => studentIdsIn(part).length)).toEqual([60, 1]);
+});
+
+test("the sheets and their parts are counted before printing", async () => {
+  const { manager, session } = await schoolWithExam({ students: 61 });
 
   const summary = await okBody(manager.get(`/sessions/${session.id}/answer-sheets`));
 
   expect(summary).toEqual({ sheetCount: 61, partCount: 2, pagesPerPart: 60 });
-  expect(studentIdsIn(await printed())).toHaveLength(60);
-  expect(studentIdsIn(await printed({ part: 2 }))).toHaveLength(1);
-  expect(await print({ part: 3 })).toMatchObject(refusal(404, "sheets_part_missing"));
+});
+
+test("a part past the last is not found", async () => {
+  const { print } = await schoolWithExam({ students: 1 });
+
+  expect(await print({ part: 2 })).toBeRefused(404, "sheets_part_missing");
 });
 
 test("two prints at once give each student one code", async () => {
@@ -111,13 +128,13 @@ test("a class without a key cannot be printed for", async () => {
   const { manager, key, print } = await schoolWithExam();
   await okBody(manager.delete(`/answer-keys/${key.id}`));
 
-  expect(await print()).toMatchObject(refusal(409, "sheets_need_key"));
+  expect(await print()).toBeRefused(409, "sheets_need_key");
 });
 
 test("a room where nobody is seated cannot be printed for", async () => {
   const { room, print } = await schoolWithExam();
 
-  expect(await print({ roomId: room.id })).toMatchObject(refusal(409, "sheets_need_seating"));
+  expect(await print({ roomId: room.id })).toBeRefused(409, "sheets_need_seating");
 });
 
 test("deleting an exam takes its sheets with it", async () => {

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { clock, newSchool, okBody } from "../../support/backend.js";
-import { refusal, schoolWithExam } from "./school-with-exam.js";
+import { schoolWithExam } from "./school-with-exam.js";
 
 describe("who may print and scan", () => {
   async function statusesFor(user, { session, key, print, scan }) {
@@ -40,7 +40,7 @@ describe("who may print and scan", () => {
     await addSession({ examId, start, studentIds: [studentIds[1]], supervisorIds: [other.id] });
     clock.set(start);
 
-    expect(await scan(await photograph(), other)).toMatchObject(refusal(403, "not_permitted"));
+    expect(await scan(await photograph(), other)).toBeRefused(403, "not_permitted");
   });
 });
 
@@ -91,7 +91,7 @@ describe("scanning", () => {
 
     await reviseKey(letters);
 
-    expect(await scan(photo)).toMatchObject(refusal(409, "sheet_out_of_date"));
+    expect(await scan(photo)).toBeRefused(409, "sheet_out_of_date");
   });
 
   test("a sheet is out of date once its student sits another paper", async () => {
@@ -101,7 +101,7 @@ describe("scanning", () => {
     await okBody(manager.delete(`/answer-keys/${key.id}`));
     await addKey({ examId });
 
-    expect(await scan(photo)).toMatchObject(refusal(409, "sheet_out_of_date"));
+    expect(await scan(photo)).toBeRefused(409, "sheet_out_of_date");
   });
 
   test("another exam's sheet is refused", async () => {
@@ -115,13 +115,13 @@ describe("scanning", () => {
   test("a file that is no image is refused", async () => {
     const { scan } = await schoolWithExam();
 
-    expect(await scan(Buffer.from("%PDF-1.4"))).toMatchObject(refusal(422, "photo_not_image"));
+    expect(await scan(Buffer.from("%PDF-1.4"))).toBeRefused(422, "photo_not_image");
   });
 
   test("a file over 15 MB is refused", async () => {
     const { scan } = await schoolWithExam();
 
-    expect(await scan(Buffer.alloc(15 * 2 ** 20 + 1))).toMatchObject(refusal(413, "too_large"));
+    expect(await scan(Buffer.alloc(15 * 2 ** 20 + 1))).toBeRefused(413, "too_large");
   });
 
   test("an image over 50 megapixels is refused", async () => {
@@ -132,6 +132,6 @@ describe("scanning", () => {
       .png({ compressionLevel: 1 })
       .toBuffer();
 
-    expect(await scan(image)).toMatchObject(refusal(413, "photo_too_many_pixels"));
+    expect(await scan(image)).toBeRefused(413, "photo_too_many_pixels");
   });
 });

@@ -53,5 +53,3 @@ export async function schoolWithExam({
       okBody(manager.put(`/answer-keys/${key.id}`, { ...key, questions: questionsFrom(letters) })),
   };
 }
-
-export const refusal = (status, code) => ({ status, body: { code } });

@@ -78,7 +78,7 @@ test("a list longer than a page goes on to the next, and loses no row", async ()
 
   const words = await read("timetable", { to: "2027-02-28" });
 
-  expect(words).toMatch(/Page 2 of 2 .* 9\/A continued/);
+  expect(words).toMatch(/2 \/ 2 .* 9\/A continued/);
   expect(words.match(/Maths/g)).toHaveLength(40);
 });
 

@@ -1,4 +1,4 @@
-export const WEEK_WORDING = {
+export const WEEK_WORDS = {
   en: {
     timetable: "Exam timetable by class",
     roster: "Duty roster",
@@ -15,7 +15,6 @@ export const WEEK_WORDING = {
     exams: (count) => (count === 1 ? "1 exam" : `${count} exams`),
     duties: (count) => (count === 1 ? "1 duty" : `${count} duties`),
     rooms: (count) => `${count} rooms: see the seating plan`,
-    page: (number, total) => `Page ${number} of ${total}`,
   },
   tr: {
     timetable: "Sınıflara göre sınav takvimi",
@@ -33,6 +32,5 @@ export const WEEK_WORDING = {
     exams: (count) => `${count} sınav`,
     duties: (count) => `${count} görev`,
     rooms: (count) => `${count} salon: oturma planına bakın`,
-    page: (number, total) => `Sayfa ${number} / ${total}`,
   },
 };

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { memoize, sumBy } from "es-toolkit";
 
 // Widths in ems, on the generous side, since the phone that prints picks the font.
 const WIDTHS = [
@@ -9,8 +9,15 @@ const WIDTHS = [
 ];
 const OTHER_WIDTH = 1.3;
 
-const widthOf = (text) =>
-  sumBy([...text], (letter) => WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? OTHER_WIDTH);
+const MM_PER_POINT = 25.4 / 72;
+
+const letterWidth = memoize(
+  (letter) => WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? OTHER_WIDTH,
+);
+
+const widthOf = (text) => sumBy([...text], letterWidth);
+
+export const textWidthMm = (text, points) => widthOf(text) * points * MM_PER_POINT;
 
 function wrapParagraph(paragraph, ems) {
   const pieces = paragraph
