@@ -10,7 +10,7 @@ import { router as ruleRoutes } from "./boards/rules.routes.js";
 import { unlockCodeRoutes } from "./boards/unlock-codes.routes.js";
 import { router as examRoutes } from "./exams/exams.routes.js";
 import { router as sessionRoutes } from "./exams/sessions.routes.js";
-import { importRoutes } from "./imports/imports.routes.js";
+import { router as importRoutes } from "./imports/imports.routes.js";
 import { router as keyRoutes } from "./marking/answer-keys.routes.js";
 import { router as resultRoutes } from "./marking/results.routes.js";
 import { openApiRoutes } from "./openapi.routes.js";
@@ -37,7 +37,7 @@ const productRoutes = (parts) => ({
     ...schoolRecordRoutes,
     lessonRoutes,
     setUpRoutes,
-    importRoutes(parts),
+    importRoutes,
     examRoutes,
     sessionRoutes,
     seatingRoutes,

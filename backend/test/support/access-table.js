@@ -54,7 +54,6 @@ export const ACCESS = {
   ...crud("exams", { list: STAFF, create: LEADERS }),
   "GET /api/exams/:id/removal": LEADERS,
   ...crud("sessions", { list: STAFF, create: LEADERS }),
-  "GET /api/sessions/:id/roster": LEADERS,
   "GET /api/sessions/:id/seating": LEADERS,
   "PUT /api/sessions/:id/seating": LEADERS,
   "POST /api/sessions/:id/seating/auto": LEADERS,

@@ -2,7 +2,6 @@ import { sessionQuery, sessionSchema } from "@chalkbell/shared/schemas/exams.js"
 import { withVersion } from "@chalkbell/shared/schemas/fields.js";
 import { allow } from "../../middleware/allow.js";
 import { takes } from "../../middleware/takes.js";
-import { getRoster } from "../../services/exams/rosters.service.js";
 import {
   getSession,
   listSessions,
@@ -47,8 +46,4 @@ router.put(
 router.delete("/sessions/:id", allow("sessions.write"), async (req, res) => {
   await removeSession(req.school, req.params.id);
   res.status(204).end();
-});
-
-router.get("/sessions/:id/roster", allow("seating.read"), async (req, res) => {
-  res.json({ items: await getRoster(req.school, req.params.id), nextCursor: null });
 });

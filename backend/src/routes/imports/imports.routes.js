@@ -20,40 +20,36 @@ function requireKnownKind(_req, _res, next, kind) {
   next();
 }
 
-export function importRoutes() {
-  const router = apiRouter().param("kind", requireKnownKind);
+export const router = apiRouter().param("kind", requireKnownKind);
 
-  router.post(
-    "/imports/:kind",
-    allow("school.write"),
-    takesFile("file", { megabytes: MAX_IMPORT_MEGABYTES, atOnce: 1 }),
-    takes({ query: importQuery, body: importSchema }),
-    async (req, res) => {
-      const upload = { ...req.input.query, ...req.input.body, bytes: req.file.buffer };
-      res.json(await importUpload(req.school, req.params.kind, upload));
-    },
-  );
+router.post(
+  "/imports/:kind",
+  allow("school.write"),
+  takesFile("file", { megabytes: MAX_IMPORT_MEGABYTES, atOnce: 1 }),
+  takes({ query: importQuery, body: importSchema }),
+  async (req, res) => {
+    const upload = { ...req.input.query, ...req.input.body, bytes: req.file.buffer };
+    res.json(await importUpload(req.school, req.params.kind, upload));
+  },
+);
 
-  router.get(
-    "/imports/:kind/template",
-    allow("school.write"),
-    takes({ query: templateQuery }),
-    async (req, res) => {
-      const { language = req.school.institution.language } = req.input.query;
-      const workbook = await templateWorkbook(req.params.kind, language);
-      res.attachment(`chalkbell-${req.params.kind}.xlsx`).send(workbook);
-    },
-  );
+router.get(
+  "/imports/:kind/template",
+  allow("school.write"),
+  takes({ query: templateQuery }),
+  async (req, res) => {
+    const { language = req.school.institution.language } = req.input.query;
+    const workbook = await templateWorkbook(req.params.kind, language);
+    res.attachment(`chalkbell-${req.params.kind}.xlsx`).send(workbook);
+  },
+);
 
-  router.post(
-    "/password-slips",
-    allow("school.write"),
-    takes({ body: passwordSlipsSchema }),
-    async (req, res) => {
-      const page = await printPasswordSlips(req.school, req.input.body.accounts);
-      res.type("html").send(page);
-    },
-  );
-
-  return router;
-}
+router.post(
+  "/password-slips",
+  allow("school.write"),
+  takes({ body: passwordSlipsSchema }),
+  async (req, res) => {
+    const page = await printPasswordSlips(req.school, req.input.body.accounts);
+    res.type("html").send(page);
+  },
+);

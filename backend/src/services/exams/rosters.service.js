@@ -2,15 +2,9 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { hasStarted } from "@chalkbell/shared/sessions.js";
 import { groupBy, negate, pick, unionBy } from "es-toolkit";
 import { flagSeating } from "../seating/attention.service.js";
-import { getSessionOnDuty } from "./duties.service.js";
 
 const idsOf = (entries) => entries.map((entry) => entry.studentId);
 const bySession = (entries) => groupBy(entries, (entry) => entry.sessionId);
-
-export async function getRoster(school, sessionId) {
-  await getSessionOnDuty(school, sessionId);
-  return school.store.rosters.forSessions([sessionId]);
-}
 
 function admitting(session) {
   const classIds = new Set(session.classIds);

@@ -85,9 +85,12 @@ export async function getCandidate(school, access, studentId) {
   const entries = await rosterEntriesOf(school, access, studentId);
   if (!access.mayMark(entries)) throw new Refusal("not_permitted");
 
+  // Whatever the register says, marks that come before a make-up are from the session already held.
+  const held = access.sessions.filter((session) => hasStarted(session, school.now()));
+  const sat = entries.filter(({ sessionId }) => held.some(({ id }) => id === sessionId));
   const entry =
     (await school.store.results.findFirst({ examId: access.exam.id, studentId })) ??
-    likeliestEntry(entries, access.sessions, school.now());
+    likeliestEntry(sat.length > 0 ? sat : entries, access.sessions, school.now());
   if (entry) return { student, classId: entry.classId, sessionId: entry.sessionId };
 
   if (student.archived || !access.exam.classIds.includes(student.classId)) {

@@ -95,13 +95,15 @@ test("a teacher with no duty in the exam gets no key, even of their own class", 
   expect((await okBody(teacher.get("/answer-keys"))).items).toEqual([]);
 });
 
-test("a supervisor cannot add, change, try out or delete a key", async () => {
+test.each([
+  ["add", (supervisor, key) => supervisor.post("/answer-keys", key)],
+  ["change", (supervisor, key) => supervisor.put(pathOf(key), key)],
+  ["try out", (supervisor, key) => supervisor.post(`${pathOf(key)}/preview`, key)],
+  ["delete", (supervisor, key) => supervisor.delete(pathOf(key))],
+])("a supervisor cannot %s a key", async (_action, attempt) => {
   const { supervisor, key } = await schoolWithKey();
 
-  expect(await supervisor.post("/answer-keys", key)).toBeRefused(403, "not_permitted");
-  expect(await supervisor.put(pathOf(key), key)).toBeRefused(403, "not_permitted");
-  expect(await supervisor.post(`${pathOf(key)}/preview`, key)).toBeRefused(403, "not_permitted");
-  expect(await supervisor.delete(pathOf(key))).toBeRefused(403, "not_permitted");
+  expect(await attempt(supervisor, key)).toBeRefused(403, "not_permitted");
 });
 
 test("another school's key is not found", async () => {

@@ -136,16 +136,28 @@ test("a marker, but no supervisor, marks a student who has no session yet", asyn
   expect(await itemsOf(marker.get("/results"))).toEqual([result]);
 });
 
-test("the staff of one session can neither read nor change another session's results", async () => {
+async function resultOfAnotherSession() {
   const { marker, examId, addExamClass, addSession, addResult } = await schoolWithKey();
   const other = await addExamClass();
   await addSession({ examId, classIds: [other.id] });
   const result = await addResult({ examId, studentId: other.studentIds[0], marked: "ABCD" });
+  return { marker, result };
+}
+
+test("a marker's list leaves out another session's results", async () => {
+  const { marker } = await resultOfAnotherSession();
 
   expect(await itemsOf(marker.get("/results"))).toEqual([]);
-  expect(await marker.get(pathOf(result))).toBeRefused(403, "not_permitted");
-  expect(await marker.get(`${pathOf(result)}/history`)).toBeRefused(403, "not_permitted");
-  expect(await marker.put(pathOf(result), result)).toBeRefused(403, "not_permitted");
+});
+
+test.each([
+  ["open", (marker, result) => marker.get(pathOf(result))],
+  ["read the history of", (marker, result) => marker.get(`${pathOf(result)}/history`)],
+  ["change", (marker, result) => marker.put(pathOf(result), result)],
+])("a marker cannot %s another session's result", async (_action, attempt) => {
+  const { marker, result } = await resultOfAnotherSession();
+
+  expect(await attempt(marker, result)).toBeRefused(403, "not_permitted");
 });
 
 test("a class's teacher reads its results but cannot write them", async () => {
@@ -267,4 +279,22 @@ test("editing a coming session keeps a marked student who has changed class", as
   );
 
   expect(edited.studentCount).toBe(session.studentCount);
+});
+
+test("a make-up can be deleted when its absentee's sheet from the first session turns up", async () => {
+  const {
+    manager,
+    session,
+    examId,
+    studentIds: [studentId],
+    addSession,
+    mark,
+  } = await schoolWithKey();
+  const entries = [{ studentId, attendance: "absent" }];
+  await okBody(manager.put(`/sessions/${session.id}/register`, { entries }));
+  const makeUp = await addSession({ examId, studentIds: [studentId] });
+
+  await mark("ABCD");
+
+  expect((await manager.delete(`/sessions/${makeUp.id}`)).status).toBe(204);
 });
