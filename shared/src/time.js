@@ -1,7 +1,7 @@
-import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { memoize } from "es-toolkit";
 import { DATE_LOCALES } from "./languages.js";
 
 // Three kinds of value: an instant (a Date or ISO timestamp), a date ("2027-01-07") and a time
@@ -10,13 +10,57 @@ import { DATE_LOCALES } from "./languages.js";
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-export const dateIn = (instant, timeZone) => formatInTimeZone(instant, timeZone, "yyyy-MM-dd");
+// date-fns-tz converts by way of the machine's own zone, and so is wrong in the hour that this zone
+// skips. @date-fns/tz needs more of Intl than a phone has.
+const clockOf = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "numeric",
+      day: "numeric",
+      hour: "2-digit",
+      minute: "2-digit",
+      second: "2-digit",
+      hour12: false,
+    }),
+);
 
-export const timeIn = (instant, timeZone) => formatInTimeZone(instant, timeZone, "HH:mm");
+/** The milliseconds by which clocks in the zone are ahead of UTC. */
+export function offsetIn(instant, timeZone) {
+  const wholeSecond = new Date(instant).setUTCMilliseconds(0);
+  const shown = clockOf(timeZone).format(wholeSecond);
+  const [month, day, year, hour, minute, second] = shown.match(/\d+/g).map(Number);
+  // Some engines show midnight as 24:00.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second) - wholeSecond;
+}
 
-/** The ISO timestamp at which clocks in the zone show this date and time. */
-export const instantAt = (date, time, timeZone) =>
-  fromZonedTime(`${date}T${time}:00`, timeZone).toISOString();
+export function isTimeZone(name) {
+  try {
+    new Intl.DateTimeFormat("en-US", { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const readClock = (instant, timeZone) => instantAfter(instant, offsetIn(instant, timeZone));
+
+export const dateIn = (instant, timeZone) => readClock(instant, timeZone).slice(0, 10);
+
+export const timeIn = (instant, timeZone) => readClock(instant, timeZone).slice(11, 16);
+
+/**
+ * The ISO timestamp at which clocks in the zone show this date and time. A time that daylight
+ * saving repeats counts the first time round. One that it skips is an hour late.
+ */
+export function instantAt(date, time, timeZone) {
+  const shown = Date.parse(`${date}T${time}:00Z`);
+  const before = offsetIn(shown - DAY_MS, timeZone);
+  const after = offsetIn(shown + DAY_MS, timeZone);
+  const isInForce = (offset) => offsetIn(shown - offset, timeZone) === offset;
+  return instantAfter(shown, -([before, after].find(isInForce) ?? before));
+}
 
 export const instantAfter = (instant, milliseconds) =>
   new Date(new Date(instant).getTime() + milliseconds).toISOString();
