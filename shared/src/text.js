@@ -1,3 +1,5 @@
+import { once } from "es-toolkit";
+
 // Control characters other than white space, zero-width marks and halves of surrogate pairs.
 const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\u200B\uFEFF]/gu;
 
@@ -16,6 +18,15 @@ export const searchWords = (search) => foldForSearch(search).split(" ").filter(B
 export function matchesSearch(text, search) {
   const folded = foldForSearch(text);
   return searchWords(search).every((word) => folded.includes(word));
+}
+
+/** Gives `find(search)` for a long list, whose texts are folded once, at the first search. */
+export function finderFor(items, textOf) {
+  const foldedTexts = once(() => items.map((item) => foldForSearch(textOf(item))));
+  return (search) => {
+    const words = searchWords(search);
+    return items.filter((_, index) => words.every((word) => foldedTexts()[index].includes(word)));
+  };
 }
 
 /**

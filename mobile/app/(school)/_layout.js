@@ -24,6 +24,14 @@ export default function SignedInLayout() {
             screenOptions={{ headerShown: false }}
           >
             <Stack.Screen name="(tabs)" />
+            <Stack.Protected guard={may(profile.user, "sessions.write")}>
+              <Stack.Screen name="sessions/new" />
+              <Stack.Screen name="sessions/[id]/edit" />
+              <Stack.Screen name="exams/new" />
+              <Stack.Screen name="exams/round" />
+              <Stack.Screen name="exams/[id]/edit" />
+              <Stack.Screen name="exam-weeks/new" />
+            </Stack.Protected>
             <Stack.Protected guard={may(profile.user, "school.write")}>
               <Stack.Screen name="manage" />
             </Stack.Protected>

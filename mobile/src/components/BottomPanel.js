@@ -10,6 +10,7 @@ import {
 import { Portal } from "react-native-paper";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFeedback } from "../hooks/feedback.js";
 import { usePanelLayer } from "../hooks/panels.js";
 import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
@@ -25,10 +26,13 @@ import { Type } from "./Type.js";
  */
 export function BottomPanel({ title, isTall, onClose, children }) {
   const { say } = useWording();
+  const { clearNote } = useFeedback();
   const { top, bottom } = useSafeAreaInsets();
   const { isCovered } = usePanelLayer();
 
+  // Either would cover the panel.
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => clearNote(), [clearNote]);
 
   // Registered once, since the newest handler wins and that must stay the topmost panel.
   const close = useEffectEvent(onClose);

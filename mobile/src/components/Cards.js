@@ -52,7 +52,9 @@ export function FigureTile({ kind, icon, figure, label, onPress }) {
         <Type variant="figure" numberOfLines={1} adjustsFontSizeToFit color={kinds[kind].figure}>
           {figure}
         </Type>
-        <Type variant="second">{label}</Type>
+        <Type variant="second" maxFontSizeMultiplier={1.15}>
+          {label}
+        </Type>
       </View>
     </EdgeCard>
   );
@@ -81,6 +83,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   trailing: { maxWidth: "45%", alignItems: "flex-end", gap: 4 },
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, paddingHorizontal: 10 },
   fact: { alignItems: "flex-start" },
 });

@@ -1,6 +1,6 @@
-import { matchesSearch } from "@chalkbell/shared/text.js";
+import { finderFor } from "@chalkbell/shared/text.js";
 import { difference, union, xor } from "es-toolkit";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { FlatList } from "react-native";
 import { useWording } from "../hooks/wording.js";
 import { palette } from "../theme/index.js";
@@ -8,16 +8,16 @@ import { EqualColumns } from "./Across.js";
 import { BigButton } from "./BigButton.js";
 import { BottomPanel } from "./BottomPanel.js";
 import { MenuLine } from "./MenuLine.js";
-import { SearchEntry } from "./SearchEntry.js";
+import { SEARCH_FROM, SearchEntry } from "./SearchEntry.js";
 import { StatusTag } from "./StatusTag.js";
 import { Vacancy } from "./Vacancy.js";
-
-const SEARCH_FROM = 9;
 
 const MARKS = {
   checkbox: { true: "checkbox", false: "square-outline" },
   radio: { true: "radio-button-on", false: "radio-button-off" },
 };
+
+const textOf = ({ label, detail }) => `${label} ${detail ?? ""}`;
 
 function ChoiceLine({ choice, role, isChosen, onPress }) {
   return (
@@ -54,9 +54,8 @@ function Choices({ choices, value, onChange, onClose, note, empty }) {
   const { say } = useWording();
   const [search, setSearch] = useState("");
   const isMany = Array.isArray(value);
-  const shown = search
-    ? choices.filter(({ label, detail }) => matchesSearch(`${label} ${detail ?? ""}`, search))
-    : choices;
+  const find = useMemo(() => finderFor(choices, textOf), [choices]);
+  const shown = find(search);
 
   function choose(chosen) {
     onChange(isMany ? xor(value, [chosen]) : chosen);

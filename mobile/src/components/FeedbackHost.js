@@ -59,7 +59,7 @@ export function FeedbackHost({ children }) {
       // The Snackbar is a live region, which only Android reads out.
       if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
     }
-    return { confirm, showProblem, notify };
+    return { confirm, showProblem, notify, clearNote: () => setNote(null) };
   }, [say, explain]);
 
   function answer(isAgreed) {

@@ -27,7 +27,13 @@ export function TapPill({ label, icon, isOn = false, ...props }) {
   const color = isOn ? palette.brandText : palette.secondText;
   return (
     <Tappable aria-selected={isOn} style={[styles.pill, isOn && styles.on]} {...props}>
-      <Type variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Type
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.label}
+      >
         {label}
       </Type>
       {icon && <Glyph name={icon} size={13} color={color} />}

@@ -1,5 +1,5 @@
 import { act, waitFor } from "@testing-library/react-native";
-import { expectShown, fill, launch, openAs, screen, tap } from "../support/app.js";
+import { expectShown, fill, goTo, launch, openAs, screen, tap } from "../support/app.js";
 import { newPhone, phoneOf } from "../support/phone.js";
 import { givePassword, newSchool, PASSWORD, server } from "../support/server.js";
 
@@ -101,6 +101,14 @@ test("a user changes their own password", async () => {
   await tap("Save");
 
   await expectShown("Password changed");
+});
+
+test("a link to an editor does not open it for a teacher", async () => {
+  await openAs((await newSchool()).teacher);
+
+  await goTo("/sessions/new");
+
+  await expectShown("No exams scheduled");
 });
 
 test.each([
