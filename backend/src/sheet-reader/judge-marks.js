@@ -23,13 +23,14 @@ function usualStrength(rows) {
  */
 function barsFor({ isBlurred, isGrainy }, strongest, usual) {
   const lightestMark = clamp(0.6 * usual, LOWEST_BARS.mark, LIKELY_MARK);
-  // Where a second tick could have lost its shape, the amount of ink is all there is to go by.
-  const toRival = isBlurred || isGrainy ? strongest.fill : strongest.strength;
+  // One hand's ticks vary more in strength than in ink, and blur or grain can leave only the ink.
+  const halfItsInk = strongest.fill / 2;
+  const rival = isBlurred || isGrainy ? halfItsInk : Math.max(halfItsInk, strongest.strength / 3);
   return {
     // Beside a firm mark, a much lighter one is what an eraser left.
     mark: clamp(strongest.strength / 2, lightestMark, DARKEST_ERASURE),
     sure: clamp(0.75 * usual, LOWEST_BARS.sure, CERTAIN_MARK),
-    rival: clamp(Math.min(toRival, usual) / 2, LOWEST_BARS.rival, LIKELY_MARK),
+    rival: clamp(Math.min(rival, usual / 2), LOWEST_BARS.rival, LIKELY_MARK),
   };
 }
 

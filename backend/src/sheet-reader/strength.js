@@ -22,14 +22,15 @@ const CRISPNESS_FOR_TICKS = 0.15;
 const PEAK_OVER_USUAL_GRAIN = 1.3;
 const HARMLESS_GRAIN = 0.063;
 
-// A speck of toner is as uneven as a tick, but holds far less ink. It can raise only a doubt.
+// A speck of toner is as uneven as a tick, but holds far less ink. So unevenness adds at most a
+// multiple of the bubble's fill, or with next to none, just enough to raise a doubt.
+const MOST_PER_FILL = 4;
 const SPECK = 0.13;
 
-// `smudge` is the unevenness that counts for nothing, and `weight` turns the rest into strength, up
-// to `mostPerFill` times the bubble's fill. A half-erased blot looks much like a blurred tick, so
-// such a thing is taken for a tick only from a student who ticks.
-const FILLING = { smudge: 0.052, weight: 7, mostPerFill: 3.5 };
-const TICKING = { smudge: 0.043, weight: 14, mostPerFill: 6 };
+// `smudge` is the unevenness that counts for nothing, and `weight` turns the rest into strength.
+// A half-erased blot looks much like a blurred tick, so it counts as one only if the student ticks.
+const FILLING = { smudge: 0.052, weight: 7 };
+const TICKING = { smudge: 0.043, weight: 14 };
 
 const SHARE_FOR_TICKING = 0.6;
 
@@ -44,10 +45,10 @@ export const isGrainy = (row) => peakGrain(row) > HARMLESS_GRAIN;
 /** Whether a thin tick in the row could be smeared until it looks like an erasure. */
 export const isBlurred = (row) => row.crispness < CRISPNESS_FOR_TICKS;
 
-export function strengthOf({ fill, unevenness }, row, { smudge, weight, mostPerFill }) {
+export function strengthOf({ fill, unevenness }, row, { smudge, weight }) {
   const allowance = Math.sqrt(smudge ** 2 + peakGrain(row) ** 2);
   const strokes = weight * (restoring(row.crispness) * unevenness - allowance);
-  return fill + clamp(strokes, 0, Math.max(SPECK, mostPerFill * fill));
+  return fill + clamp(strokes, 0, Math.max(SPECK, MOST_PER_FILL * fill));
 }
 
 /** Whether this student mostly fills bubbles or ticks them, as strengthOf takes it. */
