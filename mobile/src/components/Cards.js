@@ -1,9 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { kinds, palette, sizes } from "../theme/index.js";
 import { Across, Grow } from "./Across.js";
 import { Glyph, KindMark } from "./Glyph.js";
 import { Tappable } from "./Tappable.js";
 import { Type } from "./Type.js";
+
+// Above this, a tag beside a title would leave it too little room for whole words.
+const LARGE_TEXT_SCALE = 1.2;
 
 const EDGES = {
   left: (color) => ({ borderLeftWidth: 3, borderLeftColor: color }),
@@ -19,6 +22,7 @@ export function EdgeCard({ kind, edge = "left", onPress, style, ...props }) {
 
 /** One thing in a list. It ends in `trailing`, or else in a chevron if it opens something. */
 export function RecordCard({ kind, icon, title, subtitle, trailing, onPress, children, ...props }) {
+  const isStacked = useWindowDimensions().fontScale > LARGE_TEXT_SCALE && Boolean(trailing);
   return (
     <EdgeCard kind={kind} onPress={onPress} {...props}>
       <Across gap={12}>
@@ -26,10 +30,17 @@ export function RecordCard({ kind, icon, title, subtitle, trailing, onPress, chi
         <Grow>
           <Type variant="cardTitle">{title}</Type>
           {Boolean(subtitle) && <Type variant="second">{subtitle}</Type>}
+          {isStacked && (
+            <Across wraps gap={6} style={styles.stacked}>
+              {trailing}
+            </Across>
+          )}
         </Grow>
-        <View style={styles.trailing}>
-          {trailing ?? (onPress && <Glyph name="chevron-forward" color={palette.text} />)}
-        </View>
+        {!isStacked && (
+          <View style={styles.trailing}>
+            {trailing ?? (onPress && <Glyph name="chevron-forward" color={palette.text} />)}
+          </View>
+        )}
       </Across>
       {children}
     </EdgeCard>
@@ -49,7 +60,13 @@ export function FigureTile({ kind, icon, figure, label, onPress }) {
     >
       <KindMark kind={kind} icon={icon} size={34} />
       <View>
-        <Type variant="figure" numberOfLines={1} adjustsFontSizeToFit color={kinds[kind].figure}>
+        <Type
+          variant="figure"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          color={kinds[kind].figure}
+        >
           {figure}
         </Type>
         <Type variant="second" maxFontSizeMultiplier={1.15}>
@@ -83,6 +100,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   trailing: { maxWidth: "45%", alignItems: "flex-end", gap: 4 },
+  stacked: { marginTop: 6 },
   tile: { flexGrow: 1, paddingHorizontal: 10 },
   fact: { alignItems: "flex-start" },
 });

@@ -17,7 +17,12 @@ export function Segments({ choices, value, onChange }) {
             onPress={() => onChange(choice.value)}
             style={[styles.segment, isOn && styles.on]}
           >
-            <Type variant="label" color={isOn ? palette.brandText : palette.secondText} centered>
+            <Type
+              variant="label"
+              color={isOn ? palette.brandText : palette.secondText}
+              maxFontSizeMultiplier={1.15}
+              centered
+            >
               {choice.label}
             </Type>
           </Tappable>
