@@ -1,5 +1,4 @@
-import { getTimezoneOffset } from "date-fns-tz";
-import { MINUTE_MS } from "../time.js";
+import { isTimeZone, MINUTE_MS, offsetIn } from "../time.js";
 
 const PRESENCE_MS = 2 * MINUTE_MS;
 const CLOCK_TOLERANCE_SECONDS = 60;
@@ -17,7 +16,7 @@ export function clockWarnings({ clockSkewSeconds, timeZone }, institution, now) 
   // Zones are compared by offset, since one zone can go by several names.
   const zonesDiffer =
     timeZone !== institution.timeZone &&
-    getTimezoneOffset(timeZone, now) !== getTimezoneOffset(institution.timeZone, now);
+    (!isTimeZone(timeZone) || offsetIn(now, timeZone) !== offsetIn(now, institution.timeZone));
   return [
     Math.abs(clockSkewSeconds) > CLOCK_TOLERANCE_SECONDS && "clock",
     zonesDiffer && "zone",

@@ -1,30 +1,12 @@
 import { range } from "es-toolkit";
-import {
-  dateAfter,
-  dateIn,
-  instantAfter,
-  instantAt,
-  MINUTE_MS,
-  timeIn,
-  weekdayOf,
-} from "../time.js";
-
-const HOUR_MS = 60 * MINUTE_MS;
-
-/** A time that daylight saving repeats counts the first time round. One that it skips is an hour late. */
-function firstInstantAt(date, time, timeZone) {
-  const near = instantAt(date, time, timeZone);
-  return [-HOUR_MS, 0, HOUR_MS]
-    .map((shift) => instantAfter(near, shift))
-    .find((at) => `${dateIn(at, timeZone)} ${timeIn(at, timeZone)}` >= `${date} ${time}`);
-}
+import { dateAfter, dateIn, instantAt, weekdayOf } from "../time.js";
 
 function findTurn(rule, { now, timeZone, dayOffsets }, fits) {
   const today = dateIn(now, timeZone);
   for (const offset of dayOffsets) {
     const date = dateAfter(today, offset);
     if (!rule.days.includes(weekdayOf(date))) continue;
-    const at = firstInstantAt(date, rule.time, timeZone);
+    const at = instantAt(date, rule.time, timeZone);
     if (fits(new Date(at))) return { date, at };
   }
   return undefined;

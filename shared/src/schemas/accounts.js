@@ -2,18 +2,10 @@ import { z } from "zod";
 import { LANGUAGES } from "../languages.js";
 import { STAFF_ROLES } from "../roles.js";
 import { foldForSearch } from "../text.js";
+import { isTimeZone } from "../time.js";
 import { line, listQuery, refusedAs, search } from "./fields.js";
 
 export const MIN_PASSWORD_LENGTH = 10;
-
-function isTimeZone(timeZone) {
-  try {
-    new Intl.DateTimeFormat("en", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 // Codes and usernames are folded, so a Turkish keyboard's İ and ı sign in like I and i.
 export const institutionCode = z
