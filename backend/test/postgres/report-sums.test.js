@@ -1,8 +1,10 @@
 import { sum } from "es-toolkit";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { okBody } from "../support/backend.js";
+import { backend, okBody } from "../support/backend.js";
+import { eventually } from "../support/boards.js";
 import { schoolWithKey } from "../support/marked-exam.js";
+import { waitingLocks } from "../support/tables.js";
 
 const CLASS_SIZE = 3;
 
@@ -126,4 +128,18 @@ test("reports match plain arithmetic after simultaneous saves, key changes and d
   });
 
   await fc.assert(property, { seed: 7, numRuns: 8, endOnFailure: true });
+});
+
+test("a gap that is opened while its exam is being deleted waits, and leaves the exam out", async () => {
+  const { context, manager, examId, classId, outcome, mark } = await schoolWithKey();
+  await mark("EEEE");
+
+  const { reply } = await context.exclusively(async ({ store }) => {
+    const reply = okBody(manager.get("/reports/gap", { classId, outcomeId: outcome.id }));
+    await eventually(async () => expect(await waitingLocks(backend.databaseUrl)).toBe(1));
+    await store.exams.remove(examId);
+    return { reply };
+  });
+
+  expect((await reply).questions).toEqual([]);
 });

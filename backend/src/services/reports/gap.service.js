@@ -7,8 +7,7 @@ import { gapFigures } from "./overview.service.js";
 import { reportFilter } from "./report-filter.service.js";
 import { datedExams } from "./trend.service.js";
 
-/** One class on one outcome: the questions that tested it, and the students below the threshold. */
-export async function getGapDetail(school, query) {
+async function readGap(school, query) {
   const { store, institution } = school;
   const { classId, outcomeId } = query;
   const threshold = institution.gapThreshold;
@@ -58,3 +57,9 @@ export async function getGapDetail(school, query) {
     students: students.filter((student) => student.belowThreshold).sort(byStudentNumber),
   };
 }
+
+/**
+ * One class on one outcome: the questions that tested it, and the students below the threshold.
+ * Its sums and keys are read in turn, so no exam may be deleted in between.
+ */
+export const getGapDetail = (school, query) => school.alongside((school) => readGap(school, query));
