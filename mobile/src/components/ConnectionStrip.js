@@ -29,14 +29,19 @@ function Strip({ kind, icon, onPress, children }) {
   );
 }
 
+// The strip is on every screen, so with large text it must not take much of a small one.
+const StripText = (props) => (
+  <Type color={palette.onDark} maxFontSizeMultiplier={1.15} {...props} />
+);
+
 function OfflineNote({ variant }) {
   const { say, ago } = useWording();
   const now = useNow();
   const fetchedAt = useOldestShownRead();
   return (
-    <Type variant={variant} color={palette.onDark}>
+    <StripText variant={variant}>
       {fetchedAt ? say("offline.showingCopy", { ago: ago(fetchedAt, now) }) : say("common.offline")}
-    </Type>
+    </StripText>
   );
 }
 
@@ -56,9 +61,7 @@ export function ConnectionStrip() {
 
   const backlogStrip = (kind, icon, text) => (
     <Strip kind={kind} icon={icon} onPress={open}>
-      <Type variant="label" color={palette.onDark}>
-        {text}
-      </Type>
+      <StripText variant="label">{text}</StripText>
       {!isOnline && <OfflineNote variant="small" />}
     </Strip>
   );

@@ -23,11 +23,11 @@ function useRefreshAsTheyEnd(commands) {
   }, [endedCount, queryClient]);
 }
 
+/** Polled all the time, since colleagues send commands too. */
 export const useCommandHistory = (deviceId) =>
   usePagedList(`/devices/${deviceId}/commands`, undefined, {
     staleTime: 0,
-    refetchInterval: ({ state }) =>
-      Boolean(state.data?.pages[0].items.some((command) => !hasEnded(command))) && SLOW_POLL_MS,
+    refetchInterval: SLOW_POLL_MS,
   });
 
 /** The command as it stands, polled until it ends. */

@@ -1,5 +1,5 @@
 import { keyBy, sortBy } from "es-toolkit";
-import { floor } from "es-toolkit/compat";
+import floor from "es-toolkit/compat/floor";
 
 /** A success as a whole number, unless rounding would carry it across the threshold. */
 export function shownSuccess(success, threshold) {

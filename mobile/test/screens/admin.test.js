@@ -106,6 +106,18 @@ test("the next student to add starts in the class of the last", async () => {
   expect(screen.getByLabelText("Class: 9/A")).toBeOnTheScreen();
 });
 
+test("the first student's form offers to add the class that it needs", async () => {
+  await openAs((await newSchool()).admin, "/manage/students/new");
+
+  await tap("Add a class");
+  await fill("Name", "9/A");
+  await fill("Grade (1–12)", "9");
+  await tap("Save");
+  await choose("Class", "9/A");
+
+  expect(screen.getByLabelText("Class: 9/A")).toBeOnTheScreen();
+});
+
 test("thirty rooms with one blocked seat each are added in one save", async () => {
   const { admin, store } = await newSchool();
   await openAs(admin, "/manage/rooms/new");

@@ -94,7 +94,31 @@ test("someone else's pending command is followed until it ends", async () => {
   await board.switchOn();
 
   await expectShown("Done");
+});
+
+test("an open history shows a colleague's new command", async () => {
+  const { manager, teacher, board, boardScreen } = await schoolWithBoard();
+  await openAs(teacher, boardScreen);
+  await expectShown("Nothing has been sent to this board yet");
+
+  await manager.post(`/devices/${board.device.id}/commands`, { type: "lock" });
+
   await expectShown(/^Murat Kaya · /);
+});
+
+test("a manager is warned above the list of a board that could not lock", async () => {
+  const { openDisplay } = await importInNode("@chalkbell/board/display/index.js");
+  const environment = { platform: "linux", env: { WAYLAND_DISPLAY: "wayland-0" } };
+  const { manager, boardScreen } = await schoolWithBoard({
+    openDisplay: ({ now }) => openDisplay({ now, environment }),
+  });
+  await openAs(manager, boardScreen);
+  await tap("Lock");
+  await expectShown("This board should be locked, but is not");
+
+  await goTo("/devices");
+
+  await expectShown("1 board could not lock");
 });
 
 test("the code that the app gives for an offline board unlocks it", async () => {

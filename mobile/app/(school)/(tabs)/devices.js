@@ -4,6 +4,7 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { Callout } from "../../../src/components/Callout.js";
 import { BoardControls } from "../../../src/components/devices/BoardControls.js";
+import { FailedLocks } from "../../../src/components/devices/BoardNotices.js";
 import { DevicesByRoom } from "../../../src/components/devices/DevicesByRoom.js";
 import { DEVICE_LOOK } from "../../../src/components/devices/looks.js";
 import {
@@ -19,11 +20,9 @@ import { useDeviceList, useIsCurrent } from "../../../src/hooks/devices.js";
 import { useMay } from "../../../src/hooks/runtime.js";
 import { useWording } from "../../../src/hooks/wording.js";
 
-function useSubtitle(read) {
+function useSubtitle({ data: devices, dataUpdatedAt }, isCurrent) {
   const { say } = useWording();
   const nearMoment = useNearMoment();
-  const isCurrent = useIsCurrent(read);
-  const { data: devices, dataUpdatedAt } = read;
   if (!devices?.length) return undefined;
   if (!isCurrent) return say("devices.asOf", { when: nearMoment(dataUpdatedAt) });
 
@@ -43,7 +42,8 @@ export default function DevicesTab() {
   const router = useRouter();
   const oversees = useMay("school.oversee");
   const read = useDeviceList();
-  const subtitle = useSubtitle(read);
+  const isCurrent = useIsCurrent(read);
+  const subtitle = useSubtitle(read, isCurrent);
   const [chosenRoomIds, setChosenRoomIds] = useState(null);
   const stopChoosing = () => setChosenRoomIds(null);
   const locking = useRoomLocking(read.data, stopChoosing);
@@ -64,11 +64,14 @@ export default function DevicesTab() {
 
   const hasNoRoom = !read.data?.some((device) => device.isCurrentRoom);
   const header = oversees ? (
-    <SchoolControls
-      locking={locking}
-      isChoosing={isChoosing}
-      onChoose={() => setChosenRoomIds([])}
-    />
+    <>
+      <SchoolControls
+        locking={locking}
+        isChoosing={isChoosing}
+        onChoose={() => setChosenRoomIds([])}
+      />
+      {isCurrent && <FailedLocks devices={read.data} />}
+    </>
   ) : (
     hasNoRoom && (
       <Callout

@@ -12,9 +12,9 @@ import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 import { LanguageChoice } from "./LanguageChoice.js";
 
-function monogram(name) {
+function monogram(name, language) {
   const [first, ...rest] = name.split(" ").map(([letter]) => letter);
-  return (first + (rest.at(-1) ?? "")).toUpperCase();
+  return (first + (rest.at(-1) ?? "")).toLocaleUpperCase(language);
 }
 
 function AccountPanel({ onClose }) {
@@ -55,7 +55,7 @@ function AccountPanel({ onClose }) {
 }
 
 export function AccountButton() {
-  const { user } = useSignedIn();
+  const { user, institution } = useSignedIn();
   const { say } = useWording();
   const [isOpen, setOpen] = useState(false);
 
@@ -63,7 +63,7 @@ export function AccountButton() {
     <>
       <Tappable aria-label={say("account.title")} onPress={() => setOpen(true)} style={styles.disc}>
         <Type variant="cardTitle" color={palette.brandText} maxFontSizeMultiplier={1}>
-          {monogram(user.displayName)}
+          {monogram(user.displayName, institution.language)}
         </Type>
       </Tappable>
       {isOpen && <AccountPanel onClose={() => setOpen(false)} />}

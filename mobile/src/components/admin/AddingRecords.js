@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import { useWording } from "../../hooks/wording.js";
-import { PlusButton } from "../BigButton.js";
+import { BigButton, PlusButton } from "../BigButton.js";
 import { GlyphButton } from "../Tappable.js";
 import { Vacancy } from "../Vacancy.js";
 import { RECORD_LOOKS } from "./record-looks.js";
@@ -30,6 +30,11 @@ function useImportAction(importKind) {
 
 export const AddRecordButton = ({ records, preset }) => (
   <PlusButton {...useAddAction(records, preset)} />
+);
+
+/** Below a picker that lacks the record needed. The form behind keeps what was typed. */
+export const AddMissingRecord = ({ records }) => (
+  <BigButton tone="plain" {...useAddAction(records)} />
 );
 
 export const ImportFileButton = ({ importKind }) => (

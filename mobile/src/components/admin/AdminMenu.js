@@ -1,10 +1,10 @@
-import { dateIn } from "@chalkbell/shared/time.js";
 import { useRouter } from "expo-router";
 import { useNow } from "../../hooks/clock.js";
-import { useSignedIn } from "../../hooks/runtime.js";
+import { useNearMoment } from "../../hooks/devices-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
 import { FigureTile, RecordCard } from "../Cards.js";
+import { RULE_LOOK } from "../devices/looks.js";
 import { RECORD_LOOKS } from "./record-looks.js";
 
 const TILE_ROWS = [
@@ -14,8 +14,8 @@ const TILE_ROWS = [
 ];
 
 function useRulesSubtitle({ counts, nextRule }) {
-  const { timeZone } = useSignedIn().institution;
-  const { say, time, moment } = useWording();
+  const { say } = useWording();
+  const nearMoment = useNearMoment();
   const now = useNow();
 
   if (counts.rules === 0) return say("admin.rules.none");
@@ -23,10 +23,7 @@ function useRulesSubtitle({ counts, nextRule }) {
   if (!nextRule || new Date(nextRule.at) < now)
     return say("admin.rules.count", { count: counts.rules });
 
-  const { name, at } = nextRule;
-  const isToday = dateIn(at, timeZone) === dateIn(now, timeZone);
-  const when = isToday ? say("admin.rules.today", { time: time(at) }) : moment(at);
-  return say("admin.rules.next", { name, when });
+  return say("admin.rules.next", { name: nextRule.name, when: nearMoment(nextRule.at) });
 }
 
 export function AdminMenu({ summary }) {
@@ -51,8 +48,7 @@ export function AdminMenu({ summary }) {
         </EqualColumns>
       ))}
       <RecordCard
-        kind="rules"
-        icon="alarm"
+        {...RULE_LOOK}
         title={say("admin.rules.title")}
         subtitle={rulesSubtitle}
         onPress={opening("rules")}

@@ -37,15 +37,13 @@ export function LessonFields() {
     <>
       <RecordChoice name="teacherId" records="users" label={say("common.roles.teacher")} />
       <RecordChoice name="subjectId" records="subjects" label={say("common.subject")} />
-      <EqualColumns>
-        <RecordChoice name="classId" records="classes" label={say("common.class")} />
-        <RecordChoice
-          name="roomId"
-          records="rooms"
-          label={say("common.room")}
-          first={[{ value: null, label: say("admin.lessons.noRoom") }]}
-        />
-      </EqualColumns>
+      <RecordChoice name="classId" records="classes" label={say("common.class")} />
+      <RecordChoice
+        name="roomId"
+        records="rooms"
+        label={say("common.room")}
+        first={[{ value: null, label: say("admin.lessons.noRoom") }]}
+      />
       <ChoiceEntry name="day" label={say("admin.lessons.day")} choices={weekdayChoices(wording)} />
       <EqualColumns>
         <StartEntry />

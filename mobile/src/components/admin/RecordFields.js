@@ -41,10 +41,8 @@ export function StudentFields() {
   return (
     <>
       <TextEntry name="fullName" label={say("admin.fullName")} {...PROPER_NAME} />
-      <EqualColumns>
-        <TextEntry name="number" label={say("admin.students.number")} {...CODE} />
-        <RecordChoice name="classId" records="classes" label={say("common.class")} />
-      </EqualColumns>
+      <TextEntry name="number" label={say("admin.students.number")} {...CODE} />
+      <RecordChoice name="classId" records="classes" label={say("common.class")} />
       <SwitchEntry
         name="needsFrontSeat"
         label={say("admin.students.needsFrontSeat")}

@@ -2,6 +2,7 @@ import { isReachable } from "@chalkbell/shared/boards/devices.js";
 import { DATE_LOCALES } from "@chalkbell/shared/languages.js";
 import { MINUTE_MS } from "@chalkbell/shared/time.js";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { uniq } from "es-toolkit";
 import { useNow } from "../../hooks/clock.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
@@ -33,10 +34,20 @@ function ExamClock({ exam }) {
   );
 }
 
-/** What the board has on its screen, and a lock that it should have and has not. */
+/** What the board has on its screen, and a pairing or lock that it lacks. */
 export function BoardNotices({ device }) {
   const { say, time, explain } = useWording();
   const { exam, message, lockFailure } = device;
+  if (!device.paired) {
+    return (
+      <Callout
+        kind="warning"
+        icon="unlink"
+        title={say("devices.pairing.needed")}
+        message={say("devices.pairing.neededHint")}
+      />
+    );
+  }
   if (!isReachable(device)) return null;
 
   return (
@@ -53,6 +64,20 @@ export function BoardNotices({ device }) {
         />
       )}
     </>
+  );
+}
+
+/** Above a long list, names the boards that students can use although they were told to lock. */
+export function FailedLocks({ devices }) {
+  const { say } = useWording();
+  const failed = devices.filter((device) => device.lockFailure && isReachable(device));
+  if (failed.length === 0) return null;
+  return (
+    <Callout
+      kind="bad"
+      title={say("devices.failedLocks", { count: failed.length })}
+      message={uniq(failed.map((device) => device.roomName)).join(", ")}
+    />
   );
 }
 

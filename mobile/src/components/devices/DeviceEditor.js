@@ -47,7 +47,7 @@ function PairAgain({ device }) {
     <>
       <ControlButton
         icon="link-outline"
-        label={say("devices.pairing.again")}
+        label={say(device.paired ? "devices.pairing.again" : "devices.pairing.getCode")}
         isBusy={pairing.isPending}
         onPress={pairAgain}
       />

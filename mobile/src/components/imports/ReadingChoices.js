@@ -1,8 +1,8 @@
 import { IMPORT_ENCODINGS } from "@chalkbell/shared/schemas/imports.js";
-import { useRouter } from "expo-router";
 import { asChoices } from "../../hooks/school.js";
 import { useList } from "../../hooks/server-data.js";
 import { useWording } from "../../hooks/wording.js";
+import { AddMissingRecord } from "../admin/AddingRecords.js";
 import { BigButton } from "../BigButton.js";
 import { Callout } from "../Callout.js";
 import { ChoiceBox } from "../fields/ChoiceEntry.js";
@@ -47,8 +47,6 @@ export function ReadingProblem({ flow }) {
 }
 
 function RecordQuestion({ records, ...box }) {
-  const { say } = useWording();
-  const router = useRouter();
   const read = useList(`/${records}`);
 
   return (
@@ -56,14 +54,7 @@ function RecordQuestion({ records, ...box }) {
       {read.data?.length !== 0 && (
         <ChoiceBox choices={asChoices(read.data)} empty={<NoChoicesYet read={read} />} {...box} />
       )}
-      {!box.value && (
-        <BigButton
-          tone="plain"
-          icon="add"
-          label={say(`admin.${records}.add`)}
-          onPress={() => router.push(`/manage/${records}/new`)}
-        />
-      )}
+      {!box.value && <AddMissingRecord records={records} />}
     </>
   );
 }

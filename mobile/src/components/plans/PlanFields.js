@@ -6,7 +6,6 @@ import { useSignedIn } from "../../hooks/runtime.js";
 import { asChoices, useClassList, useSubjectList } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { soleSubjectId } from "../../services/plan-rules.js";
-import { EqualColumns } from "../Across.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { MomentEntry } from "../fields/MomentEntry.js";
 import { TextEntry } from "../fields/TextEntry.js";
@@ -40,22 +39,20 @@ export function PlanFields({ plan }) {
   return (
     <>
       <TextEntry name="title" label={say("plans.title")} placeholder={say("plans.titleExample")} />
-      <EqualColumns>
-        <ChoiceEntry
-          name="classId"
-          label={say("common.class")}
-          choices={including(classChoices, plan.classId, plan.className)}
-          empty={<NoChoicesYet read={useClassList()} />}
-          onChange={suggestSubject}
-        />
-        <ChoiceEntry
-          name="subjectId"
-          label={say("common.subject")}
-          choices={including(asChoices(subjects.data), plan.subjectId, plan.subjectName)}
-          empty={<NoChoicesYet read={subjects} />}
-          onChange={dropOtherOutcomes}
-        />
-      </EqualColumns>
+      <ChoiceEntry
+        name="classId"
+        label={say("common.class")}
+        choices={including(classChoices, plan.classId, plan.className)}
+        empty={<NoChoicesYet read={useClassList()} />}
+        onChange={suggestSubject}
+      />
+      <ChoiceEntry
+        name="subjectId"
+        label={say("common.subject")}
+        choices={including(asChoices(subjects.data), plan.subjectId, plan.subjectName)}
+        empty={<NoChoicesYet read={subjects} />}
+        onChange={dropOtherOutcomes}
+      />
       <MomentEntry name="date" mode="date" label={say("common.date")} />
       <OutcomesEntry plan={plan} />
       <TextEntry

@@ -2,6 +2,7 @@ import { groupBy } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useToday } from "../../hooks/clock.js";
+import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { RecordCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
@@ -46,6 +47,7 @@ function PlanCard({ plan }) {
 export function PlanWeek({ read, plans, savedId, header, onCreate }) {
   const { say, day } = useWording();
   const today = useToday();
+  const mayPickTeacher = useMay("school.oversee");
 
   const rows = Object.entries(groupBy(plans, (plan) => plan.date)).flatMap(([date, ofDay]) => [
     { id: date, heading: date === today ? `${say("common.today")}, ${day(date)}` : day(date) },
@@ -56,6 +58,7 @@ export function PlanWeek({ read, plans, savedId, header, onCreate }) {
     <Vacancy
       {...PLAN_LOOK}
       title={say("plans.noneThisWeek")}
+      message={mayPickTeacher && say("plans.pickTeacher")}
       action={onCreate && { label: say("plans.planOne"), icon: "add", onPress: onCreate }}
     />
   );

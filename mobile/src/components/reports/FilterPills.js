@@ -34,7 +34,6 @@ export function FilterPills() {
         value={filters.classId}
         onChange={(classId) => setFilters({ classId })}
       />
-      <DateRangePill from={filters.from} to={filters.to} onChange={setFilters} />
       <ChoicePill
         label={say("common.subject")}
         choices={subjects}
@@ -47,6 +46,7 @@ export function FilterPills() {
         value={filters.outcomeId}
         onChange={(outcomeId) => setFilters({ outcomeId })}
       />
+      <DateRangePill from={filters.from} to={filters.to} onChange={setFilters} />
     </PinnedPills>
   );
 }

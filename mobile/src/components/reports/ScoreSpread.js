@@ -67,10 +67,11 @@ export function ScoreSpread({ paper }) {
               color={kinds.reports.figure}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
             >
               {figure}
             </Type>
-            <Type variant="second" maxFontSizeMultiplier={1.25}>
+            <Type variant="second" maxFontSizeMultiplier={1.15}>
               {label}
             </Type>
           </View>

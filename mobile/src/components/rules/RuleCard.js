@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { useRuleRuns, useRuleSwitch } from "../../hooks/rules.js";
 import { useServerAnswers } from "../../hooks/runtime.js";
@@ -31,11 +31,11 @@ function RuleSummary({ rule, isCurrent }) {
           <Type variant="second">{`${action} · ${rule.time} · ${dayWords(rule.days, wording)}`}</Type>
         </Grow>
       </Across>
-      <Across>
-        <Grow>
+      <Across wraps style={styles.spread}>
+        <View style={styles.runs}>
           <Type variant="second">{runs.next}</Type>
           <Type variant="second">{runs.last}</Type>
-        </Grow>
+        </View>
         <StatusTag kind="neutral" icon="tv" label={boards} />
       </Across>
       {isCurrent && waitingCount > 0 && (
@@ -76,6 +76,8 @@ export function RuleCard({ rule: listed, isCurrent }) {
 
 const styles = StyleSheet.create({
   summary: { gap: sizes.gap },
+  spread: { justifyContent: "space-between" },
+  runs: { flexShrink: 1 },
   besideSwitch: { paddingRight: 68 },
   switch: { position: "absolute", top: sizes.cardPadding + 4, right: sizes.cardPadding },
 });

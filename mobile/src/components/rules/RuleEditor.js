@@ -37,7 +37,7 @@ function BoardsEntry({ devices }) {
       label={say("devices.reach.boards")}
       hint={say("devices.rules.boardsHint")}
       choices={boardChoices(devices)}
-      {...(count > 3 && { text: summary })}
+      {...(count > 3 && { text: summary, count: undefined })}
     />
   );
 }
