@@ -1,8 +1,7 @@
-import { matchesSearch } from "@chalkbell/shared/text.js";
-import { useState } from "react";
 import { readKey } from "../services/reads.js";
 import { useNow } from "./clock.js";
 import { useFeedback } from "./feedback.js";
+import { useAskedRemoval } from "./removal.js";
 import { useServerAnswers, useSignedIn } from "./runtime.js";
 import { FLEETING, useList, usePagedList, useRead, useRemove, useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
@@ -10,7 +9,6 @@ import { useWording } from "./wording.js";
 const LIST_POLL_MS = 10_000;
 const DEVICE_POLL_MS = 3000;
 const CURRENT_FOR_MS = 30_000;
-const SEARCH_FROM = 9;
 
 export const useDeviceList = () =>
   useList("/devices", undefined, { staleTime: 0, refetchInterval: LIST_POLL_MS });
@@ -35,13 +33,6 @@ export function useIsCurrent(read) {
 /** Most boards share a name, so it takes the room to tell them apart. */
 export const boardLabel = ({ roomName, name }) => `${roomName} · ${name}`;
 
-/** Searches a list that the phone holds whole, if it is long enough to need that. */
-export function useNameSearch(records = [], nameOf) {
-  const [text, setText] = useState("");
-  const found = records.filter((record) => matchesSearch(nameOf(record), text));
-  return { text, setText, found, isOffered: text !== "" || records.length >= SEARCH_FROM };
-}
-
 export const useIssueUnlockCode = () =>
   useWrite((api, deviceId) => api.post(`/devices/${deviceId}/unlock-codes`));
 
@@ -50,25 +41,19 @@ export const useIssuedCodes = (deviceId, options) =>
 
 export const usePairAgain = () => useWrite((api, id) => api.post(`/devices/${id}/pairing`));
 
-/** Asks, then removes. Resolves to whether the device is gone. */
 export function useRemoveDevice(device) {
-  const { confirm, notify, showProblem } = useFeedback();
+  const { notify } = useFeedback();
   const { say } = useWording();
   const remove = useRemove("/devices");
   const name = boardLabel(device);
+  const question = {
+    title: say("devices.manage.removeTitle", { name }),
+    message: say("devices.manage.removeMessage"),
+    action: say("devices.manage.removeAction"),
+  };
 
-  async function askAndRemove() {
-    const isAgreed = await confirm({
-      title: say("devices.manage.removeTitle", { name }),
-      message: say("devices.manage.removeMessage"),
-      action: say("devices.manage.removeAction"),
-      isDestructive: true,
-    });
-    if (!isAgreed) return false;
+  return useAskedRemoval(question, async () => {
     await remove.mutateAsync(device.id);
     notify(say("devices.manage.removed", { name }));
-    return true;
-  }
-
-  return () => askAndRemove().catch(showProblem);
+  });
 }

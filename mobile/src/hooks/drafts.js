@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useFeedback } from "./feedback.js";
+import { useAskedRemoval } from "./removal.js";
 import { useSignedIn } from "./runtime.js";
 import { useWording } from "./wording.js";
 
@@ -23,20 +24,16 @@ export function useSaveDraft(path) {
 /** What a user can do about a draft. Whatever drops their work asks first. */
 export function useDraftChoices(draft) {
   const { outbox } = useSignedIn();
-  const { confirm, showProblem } = useFeedback();
+  const { showProblem } = useFeedback();
   const { say } = useWording();
+  const question = {
+    title: say("offline.discardTitle"),
+    message: say("offline.discardMessage"),
+    action: say("common.discard"),
+  };
 
   return {
     insist: () => outbox.insist(draft).catch(showProblem),
-
-    async discard() {
-      const isAgreed = await confirm({
-        title: say("offline.discardTitle"),
-        message: say("offline.discardMessage"),
-        action: say("common.discard"),
-        isDestructive: true,
-      });
-      if (isAgreed) await outbox.discard(draft.record.id).catch(showProblem);
-    },
+    discard: useAskedRemoval(question, () => outbox.discard(draft.record.id)),
   };
 }

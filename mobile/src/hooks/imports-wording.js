@@ -1,6 +1,5 @@
+import { dotted } from "../services/dotted.js";
 import { useWording } from "./wording.js";
-
-const joined = (...parts) => parts.filter(Boolean).join(" · ");
 
 /** Words for the rows of one kind of import. */
 export function useRowWording(kind) {
@@ -9,16 +8,16 @@ export function useRowWording(kind) {
   const describers = {
     students: (student) => ({
       title: student.fullName,
-      detail: joined(student.class, say("imports.number", { number: student.number })),
+      detail: dotted(student.class, say("imports.number", { number: student.number })),
     }),
     staff: ({ displayName, username, role }) => ({
       title: displayName,
-      detail: joined(username, say(`common.roles.${role}`)),
+      detail: dotted(username, say(`common.roles.${role}`)),
     }),
-    outcomes: ({ subject, code, text }) => ({ title: joined(code, subject), detail: text }),
+    outcomes: ({ subject, code, text }) => ({ title: dotted(code, subject), detail: text }),
     timetable: (lesson) => ({
-      title: joined(lesson.class, lesson.subject),
-      detail: joined(
+      title: dotted(lesson.class, lesson.subject),
+      detail: dotted(
         `${weekday(lesson.day, "abbreviated")} ${lesson.startTime}–${lesson.endTime}`,
         lesson.teacher,
         lesson.room,
@@ -34,8 +33,8 @@ export function useRowWording(kind) {
   return {
     /** A row's values as `{ title, detail }`. */
     describe: describers[kind],
-    place: ({ row, sheet }) => joined(say("imports.row", { row }), sheet),
+    place: ({ row, sheet }) => dotted(say("imports.row", { row }), sheet),
     earlier: (before) =>
-      say("imports.before", { values: joined(...Object.entries(before).map(earlierValue)) }),
+      say("imports.before", { values: dotted(...Object.entries(before).map(earlierValue)) }),
   };
 }

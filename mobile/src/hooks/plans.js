@@ -5,6 +5,7 @@ import { draftedPlan, ownClassesFirst, weekWithDrafts } from "../services/plan-r
 import { reviseReads } from "../services/query-cache.js";
 import { useDrafts } from "./drafts.js";
 import { useFeedback } from "./feedback.js";
+import { useAskedRemoval } from "./removal.js";
 import { useSignedIn } from "./runtime.js";
 import { asChoices, useClassList } from "./school.js";
 import { FLEETING, useList, useRead, useWrite } from "./server-data.js";
@@ -45,28 +46,20 @@ export function usePlanRecord(id) {
   return { ...read, data: shown };
 }
 
-/** Asks, then deletes. Resolves to whether the plan is gone. */
 export function useDeletePlan({ id, title }) {
   const { outbox, queryClient } = useSignedIn();
-  const { confirm, showProblem } = useFeedback();
   const { say } = useWording();
   const erase = useWrite(async () => {
     await outbox.erase("/plans", id);
     await reviseReads(queryClient, "/plans", (plans) => withoutPlan(plans, id));
   });
 
-  async function askAndDelete() {
-    const isAgreed = await confirm({
-      title: say("plans.deleteTitle", { title }),
-      message: say("plans.deleteMessage"),
-      action: say("common.delete"),
-      isDestructive: true,
-    });
-    if (isAgreed) await erase.mutateAsync();
-    return isAgreed;
-  }
-
-  return () => askAndDelete().catch(showProblem);
+  const question = {
+    title: say("plans.deleteTitle", { title }),
+    message: say("plans.deleteMessage"),
+    action: say("common.delete"),
+  };
+  return useAskedRemoval(question, erase.mutateAsync);
 }
 
 /** The server prints the week, so it first says that unsent changes would be missing. */

@@ -3,6 +3,7 @@ import { MAX_RULES } from "@chalkbell/shared/schemas/boards.js";
 import { useNow } from "./clock.js";
 import { useNearMoment } from "./devices-wording.js";
 import { useFeedback } from "./feedback.js";
+import { useAskedRemoval } from "./removal.js";
 import { useSignedIn } from "./runtime.js";
 import { FLEETING, useRead, useRemove, useSave } from "./server-data.js";
 import { useWording } from "./wording.js";
@@ -44,22 +45,13 @@ export function useRuleSwitch(listed) {
   };
 }
 
-/** Asks, then deletes. Resolves to whether the rule is gone. */
-export function useDeleteRule(rule) {
-  const { confirm, showProblem } = useFeedback();
+export function useDeleteRule({ id, name }) {
   const { say } = useWording();
   const remove = useRemove("/rules");
-
-  async function askAndDelete() {
-    const isAgreed = await confirm({
-      title: say("devices.rules.deleteTitle", { name: rule.name }),
-      message: say("devices.rules.deleteMessage"),
-      action: say("common.delete"),
-      isDestructive: true,
-    });
-    if (isAgreed) await remove.mutateAsync(rule.id);
-    return isAgreed;
-  }
-
-  return () => askAndDelete().catch(showProblem);
+  const question = {
+    title: say("devices.rules.deleteTitle", { name }),
+    message: say("devices.rules.deleteMessage"),
+    action: say("common.delete"),
+  };
+  return useAskedRemoval(question, () => remove.mutateAsync(id));
 }

@@ -12,8 +12,6 @@ export const weakestFirst = (lines) => sortBy(lines, ["success"]);
 
 export const outcomeLabel = ({ code, text }) => `${code} ${text}`;
 
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
-
 /** With a subject or outcome chosen, charts show success on its questions, and not whole scores. */
 export const hasTopic = (filters) => Boolean(filters.subjectId || filters.outcomeId);
 

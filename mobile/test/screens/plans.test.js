@@ -24,19 +24,29 @@ async function inEditorOfSets() {
 }
 
 describe("lesson plans", () => {
-  test("the list shows the chosen class in the chosen week, and shares just that", async () => {
+  async function at9BNextWeek() {
     const { teacher, addPlan, classB, dateAhead } = await schoolForPlans();
     await addPlan({ title: "For 9A", date: dateAhead(7) });
     await addPlan({ title: "For 9B", date: dateAhead(7), classId: classB.id });
-    const { sharePdf } = (await openAs(teacher, "/plans")).documents;
-
+    const phone = await openAs(teacher, "/plans");
     await tap("Next week");
     await choose("Class", "9B");
+    return phone;
+  }
+
+  test("the list shows the chosen class in the chosen week", async () => {
+    await at9BNextWeek();
+
+    expect(await screen.findByText(/For 9/)).toHaveTextContent("For 9B");
+  });
+
+  test("the week's PDF holds only what the list shows", async () => {
+    const { sharePdf } = (await at9BNextWeek()).documents;
+
     await tap("Share the week as a PDF");
 
     await waitFor(() => expect(sharePdf).toHaveBeenCalled());
     expect(sharePdf.mock.calls[0][0].html.match(/For 9\w/g)).toEqual(["For 9B"]);
-    expect(screen.getByText(/For 9/)).toHaveTextContent("For 9B");
   });
 
   test("a manager reads a teacher's plan and cannot change it", async () => {

@@ -14,7 +14,7 @@ import {
 } from "../../../src/components/devices/RoomControls.js";
 import { UnlockCodeOffer } from "../../../src/components/devices/UnlockCodeOffer.js";
 import { Page } from "../../../src/components/Page.js";
-import { useRoomLocking } from "../../../src/hooks/commands.js";
+import { useRoomLocking } from "../../../src/hooks/command-batches.js";
 import { useNearMoment } from "../../../src/hooks/devices-wording.js";
 import { useDeviceList, useIsCurrent } from "../../../src/hooks/devices.js";
 import { useMay } from "../../../src/hooks/runtime.js";

@@ -5,13 +5,14 @@ import { ReportOverview } from "../../../src/components/reports/ReportOverview.j
 import { ReportPage } from "../../../src/components/reports/ReportPage.js";
 import { useFigureWords, useOverview, useReportFilters } from "../../../src/hooks/reports.js";
 import { useWording } from "../../../src/hooks/wording.js";
+import { isWithheld } from "../../../src/services/query-cache.js";
 
 export default function ReportsTab() {
   const { say } = useWording();
   const { missing } = useFigureWords();
   const { filters } = useReportFilters();
   const read = useOverview(filters);
-  const isFilterGone = [403, 404].includes(read.error?.status);
+  const isFilterGone = isWithheld(read.error);
 
   const show = (report) =>
     report.overall.resultCount === 0 ? (

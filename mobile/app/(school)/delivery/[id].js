@@ -4,7 +4,7 @@ import { DeliveryList, ResendButton } from "../../../src/components/devices/Deli
 import { ACTION_LOOKS, DEVICE_LOOK } from "../../../src/components/devices/looks.js";
 import { Loaded } from "../../../src/components/Loaded.js";
 import { Page } from "../../../src/components/Page.js";
-import { useBatch } from "../../../src/hooks/commands.js";
+import { useBatch } from "../../../src/hooks/command-progress.js";
 import { useNearMoment } from "../../../src/hooks/devices-wording.js";
 import { useGoBack } from "../../../src/hooks/leaving.js";
 import { useWording } from "../../../src/hooks/wording.js";

@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { usePhone, useSignedIn } from "../../hooks/runtime.js";
+import { useSignedIn } from "../../hooks/runtime.js";
 import { useSharePdf } from "../../hooks/sharing.js";
 import { useWording } from "../../hooks/wording.js";
 import { sizes } from "../../theme/index.js";
@@ -9,13 +8,12 @@ import { BigButton } from "../BigButton.js";
 import { BottomPanel } from "../BottomPanel.js";
 import { EdgeCard, Fact } from "../Cards.js";
 import { Type } from "../Type.js";
+import { CopyButton } from "./CopyButton.js";
 
 /** `account` is the server's reply to adding a user or resetting a password. Nothing stores it. */
 export function TemporaryPassword({ account, onClose }) {
   const { institution } = useSignedIn();
-  const { copyText } = usePhone();
   const { say } = useWording();
-  const [isCopied, setCopied] = useState(false);
   const slip = useSharePdf();
   const { id, displayName, username, temporaryPassword } = account;
 
@@ -24,11 +22,6 @@ export function TemporaryPassword({ account, onClose }) {
     { icon: "person-outline", label: say("admin.users.username"), value: username },
     { icon: "key-outline", label: say("admin.password.temporary"), value: temporaryPassword },
   ];
-
-  async function copy() {
-    await copyText(lines.map(({ label, value }) => `${label}: ${value}`).join("\n"));
-    setCopied(true);
-  }
 
   const shareSlip = () =>
     slip.mutate({
@@ -50,11 +43,9 @@ export function TemporaryPassword({ account, onClose }) {
         <Type variant="second">{say("admin.password.shownOnce")}</Type>
       </ScrollView>
       <EqualColumns>
-        <BigButton
-          tone="plain"
-          icon={isCopied ? "checkmark" : "copy-outline"}
-          label={say(isCopied ? "admin.password.copied" : "admin.password.copy")}
-          onPress={copy}
+        <CopyButton
+          label={say("admin.password.copy")}
+          text={lines.map(({ label, value }) => `${label}: ${value}`).join("\n")}
         />
         <BigButton
           tone="plain"

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { kinds, palette } from "../../theme/index.js";
 import { Type } from "../Type.js";
 
@@ -9,11 +10,11 @@ export function BatchProgress({ batch: { commands, counts } }) {
   const { done } = counts;
   const waiting = counts.pending + counts.delivered;
   const missed = counts.failed + counts.expired;
-  const remarks = [
+  const remarks = dotted(
     waiting > 0 && say("devices.progress.waiting", { count: waiting }),
     counts.failed > 0 && say("devices.progress.failed", { count: counts.failed }),
     counts.expired > 0 && say("devices.progress.expired", { count: counts.expired }),
-  ].filter(Boolean);
+  );
 
   return (
     <View aria-live="polite" style={styles.progress}>
@@ -25,7 +26,7 @@ export function BatchProgress({ batch: { commands, counts } }) {
         <View style={{ flex: missed, backgroundColor: kinds.bad.edge }} />
         <View style={{ flex: waiting }} />
       </View>
-      <Type variant="second">{remarks.join(" · ") || say("devices.progress.complete")}</Type>
+      <Type variant="second">{remarks || say("devices.progress.complete")}</Type>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { hasEnded } from "@chalkbell/shared/boards/commands.js";
 import { isReachable } from "@chalkbell/shared/boards/devices.js";
 import { useRouter } from "expo-router";
-import { useBoardRemote } from "../../hooks/commands.js";
+import { useBoardRemote } from "../../hooks/board-remote.js";
 import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useCommandHistory } from "../../hooks/commands.js";
+import { useCommandHistory } from "../../hooks/command-progress.js";
 import { useNearMoment } from "../../hooks/devices-wording.js";
 import { useIssuedCodes } from "../../hooks/devices.js";
 import { useMay } from "../../hooks/runtime.js";

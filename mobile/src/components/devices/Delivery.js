@@ -2,7 +2,7 @@ import { hasEnded } from "@chalkbell/shared/boards/commands.js";
 import { isReachable } from "@chalkbell/shared/boards/devices.js";
 import { partition } from "es-toolkit";
 import { useRouter } from "expo-router";
-import { useSendMessage } from "../../hooks/commands.js";
+import { useSendMessage } from "../../hooks/command-batches.js";
 import { useFeedback } from "../../hooks/feedback.js";
 import { useWording } from "../../hooks/wording.js";
 import { EdgeCard } from "../Cards.js";

@@ -1,8 +1,7 @@
-import { useRouter } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useLastSeenWords, useNearMoment } from "../../hooks/devices-wording.js";
-import { boardLabel, useIsCurrent, useNameSearch } from "../../hooks/devices.js";
-import { useMay } from "../../hooks/runtime.js";
+import { boardLabel, useIsCurrent } from "../../hooks/devices.js";
+import { useNameSearch } from "../../hooks/name-search.js";
 import { useWording } from "../../hooks/wording.js";
 import { sizes } from "../../theme/index.js";
 import { Callout } from "../Callout.js";
@@ -13,26 +12,7 @@ import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
 import { ControlUnavailable } from "./ControlButton.js";
 import { DeviceCard } from "./DeviceCard.js";
-import { DEVICE_LOOK } from "./looks.js";
-
-export function NoDevicesYet() {
-  const { say } = useWording();
-  const router = useRouter();
-  const mayAdd = useMay("devices.write");
-  const add = {
-    icon: "add",
-    label: say("devices.manage.add"),
-    onPress: () => router.push("/manage/devices/new"),
-  };
-  return (
-    <Vacancy
-      {...DEVICE_LOOK}
-      title={say("devices.none")}
-      message={say(mayAdd ? "devices.noneHint" : "common.addedInAdmin")}
-      action={mayAdd ? add : undefined}
-    />
-  );
-}
+import { NoDevicesYet } from "./NoDevicesYet.js";
 
 function RefreshFailure({ read }) {
   const { say, explain } = useWording();

@@ -1,6 +1,6 @@
 import { commandBatchSchema } from "@chalkbell/shared/schemas/boards.js";
 import { useRouter } from "expo-router";
-import { useSendMessage } from "../../hooks/commands.js";
+import { useSendMessage } from "../../hooks/command-batches.js";
 import { useSchemaForm } from "../../hooks/forms.js";
 import { useServerAnswers } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";

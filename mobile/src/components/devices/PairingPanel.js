@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { Platform, ScrollView, StyleSheet } from "react-native";
 import { useNearMoment } from "../../hooks/devices-wording.js";
 import { boardLabel, useDeviceRecord } from "../../hooks/devices.js";
@@ -6,6 +5,7 @@ import { usePhone } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { palette, sizes } from "../../theme/index.js";
 import { Across, EqualColumns } from "../Across.js";
+import { CopyButton } from "../admin/CopyButton.js";
 import { BigButton } from "../BigButton.js";
 import { BottomPanel } from "../BottomPanel.js";
 import { Callout } from "../Callout.js";
@@ -32,16 +32,10 @@ export function PairingPanel({ device, onClose }) {
   const phone = usePhone();
   const { say } = useWording();
   const nearMoment = useNearMoment();
-  const [isCopied, setCopied] = useState(false);
   const read = useDeviceRecord(device.id);
   // Until it is read again, the saved device may still say that the board before this one is paired.
   const isPaired = read.isFetchedAfterMount && read.isSuccess && read.data.paired;
   const command = pairingCommand(device.pairingCode, phone);
-
-  async function copy() {
-    await phone.copyText(command);
-    setCopied(true);
-  }
 
   const instructions = (
     <ScrollView contentContainerStyle={styles.content}>
@@ -69,14 +63,7 @@ export function PairingPanel({ device, onClose }) {
         instructions
       )}
       <EqualColumns>
-        {!isPaired && (
-          <BigButton
-            tone="plain"
-            icon={isCopied ? "checkmark" : "copy-outline"}
-            label={say(isCopied ? "devices.pairing.copied" : "devices.pairing.copy")}
-            onPress={copy}
-          />
-        )}
+        {!isPaired && <CopyButton label={say("devices.pairing.copy")} text={command} />}
         <BigButton label={say("common.done")} onPress={onClose} />
       </EqualColumns>
     </BottomPanel>

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useBatch } from "../../hooks/commands.js";
+import { useBatch } from "../../hooks/command-progress.js";
 import { useWording } from "../../hooks/wording.js";
 import { Across, EqualColumns, Grow } from "../Across.js";
 import { BigButton } from "../BigButton.js";

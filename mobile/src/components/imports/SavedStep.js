@@ -1,7 +1,7 @@
-import { matchesSearch } from "@chalkbell/shared/text.js";
 import { useState } from "react";
 import { useRowWording } from "../../hooks/imports-wording.js";
 import { useGoBack } from "../../hooks/leaving.js";
+import { useNameSearch } from "../../hooks/name-search.js";
 import { useWording } from "../../hooks/wording.js";
 import { leftOutCount } from "../../services/import-report.js";
 import { TemporaryPassword } from "../admin/TemporaryPassword.js";
@@ -34,10 +34,10 @@ export function SavedStep({ flow, ...header }) {
   const { say } = useWording();
   const { describe } = useRowWording("staff");
   const goBack = useGoBack();
-  const [search, setSearch] = useState("");
   const [opened, setOpened] = useState();
   const report = flow.saving.data;
   const { accounts = [] } = report;
+  const search = useNameSearch(accounts, (account) => account.displayName);
   const hasSlips = accounts.length > 0;
 
   const summary = (
@@ -46,16 +46,14 @@ export function SavedStep({ flow, ...header }) {
       <CountTiles report={report} />
       <NewRecords report={report} />
       {hasSlips && (
-        <>
-          <Callout
-            kind="warning"
-            icon="key"
-            title={say("imports.slips.title")}
-            message={say("imports.slips.advice")}
-          />
-          <SearchEntry value={search} onChange={setSearch} />
-        </>
+        <Callout
+          kind="warning"
+          icon="key"
+          title={say("imports.slips.title")}
+          message={say("imports.slips.advice")}
+        />
       )}
+      {search.isOffered && <SearchEntry value={search.text} onChange={search.setText} />}
     </>
   );
   const footer = (
@@ -68,7 +66,7 @@ export function SavedStep({ flow, ...header }) {
   return (
     <Page footer={footer} {...header}>
       <CardList
-        items={accounts.filter((account) => matchesSearch(account.displayName, search))}
+        items={search.found}
         renderItem={(account) => (
           <RecordCard
             kind="staff"

@@ -1,7 +1,8 @@
 import { successOf } from "@chalkbell/shared/scoring.js";
 import { useFigureWords } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted, hasTopic } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
+import { hasTopic } from "../../services/report-figures.js";
 import { SuccessChart } from "./SuccessChart.js";
 
 export function ClassChart({ report, filters, onPick }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useFigureWords } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
 import { kinds, palette } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
 import { Type } from "../Type.js";

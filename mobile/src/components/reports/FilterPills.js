@@ -1,7 +1,7 @@
 import { useFilterChoices } from "../../hooks/reports-choices.js";
 import { useReportFilters } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
 import { Across, Grow } from "../Across.js";
 import { ChoicePill, TapPill } from "../Pills.js";
 import { Type } from "../Type.js";

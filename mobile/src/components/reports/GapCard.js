@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useFigureWords, usePlannedOn, useReportLinks } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
 import { sizes } from "../../theme/index.js";
 import { Across } from "../Across.js";
 import { EdgeCard } from "../Cards.js";

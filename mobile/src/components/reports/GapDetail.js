@@ -1,6 +1,7 @@
 import { useFigureWords, usePlannedOn, useReportLinks } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted, weakestFirst } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
+import { weakestFirst } from "../../services/report-figures.js";
 import { EqualColumns } from "../Across.js";
 import { Callout } from "../Callout.js";
 import { FigureTile, RecordCard } from "../Cards.js";

@@ -1,6 +1,6 @@
 import { useNow } from "../../hooks/clock.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
 import { Page } from "../Page.js";
 
 /** A Page whose subtitle ends with the age of `read`, which offline can be days. */

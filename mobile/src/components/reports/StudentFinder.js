@@ -4,7 +4,7 @@ import { asChoices, useNames } from "../../hooks/school.js";
 import { useSearch } from "../../hooks/search.js";
 import { usePagedList } from "../../hooks/server-data.js";
 import { useWording } from "../../hooks/wording.js";
-import { dotted } from "../../services/report-figures.js";
+import { dotted } from "../../services/dotted.js";
 import { Across, Grow } from "../Across.js";
 import { RecordCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";

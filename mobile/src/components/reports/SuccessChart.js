@@ -1,6 +1,6 @@
-import { matchesSearch } from "@chalkbell/shared/text.js";
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { useNameSearch } from "../../hooks/name-search.js";
 import { useWording } from "../../hooks/wording.js";
 import { sizes } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
@@ -16,7 +16,7 @@ const BARS_IN_CARD = 6;
 
 function EveryBar({ bars, threshold, onClose }) {
   const { say } = useWording();
-  const [search, setSearch] = useState("");
+  const search = useNameSearch(bars, (bar) => bar.label);
 
   const leaveFor = (bar) => () => {
     onClose();
@@ -25,9 +25,9 @@ function EveryBar({ bars, threshold, onClose }) {
 
   return (
     <>
-      <SearchEntry value={search} onChange={setSearch} />
+      <SearchEntry value={search.text} onChange={search.setText} />
       <FlatList
-        data={search ? bars.filter((bar) => matchesSearch(bar.label, search)) : bars}
+        data={search.found}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         contentContainerStyle={styles.list}

@@ -9,7 +9,8 @@ import { WaitingBoards } from "../../../../src/components/rules/WaitingBoards.js
 import { CardList } from "../../../../src/components/Scroller.js";
 import { SearchEntry } from "../../../../src/components/SearchEntry.js";
 import { Vacancy } from "../../../../src/components/Vacancy.js";
-import { useIsCurrent, useNameSearch } from "../../../../src/hooks/devices.js";
+import { useIsCurrent } from "../../../../src/hooks/devices.js";
+import { useNameSearch } from "../../../../src/hooks/name-search.js";
 import { useRuleList } from "../../../../src/hooks/rules.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 

@@ -9,7 +9,7 @@ import { StudentFigures } from "../../../../src/components/reports/StudentFigure
 import { useReportFilters, useStudentProgress } from "../../../../src/hooks/reports.js";
 import { asChoices, useSubjectList } from "../../../../src/hooks/school.js";
 import { useWording } from "../../../../src/hooks/wording.js";
-import { dotted } from "../../../../src/services/report-figures.js";
+import { dotted } from "../../../../src/services/dotted.js";
 
 export default function StudentProgressScreen() {
   const { id } = useLocalSearchParams();
