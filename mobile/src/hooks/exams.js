@@ -3,7 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { monthSpan } from "../services/calendar.js";
 import { useFeedback } from "./feedback.js";
 import { useSignedIn } from "./runtime.js";
-import { FLEETING, useList, useRead, useRemove, useSave, useWrite } from "./server-data.js";
+import { useClassList } from "./school.js";
+import { FLEETING, useList, useRead, useRemove, useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
 
 export const useExamList = () => useList("/exams");
@@ -15,6 +16,15 @@ export const useMonthSessions = (date) => useList("/sessions", monthSpan(date));
 
 export const useSupervisedSessions = () =>
   useList("/sessions", { supervisorId: useSignedIn().user.id });
+
+/** Whether the user teaches one of these classes, and so may read its results. */
+export function useTeachesAny(classIds = []) {
+  const { user } = useSignedIn();
+  const { data: classes = [] } = useClassList();
+  return classes.some(
+    ({ id, teacherIds }) => classIds.includes(id) && teacherIds.includes(user.id),
+  );
+}
 
 export const useCreateExams = (exams) =>
   useWrite(async (api) => {
@@ -60,33 +70,4 @@ export function useDeleteExam(exam) {
   }
 
   return () => askAndDelete().catch(showProblem);
-}
-
-export function useSessionActions(session) {
-  const { confirm, showProblem } = useFeedback();
-  const { say } = useWording();
-  const save = useSave("/sessions");
-  const remove = useRemove("/sessions");
-
-  const setStatus = (status) => save.mutate({ ...session, status }, { onError: showProblem });
-  const ask = (key) =>
-    confirm({
-      title: say(`exams.${key}Title`),
-      message: say(`exams.${key}Message`),
-      action: say(`exams.${key}`),
-      dismissal: say("exams.keepSession"),
-      isDestructive: true,
-    });
-
-  return {
-    isBusy: save.isPending || remove.isPending,
-    reinstate: () => setStatus("scheduled"),
-    async cancel() {
-      if (await ask("cancelSession")) setStatus("cancelled");
-    },
-    async remove(onSuccess) {
-      if (await ask("deleteSession"))
-        remove.mutate(session.id, { onSuccess, onError: showProblem });
-    },
-  };
 }

@@ -18,10 +18,9 @@ export function roomsInCharge(session, user, now) {
 /** Of a supervisor's sessions in time order: today's, and the next one if today's are over. */
 export function pressingDuties(sessions, now, timeZone) {
   const live = sessions.filter((session) => !session.cancelled);
+  const today = dateIn(now, timeZone);
   const next = live.find((session) => sessionStatus(session, now) !== "finished");
-  return live.filter(
-    (session) => session === next || dateIn(session.start, timeZone) === dateIn(now, timeZone),
-  );
+  return live.filter((session) => session === next || dateIn(session.start, timeZone) === today);
 }
 
 /** Without the duties whose room or supervisor has left the session. */

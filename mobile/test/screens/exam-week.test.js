@@ -69,7 +69,7 @@ test("the duty roster is shared as a PDF", async () => {
   await addSession({ supervisorIds: [teacher.id] });
   const { documents } = await openAs(teacher);
 
-  await tap("Print the timetable and duties");
+  await tap("Timetable and duties");
   await tap("Duty roster");
 
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());

@@ -84,6 +84,30 @@ test("supervisors are given rooms in one tap", async () => {
   ]);
 });
 
+test("deactivated staff are not offered as supervisors", async () => {
+  const school = await newSchool();
+  await school.store.users.patch({ id: school.teacher.id }, { active: false });
+  await editorFor(school);
+
+  await tap("Supervisors: Optional");
+
+  await expectShown(school.admin.displayName);
+  expect(screen.queryByText(school.teacher.displayName)).toBeNull();
+});
+
+test("going back from a new session's seating plan leads to the session", async () => {
+  const school = await newSchool();
+  await school.addRoom({ name: "A101" });
+  await editorFor(school);
+  await choose("Rooms", ["A101"]);
+  await tap("Save and seat");
+  await expectShown("Nobody is seated yet");
+
+  await tap("Back");
+
+  await expectShown("Answer sheets");
+});
+
 test("leaving a changed editor asks first", async () => {
   await editorFor(await newSchool());
   await fill("Duration (minutes)", "80");

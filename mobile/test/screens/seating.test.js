@@ -138,12 +138,20 @@ describe("the seating plan", () => {
     expect(await savedSeatOf(ada)).toMatchObject({ col: 2 });
   });
 
-  test("a teacher starts at their own room, with nothing to edit", async () => {
+  test("a teacher starts at their own room", async () => {
     const { teacher, path } = await examSession();
 
     await openAs(teacher, `${path}/seating`);
 
     await expectShown("Can Ö.");
+  });
+
+  test("a teacher is offered nothing to edit", async () => {
+    const { teacher, path } = await examSession();
+
+    await openAs(teacher, `${path}/seating`);
+
+    await expectShown("Tap a seat to see who sits there.");
     expect(screen.queryByText("Auto-seat")).toBeNull();
   });
 

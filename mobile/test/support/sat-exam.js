@@ -27,6 +27,7 @@ export async function satExam({ correct = "ABCDE", ...sessionFields } = {}) {
   return {
     ...school,
     classGroup,
+    session,
     ada,
     berk,
     hrefOf: (screen) => `/exams/${examId}/${screen}?sessionId=${session.id}`,

@@ -40,12 +40,14 @@ export function DutyFields() {
           <Grow>
             <Type>{staffName(id)}</Type>
           </Grow>
-          <ChoicePill
-            label={say("common.room")}
-            choices={roomIds.map((value) => ({ value, label: roomName(value) }))}
-            value={dutyRoomId({ duties }, { id })}
-            onChange={(roomId) => post(id, roomId)}
-          />
+          <Grow>
+            <ChoicePill
+              label={say("common.room")}
+              choices={roomIds.map((value) => ({ value, label: roomName(value) }))}
+              value={dutyRoomId({ duties }, { id })}
+              onChange={(roomId) => post(id, roomId)}
+            />
+          </Grow>
         </Across>
       ))}
     </EdgeCard>

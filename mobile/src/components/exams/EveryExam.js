@@ -8,6 +8,7 @@ import { RecordCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
 import { CardList } from "../Scroller.js";
 import { SearchEntry } from "../SearchEntry.js";
+import { StatusTag } from "../StatusTag.js";
 import { Vacancy } from "../Vacancy.js";
 import { RoundButton } from "./RoundButton.js";
 
@@ -24,6 +25,7 @@ export function EveryExam({ onCreate, header }) {
       say("common.classCount", { count: exam.classIds.length }),
     ].join(" · ");
 
+  const unscheduled = <StatusTag kind="warning" icon="calendar" label={say("exams.toSchedule")} />;
   const empty =
     exams.data?.length > 0 ? (
       <Vacancy icon="search" title={say("common.noMatches")} />
@@ -52,6 +54,7 @@ export function EveryExam({ onCreate, header }) {
           kind="exams"
           title={exam.title}
           subtitle={summary(exam)}
+          trailing={exam.isScheduled ? undefined : unscheduled}
           onPress={() => router.push(`/exams/${exam.id}`)}
         />
       )}

@@ -1,5 +1,6 @@
 import { dateIn } from "@chalkbell/shared/time.js";
 import { groupBy } from "es-toolkit";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../hooks/clock.js";
 import { useMonthSessions } from "../../hooks/exams.js";
@@ -25,7 +26,10 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
   const today = dateIn(now, timeZone);
   const sessions = useMonthSessions(date);
 
-  const sessionsByDate = groupBy(sessions.data ?? [], (session) => dateIn(session.start, timeZone));
+  const sessionsByDate = useMemo(
+    () => groupBy(sessions.data ?? [], (session) => dateIn(session.start, timeZone)),
+    [sessions.data, timeZone],
+  );
   const dates = view === "month" ? [date] : daysOfWeek(date);
   const rows = dates
     .filter((shown) => sessionsByDate[shown])
@@ -51,6 +55,8 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
       </EdgeCard>
     );
 
+  // An exam week's list is long, so there they go above it.
+  const tools = <WeekTools date={date} />;
   const empty = (
     <Vacancy
       kind="exams"
@@ -63,13 +69,15 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
 
   return (
     <CardList
+      key={view}
       items={rows}
-      ListFooterComponent={<WeekTools date={date} />}
+      ListFooterComponent={view === "month" ? tools : null}
       header={
         <>
           {header}
           <OwnDuties />
           {period}
+          {view === "week" && tools}
         </>
       }
       empty={<Loaded reads={[sessions]}>{() => empty}</Loaded>}

@@ -1,4 +1,4 @@
-import { useSessionActions } from "../../hooks/exams.js";
+import { useSessionActions } from "../../hooks/session.js";
 import { useGoBack } from "../../hooks/leaving.js";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";

@@ -46,13 +46,20 @@ export function SessionEditor({ session, exams, ...header }) {
     form.clearErrors();
   }
 
+  function openSeating({ id }) {
+    if (session.id) return router.dismissTo(`/sessions/${id}/seating`);
+    // Going back from a new session's plan leads to its other steps.
+    router.replace(`/sessions/${id}`);
+    return router.push(`/sessions/${id}/seating`);
+  }
+
   return (
     <EditorPage
       form={form}
       save={save}
       saveLabel={say("exams.saveAndSeat")}
       summary={<SeatsAgainstStudents control={form.control} />}
-      onSaved={(saved) => router.dismissTo(`/sessions/${saved.id}/seating`)}
+      onSaved={openSeating}
       {...header}
     >
       {!session.examId && exams.length > 0 && (

@@ -1,4 +1,5 @@
 import { sessionHours } from "@chalkbell/shared/sessions.js";
+import { compareNames } from "@chalkbell/shared/text.js";
 import { dateIn } from "@chalkbell/shared/time.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useNames } from "../../hooks/school.js";
@@ -16,8 +17,9 @@ export function SessionFacts({ session }) {
 
   function supervisorAndRoom(id) {
     const roomId = dutyRoomId(session, { id });
-    return roomId ? `${staffName(id)} (${roomName(roomId)})` : staffName(id);
+    return roomId ? `${roomName(roomId)} · ${staffName(id)}` : staffName(id);
   }
+  const supervisors = session.supervisorIds.map(supervisorAndRoom).sort(compareNames);
 
   return (
     <EdgeCard>
@@ -31,7 +33,7 @@ export function SessionFacts({ session }) {
         {listed(session.roomIds, roomName)}
       </Fact>
       <Fact icon="eye-outline" label={say("exams.supervisors")}>
-        {listed(session.supervisorIds, supervisorAndRoom)}
+        {supervisors.join("\n") || say("common.none")}
       </Fact>
       <Fact icon="create-outline" label={say("exams.markers")}>
         {listed(session.markerIds, staffName)}

@@ -1,6 +1,7 @@
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { hasStarted } from "@chalkbell/shared/sessions.js";
+import { hasStarted, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { useRouter } from "expo-router";
+import { useTeachesAny } from "../../hooks/exams.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { roomsInCharge } from "../../services/duties.js";
@@ -10,15 +11,24 @@ import { GroupHeading } from "../Type.js";
 import { SeatingTag } from "./SessionTags.js";
 import { StepTiles } from "./StepTiles.js";
 
-/** Each next step for a manager, supervisor or marker. Once the session starts, preparing goes last. */
+/** Each next step that is open to the user. Once the session starts, preparing goes last. */
 export function SessionSteps({ session, now }) {
   const { user } = useSignedIn();
   const { say } = useWording();
   const router = useRouter();
+  const teaches = useTeachesAny(session.classIds);
   const { id, examId } = session;
   const isUnderWay = hasStarted(session, now);
   const roomIds = roomsInCharge(session, user, now);
   const target = { examId, sessionId: id };
+  const resultLinks = isUnderWay && {
+    results: resultsHref(target),
+    report: `/reports?examId=${examId}`,
+  };
+
+  if (!overseesSchool(user) && !supervisesOrMarks(user, session)) {
+    return teaches && resultLinks && <StepTiles links={resultLinks} />;
+  }
 
   const preparing = (
     <>
@@ -44,8 +54,7 @@ export function SessionSteps({ session, now }) {
           boards: "/devices",
           message: roomIds.length > 0 && `/message?roomIds=${roomIds.join(",")}`,
           scan: isUnderWay && scanHref(target),
-          results: isUnderWay && resultsHref(target),
-          report: isUnderWay && `/reports?examId=${examId}`,
+          ...resultLinks,
           absent: isUnderWay && overseesSchool(user) && `/sessions/${id}/absent`,
         }}
       />

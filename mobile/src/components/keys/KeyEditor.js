@@ -7,13 +7,11 @@ import { useDiscardQuestion, useGoBack, useLeaveGuard } from "../../hooks/leavin
 import { useWording } from "../../hooks/wording.js";
 import { isUnanswered, numberRuns, withLetters } from "../../services/key-edits.js";
 import { classesWithoutPaper, papersToEdit } from "../../services/key-papers.js";
-import { kinds } from "../../theme/index.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { WriteProblem } from "../Callout.js";
+import { ProblemLine, WriteProblem } from "../Callout.js";
 import { TheirsOrMine } from "../exams/TheirsOrMine.js";
 import { Page } from "../Page.js";
-import { Type } from "../Type.js";
 import { CountPanel } from "./CountPanel.js";
 import { KeyMenu } from "./KeyMenu.js";
 import { EditableRow } from "./KeyRows.js";
@@ -86,9 +84,12 @@ export function KeyEditor({ exam, keys, start, ...header }) {
         />
       )}
       {showsUnanswered && unanswered.length > 0 && (
-        <Type variant="label" color={kinds.bad.solid} numberOfLines={3} aria-live="polite">
-          {say("keys.unanswered", { count: unanswered.length, numbers: numberRuns(unanswered) })}
-        </Type>
+        <ProblemLine
+          text={say("keys.unanswered", {
+            count: unanswered.length,
+            numbers: numberRuns(unanswered),
+          })}
+        />
       )}
       <EqualColumns>
         <KeyTotal questions={key.questions} />

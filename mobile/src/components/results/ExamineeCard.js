@@ -30,7 +30,7 @@ export function ExamineeCard({ student, score, outOf }) {
       edge="top"
       icon="person"
       title={fullName}
-      subtitle={say("results.classAndNumber", { className, number })}
+      subtitle={say("exams.classAndNumber", { className, number })}
       trailing={<ScoreOutOf score={score} outOf={outOf} />}
     />
   );

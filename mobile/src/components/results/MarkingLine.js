@@ -26,7 +26,7 @@ export function MarkingLine({ student, onPress }) {
   return (
     <RecordCard
       title={fullName}
-      subtitle={say("results.classAndNumber", { className, number })}
+      subtitle={say("exams.classAndNumber", { className, number })}
       trailing={
         <>
           {result && <ScoreOutOf variant="cardTitle" score={result.score} outOf={outOf} />}

@@ -1,20 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { useWording } from "../../hooks/wording.js";
-import { kinds } from "../../theme/index.js";
 import { Across } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { Type } from "../Type.js";
+import { ProblemLine } from "../Callout.js";
 
 /** The footer of a sheet. `other` is the props of the plain button, and the rest are the main one's. */
 export function SaveAndNext({ isValid, other, ...main }) {
   const { say } = useWording();
   return (
     <>
-      {!isValid && (
-        <Type variant="label" color={kinds.bad.solid} aria-live="polite">
-          {say("common.checkFields")}
-        </Type>
-      )}
+      {!isValid && <ProblemLine text={say("common.checkFields")} />}
       <Across>
         <View style={styles.button}>
           <BigButton tone="plain" {...other} />

@@ -16,7 +16,7 @@ export function StudentFinder({ pile, value, onChange }) {
     return {
       value: studentId,
       label: fullName,
-      detail: say("results.classAndNumber", { className, number }),
+      detail: say("exams.classAndNumber", { className, number }),
       tag: markingTag(student, say),
     };
   }

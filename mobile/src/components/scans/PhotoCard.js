@@ -1,10 +1,12 @@
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
-import { AccessibilityInfo, Image, StyleSheet } from "react-native";
+import { AccessibilityInfo, Image, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { useScoreText } from "../../hooks/results.js";
 import { usePhone, useServerAnswers, useSignedIn } from "../../hooks/runtime.js";
 import { useDiscardPhoto } from "../../hooks/scans.js";
 import { useWording } from "../../hooks/wording.js";
+import { standingResult } from "../../services/marking-list.js";
 import { isUseless, needsRetake } from "../../services/photo-stages.js";
 import { entryHref } from "../../services/result-links.js";
 import { kinds, palette } from "../../theme/index.js";
@@ -70,12 +72,15 @@ function useRemedy(photo, onRetake) {
   };
 }
 
-export function RefusedPhoto({ photo, onRetake }) {
+/** `student` is whose sheet it is, where the refusal says so. */
+export function RefusedPhoto({ photo, student, onRetake }) {
   const { say, explain } = useWording();
   const { haptics } = usePhone();
   const discard = useDiscardPhoto();
   const remedy = useRemedy(photo, onRetake);
+  const scoreText = useScoreText();
   const reason = explain(photo.problem);
+  const result = student && standingResult(student);
 
   useEffect(() => {
     haptics.warning();
@@ -98,9 +103,19 @@ export function RefusedPhoto({ photo, onRetake }) {
           </Type>
         </Grow>
       </Across>
+      {student && (
+        <View accessible>
+          <Type variant="cardTitle">{student.fullName}</Type>
+          {result && (
+            <Type variant="second">
+              {say("scans.alreadyMarked", { score: scoreText(result.score) })}
+            </Type>
+          )}
+        </View>
+      )}
       <EqualColumns>
         <BigButton tone="danger" label={say("common.discard")} onPress={() => discard(photo)} />
-        {remedy && <BigButton tone="plain" {...remedy} />}
+        {remedy && !result && <BigButton tone="plain" {...remedy} />}
       </EqualColumns>
     </EdgeCard>
   );

@@ -24,6 +24,9 @@ export function ScanDesk({ header, target, students, photos, capture }) {
   // Whoever shoots again after a refusal has seen it, and should not have to clear it away.
   const failedShot = photos.length === 1 ? photos.find(isUseless) : undefined;
 
+  const ownerOf = ({ details }) =>
+    students.find(({ studentId }) => studentId === details?.studentId);
+
   const seeResults = {
     label: say("scans.seeResults"),
     icon: "list",
@@ -89,7 +92,11 @@ export function ScanDesk({ header, target, students, photos, capture }) {
         empty={nextStep}
         renderItem={(photo) =>
           photo.problem ? (
-            <RefusedPhoto photo={photo} onRetake={() => capture.take(photo)} />
+            <RefusedPhoto
+              photo={photo}
+              student={ownerOf(photo.problem)}
+              onRetake={() => capture.take(photo)}
+            />
           ) : (
             <UnreadPhoto photo={photo} />
           )

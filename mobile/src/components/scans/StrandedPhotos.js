@@ -1,22 +1,33 @@
+import { useGoBack } from "../../hooks/leaving.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { Vacancy } from "../Vacancy.js";
 
-/** For photos whose exam was deleted, or is no longer the user's to mark, while they waited. */
+/** For an exam that was deleted, or is no longer the user's to mark, with any photos left of it. */
 export function StrandedPhotos({ photos, problem }) {
   const { say, explain } = useWording();
   const { photoQueue } = useSignedIn();
+  const goBack = useGoBack();
+  const count = photos.length;
+
+  async function discardAndLeave() {
+    for (const photo of photos) await photoQueue.discard(photo.id);
+    goBack();
+  }
+
   return (
     <Vacancy
       kind="bad"
       icon="alert-circle"
       title={explain(problem)}
-      message={say("scans.stranded")}
-      action={{
-        tone: "danger",
-        label: say("scans.discardAll", { count: photos.length }),
-        onPress: () => photos.forEach((photo) => photoQueue.discard(photo.id)),
-      }}
+      message={count > 0 && say("scans.stranded")}
+      action={
+        count > 0 && {
+          tone: "danger",
+          label: say("scans.discardAll", { count }),
+          onPress: discardAndLeave,
+        }
+      }
     />
   );
 }

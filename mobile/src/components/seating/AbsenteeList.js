@@ -34,7 +34,7 @@ export function AbsenteeList({ session, plan, absentees }) {
   const rooms = indexById(absentees.rooms);
 
   const detailOf = (student) =>
-    compact([say("seating.classAndNumber", student), rooms.get(student.roomId)?.name]).join(" · ");
+    compact([say("exams.classAndNumber", student), rooms.get(student.roomId)?.name]).join(" · ");
   const open = ({ id, makeUpSessionId }) =>
     router.push(
       makeUpSessionId

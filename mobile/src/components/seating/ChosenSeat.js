@@ -30,7 +30,7 @@ export function ChosenSeat({ rooms, choice }) {
       <Across gap={4}>
         <Grow accessible aria-live="polite">
           <Type variant="cardTitle">{student?.fullName ?? say("seating.emptySeat")}</Type>
-          {student && <Type variant="second">{say("seating.classAndNumber", student)}</Type>}
+          {student && <Type variant="second">{say("exams.classAndNumber", student)}</Type>}
           <Type variant="second">{where}</Type>
         </Grow>
         {mayWrite && student && place && (

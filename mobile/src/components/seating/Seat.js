@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   whole: { flex: 1 },
   fill: { flex: 1, justifyContent: "center", paddingTop: 4, paddingHorizontal: 1 },
   backing: { position: "absolute", inset: 0, borderWidth: 1, borderRadius: SEAT_RADIUS },
-  icons: { position: "absolute", top: 4, right: 4, flexDirection: "row", gap: 1 },
+  icons: { position: "absolute", top: 2, right: 3, flexDirection: "row", gap: 1 },
   free: { ...box, borderWidth: 1, borderStyle: "dashed", borderColor: palette.outline },
   chosen: { borderWidth: 3, borderStyle: "solid", borderColor: palette.brand },
   blocked: {

@@ -2,7 +2,7 @@ import { union } from "es-toolkit";
 import { useMemo, useState } from "react";
 import { useLeaveGuard } from "../../hooks/leaving.js";
 import { useRegisterDraft } from "../../hooks/register.js";
-import { useOwnRoomId } from "../../hooks/seating.js";
+import { useOwnRoomId } from "../../hooks/session.js";
 import { useWording } from "../../hooks/wording.js";
 import { registerGroups, seatOf } from "../../services/seating-view.js";
 import { RecordCard } from "../Cards.js";
@@ -83,7 +83,7 @@ export function SessionRegister({ session, plan, start, ...header }) {
           <RecordCard
             kind={isAbsent(student) ? "bad" : undefined}
             title={student.fullName}
-            subtitle={say("seating.classAndNumber", student)}
+            subtitle={say("exams.classAndNumber", student)}
             trailing={<AttendanceTag attendance={register.attendanceOf(student)} />}
             onPress={() => register.toggle(student)}
           />

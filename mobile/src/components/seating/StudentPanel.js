@@ -16,7 +16,7 @@ export function StudentPanel({ title, plan, students = plan.students, onPick, on
   const choices = students.map((student) => ({
     value: student.id,
     label: student.fullName,
-    detail: `${say("seating.classAndNumber", student)} · ${whereIs(seats[student.id])}`,
+    detail: `${say("exams.classAndNumber", student)} · ${whereIs(seats[student.id])}`,
   }));
 
   return <ChoicePanel title={title} choices={choices} onChange={onPick} onClose={onClose} />;

@@ -10,7 +10,12 @@ import { Scroller } from "../../../../src/components/Scroller.js";
 import { GlyphButton } from "../../../../src/components/Tappable.js";
 import { GroupHeading, Type } from "../../../../src/components/Type.js";
 import { useNow } from "../../../../src/hooks/clock.js";
-import { useDeleteExam, useExamRecord, useExamSessions } from "../../../../src/hooks/exams.js";
+import {
+  useDeleteExam,
+  useExamRecord,
+  useExamSessions,
+  useTeachesAny,
+} from "../../../../src/hooks/exams.js";
 import { useMay, useSignedIn } from "../../../../src/hooks/runtime.js";
 import { useNames } from "../../../../src/hooks/school.js";
 import { useWording } from "../../../../src/hooks/wording.js";
@@ -24,9 +29,14 @@ export default function OneExamScreen() {
   const mayWrite = useMay("sessions.write");
   const examRead = useExamRecord(id);
   const sessionsRead = useExamSessions(id);
+  const teaches = useTeachesAny(examRead.data?.classIds);
   const deleteExam = useDeleteExam(examRead.data);
   const subjectName = useNames("/subjects");
   const className = useNames("/classes");
+
+  const mayEdit = mayWrite && Boolean(examRead.data);
+  const hasDuty =
+    mayWrite || sessionsRead.data?.some((session) => supervisesOrMarks(user, session));
 
   async function deleteAndLeave() {
     // The screens behind this one may be of the exam's own sessions.
@@ -39,7 +49,7 @@ export default function OneExamScreen() {
       icon="document-text"
       title={examRead.data?.title ?? say("common.exam")}
       action={
-        mayWrite && (
+        mayEdit && (
           <GlyphButton
             icon="create-outline"
             label={say("exams.editExam")}
@@ -48,7 +58,7 @@ export default function OneExamScreen() {
         )
       }
       footer={
-        mayWrite && (
+        mayEdit && (
           <BigButton
             icon="add"
             label={say("exams.scheduleSession")}
@@ -68,16 +78,15 @@ export default function OneExamScreen() {
                 {exam.classIds.map(className).join(", ")}
               </Fact>
             </EdgeCard>
-            {(mayWrite || sessions.some((session) => supervisesOrMarks(user, session))) && (
-              <StepTiles
-                links={{
-                  key: `/exams/${id}/key`,
-                  scan: `/exams/${id}/scan`,
-                  results: `/exams/${id}/results`,
-                  report: `/reports?examId=${id}`,
-                }}
-              />
-            )}
+
+            <StepTiles
+              links={{
+                key: hasDuty && `/exams/${id}/key`,
+                scan: hasDuty && `/exams/${id}/scan`,
+                results: (hasDuty || teaches) && `/exams/${id}/results`,
+                report: (hasDuty || teaches) && `/reports?examId=${id}`,
+              }}
+            />
             <GroupHeading>{say("exams.sessions")}</GroupHeading>
             {sessions.length === 0 && <Type variant="second">{say("exams.notScheduled")}</Type>}
             {sessions.map((session) => (

@@ -63,7 +63,7 @@ export default function ScanSheetsScreen() {
     subtitle: target.examTitle,
   };
 
-  if (queued.length > 0 && [403, 404].includes(read.error?.status)) {
+  if ([403, 404].includes(read.error?.status)) {
     return (
       <Page {...header}>
         <StrandedPhotos photos={queued} problem={read.error} />

@@ -5,7 +5,7 @@ import { Page } from "../../../../src/components/Page.js";
 import { AbsenteeList } from "../../../../src/components/seating/AbsenteeList.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
 import { useAbsentees, useRegister } from "../../../../src/hooks/register.js";
-import { useSessionHeader } from "../../../../src/hooks/seating.js";
+import { useSessionHeader } from "../../../../src/hooks/session.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function AbsenteesScreen() {

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
-import { SheetBatches } from "../../../../src/components/keys/SheetBatches.js";
+import { SheetBatches } from "../../../../src/components/sheets/SheetBatches.js";
 import { Loaded } from "../../../../src/components/Loaded.js";
 import { Page } from "../../../../src/components/Page.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
-import { useSavedSeating, useSessionHeader } from "../../../../src/hooks/seating.js";
+import { useSavedSeating } from "../../../../src/hooks/seating.js";
+import { useSessionHeader } from "../../../../src/hooks/session.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function AnswerSheetsScreen() {

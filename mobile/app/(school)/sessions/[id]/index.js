@@ -1,4 +1,4 @@
-import { sessionStatus, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
+import { sessionStatus } from "@chalkbell/shared/sessions.js";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { Across } from "../../../../src/components/Across.js";
 import { RecordCard } from "../../../../src/components/Cards.js";
@@ -14,13 +14,12 @@ import { GlyphButton } from "../../../../src/components/Tappable.js";
 import { GroupHeading } from "../../../../src/components/Type.js";
 import { useNow } from "../../../../src/hooks/clock.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
-import { useMay, useSignedIn } from "../../../../src/hooks/runtime.js";
+import { useMay } from "../../../../src/hooks/runtime.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function SessionScreen() {
   const { id } = useLocalSearchParams();
   const { say, moment } = useWording();
-  const { user } = useSignedIn();
   const router = useRouter();
   const now = useNow();
   const mayWrite = useMay("sessions.write");
@@ -33,7 +32,8 @@ export default function SessionScreen() {
       title={read.data?.examTitle ?? say("exams.session")}
       subtitle={read.data && moment(read.data.start)}
       action={
-        mayWrite && (
+        mayWrite &&
+        read.data && (
           <GlyphButton
             icon="create-outline"
             label={say("exams.editSession")}
@@ -56,15 +56,14 @@ export default function SessionScreen() {
                 <StatusTag kind="devices" icon="tv" label={say("exams.examMode")} />
               )}
             </Across>
-            {!session.cancelled && (mayWrite || supervisesOrMarks(user, session)) && (
-              <SessionSteps session={session} now={now} />
-            )}
+            {!session.cancelled && <SessionSteps session={session} now={now} />}
             <GroupHeading>{say("exams.details")}</GroupHeading>
             <SessionFacts session={session} />
             <RecordCard
               kind="neutral"
               icon="document-text"
               title={say("exams.openExam")}
+              subtitle={session.examTitle}
               onPress={() => router.push(`/exams/${session.examId}`)}
             />
             {mayWrite && <SessionCancelling session={session} />}

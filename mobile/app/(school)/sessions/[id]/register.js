@@ -5,7 +5,7 @@ import { SessionRegister } from "../../../../src/components/seating/SessionRegis
 import { Vacancy } from "../../../../src/components/Vacancy.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
 import { useRegister } from "../../../../src/hooks/register.js";
-import { useSessionHeader } from "../../../../src/hooks/seating.js";
+import { useSessionHeader } from "../../../../src/hooks/session.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function SessionRegisterScreen() {

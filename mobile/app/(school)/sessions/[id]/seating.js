@@ -2,7 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { LoadedPage } from "../../../../src/components/LoadedPage.js";
 import { SeatingPlan } from "../../../../src/components/seating/SeatingPlan.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
-import { useSavedSeating, useSessionHeader } from "../../../../src/hooks/seating.js";
+import { useSavedSeating } from "../../../../src/hooks/seating.js";
+import { useSessionHeader } from "../../../../src/hooks/session.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function SeatingScreen() {

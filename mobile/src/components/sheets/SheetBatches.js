@@ -2,7 +2,7 @@ import { matchesSearch } from "@chalkbell/shared/text.js";
 import { partition } from "es-toolkit";
 import { useState } from "react";
 import { useSheetSharing } from "../../hooks/answer-sheets.js";
-import { useOwnRoomId } from "../../hooks/seating.js";
+import { useOwnRoomId } from "../../hooks/session.js";
 import { useWording } from "../../hooks/wording.js";
 import { classBatches, roomBatches, wholeBatch } from "../../services/sheet-batches.js";
 import { Across, Grow } from "../Across.js";
