@@ -11,6 +11,13 @@ export function useSessionHeader(session, icon, title) {
   return { kind: "exams", icon, title, subtitle };
 }
 
+/** "235 students", or "Make-up for 9 students". */
+export function useSittersText() {
+  const { say } = useWording();
+  return ({ studentIds, studentCount: count }) =>
+    say(studentIds.length > 0 ? "exams.makeUpCount" : "common.studentCount", { count });
+}
+
 /** The id of the room that this user supervises in the session, if they have one. */
 export const useOwnRoomId = (session) => dutyRoomId(session, useSignedIn().user);
 

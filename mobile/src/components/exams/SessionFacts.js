@@ -13,7 +13,8 @@ export function SessionFacts({ session }) {
   const roomName = useNames("/rooms");
   const className = useNames("/classes");
   const staffName = useNames("/users");
-  const listed = (ids, nameOf) => ids.map(nameOf).join(", ") || say("common.none");
+  const listed = (ids, nameOf) =>
+    ids.map(nameOf).sort(compareNames).join(", ") || say("common.none");
 
   function supervisorAndRoom(id) {
     const roomId = dutyRoomId(session, { id });

@@ -1,4 +1,5 @@
 import { supervisesOrMarks } from "@chalkbell/shared/sessions.js";
+import { compareNames } from "@chalkbell/shared/text.js";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { BigButton } from "../../../../src/components/BigButton.js";
 import { EdgeCard, Fact } from "../../../../src/components/Cards.js";
@@ -75,7 +76,7 @@ export default function OneExamScreen() {
                 {exam.subjectIds.map(subjectName).join(", ") || say("common.none")}
               </Fact>
               <Fact icon="school-outline" label={say("common.classes")}>
-                {exam.classIds.map(className).join(", ")}
+                {exam.classIds.map(className).sort(compareNames).join(", ")}
               </Fact>
             </EdgeCard>
 

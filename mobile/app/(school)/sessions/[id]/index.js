@@ -15,11 +15,13 @@ import { GroupHeading } from "../../../../src/components/Type.js";
 import { useNow } from "../../../../src/hooks/clock.js";
 import { useSessionRecord } from "../../../../src/hooks/exams.js";
 import { useMay } from "../../../../src/hooks/runtime.js";
+import { useSittersText } from "../../../../src/hooks/session.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function SessionScreen() {
   const { id } = useLocalSearchParams();
   const { say, moment } = useWording();
+  const sittersOf = useSittersText();
   const router = useRouter();
   const now = useNow();
   const mayWrite = useMay("sessions.write");
@@ -47,11 +49,7 @@ export default function SessionScreen() {
           <Scroller>
             <Across wraps gap={6}>
               <SessionStatusTag status={sessionStatus(session, now)} />
-              <StatusTag
-                kind="brand"
-                icon="people"
-                label={say("common.studentCount", { count: session.studentCount })}
-              />
+              <StatusTag kind="brand" icon="people" label={sittersOf(session)} />
               {session.examMode && (
                 <StatusTag kind="devices" icon="tv" label={say("exams.examMode")} />
               )}
