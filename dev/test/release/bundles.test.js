@@ -8,16 +8,42 @@ import { MOBILE, PINS, RELEASE } from "./release-settings.js";
 // Hermes has no compiler for Linux on Arm.
 const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
+const FONTS_IN_USE = ["Inter_400Regular", "Inter_600SemiBold", "Inter_700Bold", "Ionicons"];
+
+// Paper always requires the first, and expo-router on Android the second. Neither has a setting for it.
+const FONTS_OF_LIBRARIES = {
+  android: ["MaterialCommunityIcons", "MaterialSymbols_400Regular"],
+  ios: ["MaterialCommunityIcons"],
+};
+
 let folder;
 
 const exportBundles = (name, env) =>
-  runExpo(["export", "--source-maps", "--output-dir", path.join(folder, name), ...BYTECODE], {
-    cwd: MOBILE,
-    env,
-  });
+  runExpo(
+    [
+      "export",
+      "--source-maps",
+      "--dump-assetmap",
+      "--output-dir",
+      path.join(folder, name),
+      ...BYTECODE,
+    ],
+    {
+      cwd: MOBILE,
+      env,
+    },
+  );
 
 const exported = (file) => path.join(folder, "release", file);
 const readJson = async (file) => JSON.parse(await readFile(exported(file), "utf8"));
+
+/** An exported asset is named after its hash. */
+async function fontsAmong(assets) {
+  const hashes = assets.map((asset) => path.basename(asset.path));
+  return Object.values(await readJson("assetmap.json"))
+    .filter(({ type, fileHashes }) => type === "ttf" && hashes.includes(fileHashes[0]))
+    .map(({ name }) => name);
+}
 
 beforeAll(async () => {
   folder = await mkdtemp(path.join(tmpdir(), "chalkbell-bundles-"));
@@ -27,9 +53,11 @@ beforeAll(async () => {
 
 describe.each(["android", "ios"])("the %s bundle", (platform) => {
   let sources;
+  let fonts;
 
   beforeAll(async () => {
-    const { bundle } = (await readJson("metadata.json")).fileMetadata[platform];
+    const { bundle, assets } = (await readJson("metadata.json")).fileMetadata[platform];
+    fonts = await fontsAmong(assets);
     ({ sources } = await readJson(`${bundle}.map`));
     console.log(
       `The ${platform} bundle is ${((await stat(exported(bundle))).size / 1e6).toFixed(1)} MB`,
@@ -44,6 +72,10 @@ describe.each(["android", "ios"])("the %s bundle", (platform) => {
     expect(new Set(own.map((source) => source.split("/")[1]))).toEqual(
       new Set(["mobile", "shared"]),
     );
+  });
+
+  test("holds only the fonts in use, and those that a library insists on", () => {
+    expect(new Set(fonts)).toEqual(new Set([...FONTS_IN_USE, ...FONTS_OF_LIBRARIES[platform]]));
   });
 
   test("holds nothing for the browser preview or the tests", () => {
