@@ -10,7 +10,7 @@ import { classesWithoutPaper, papersToEdit } from "../../services/key-papers.js"
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { ProblemLine, WriteProblem } from "../Callout.js";
-import { TheirsOrMine } from "../exams/TheirsOrMine.js";
+import { TheirsOrMine } from "../TheirsOrMine.js";
 import { Page } from "../Page.js";
 import { CountPanel } from "./CountPanel.js";
 import { KeyMenu } from "./KeyMenu.js";

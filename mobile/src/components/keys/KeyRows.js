@@ -6,7 +6,7 @@ import { acceptedLetters } from "../../services/key-edits.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
 import { Glyph } from "../Glyph.js";
-import { Bubbles, NUMBER_WIDTH } from "../results/Bubbles.js";
+import { Bubbles, NUMBER_WIDTH } from "../Bubbles.js";
 import { StatusTag } from "../StatusTag.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";

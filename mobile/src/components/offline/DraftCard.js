@@ -8,7 +8,7 @@ import { BigButton } from "../BigButton.js";
 import { EdgeCard, RecordCard } from "../Cards.js";
 import { Type } from "../Type.js";
 import { DRAFT_KINDS } from "./draft-kinds.js";
-import { DraftTag } from "./DraftTag.js";
+import { DraftTag } from "../DraftTag.js";
 
 function Side({ heading, keepLabel, onKeep, children }) {
   return (

@@ -6,7 +6,7 @@ import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { RecordCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
-import { DraftTag } from "../offline/DraftTag.js";
+import { DraftTag } from "../DraftTag.js";
 import { CardList } from "../Scroller.js";
 import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";

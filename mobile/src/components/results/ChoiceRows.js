@@ -8,7 +8,7 @@ import { Across, Grow } from "../Across.js";
 import { EdgeCard } from "../Cards.js";
 import { Glyph } from "../Glyph.js";
 import { GroupHeading, Type } from "../Type.js";
-import { Bubbles } from "./Bubbles.js";
+import { Bubbles } from "../Bubbles.js";
 
 const LOOKS = {
   right: { kind: "good", icon: "checkmark-circle" },

@@ -1,7 +1,7 @@
 import { useWording } from "../../hooks/wording.js";
 import { standingResult } from "../../services/marking-list.js";
 import { RecordCard } from "../Cards.js";
-import { DraftTag } from "../offline/DraftTag.js";
+import { DraftTag } from "../DraftTag.js";
 import { StatusTag } from "../StatusTag.js";
 import { ScoreOutOf } from "./ExamineeCard.js";
 import { markingTag } from "./marking-tags.js";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useWording } from "../../hooks/wording.js";
 import { Callout } from "../Callout.js";
 import { RecordCard } from "../Cards.js";
-import { DraftTag } from "../offline/DraftTag.js";
+import { DraftTag } from "../DraftTag.js";
 import { StatusTag } from "../StatusTag.js";
 import { HistoryPanel } from "./HistoryPanel.js";
 

@@ -3,7 +3,7 @@ import { useWording } from "../../hooks/wording.js";
 import { kinds } from "../../theme/index.js";
 import { Across } from "../Across.js";
 import { EdgeCard } from "../Cards.js";
-import { Bubbles, BUBBLES_WIDTH, NUMBER_WIDTH } from "../results/Bubbles.js";
+import { Bubbles, BUBBLES_WIDTH, NUMBER_WIDTH } from "../Bubbles.js";
 import { StatusTag } from "../StatusTag.js";
 import { Type } from "../Type.js";
 

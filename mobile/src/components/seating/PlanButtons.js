@@ -2,7 +2,7 @@ import { isOverCapacity } from "@chalkbell/shared/seating.js";
 import { useWording } from "../../hooks/wording.js";
 import { Across, EqualColumns, Grow } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { TheirsOrMine } from "../exams/TheirsOrMine.js";
+import { TheirsOrMine } from "../TheirsOrMine.js";
 import { GlyphButton } from "../Tappable.js";
 
 export function PlanButtons({ draft }) {

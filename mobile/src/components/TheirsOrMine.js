@@ -1,7 +1,7 @@
-import { useWording } from "../../hooks/wording.js";
-import { EqualColumns } from "../Across.js";
-import { BigButton } from "../BigButton.js";
-import { Callout } from "../Callout.js";
+import { useWording } from "../hooks/wording.js";
+import { EqualColumns } from "./Across.js";
+import { BigButton } from "./BigButton.js";
+import { Callout } from "./Callout.js";
 
 /** Asks what to do when a colleague has saved a key or a seating plan during the user's own edits. */
 export function TheirsOrMine({ title, message, draft }) {

@@ -1,7 +1,7 @@
 import { asChoices } from "../../hooks/school.js";
 import { useList } from "../../hooks/server-data.js";
 import { useWording } from "../../hooks/wording.js";
-import { ChoiceEntry } from "../fields/ChoiceEntry.js";
+import { ChoiceEntry } from "./ChoiceEntry.js";
 import { NoChoicesYet } from "../NoChoicesYet.js";
 import { AddMissingRecord } from "./AddingRecords.js";
 

@@ -1,11 +1,11 @@
 import { BLANK, CHOICES } from "@chalkbell/shared/scoring.js";
 import { StyleSheet, View } from "react-native";
-import { usePhone } from "../../hooks/runtime.js";
-import { useWording } from "../../hooks/wording.js";
-import { kinds, palette, sizes } from "../../theme/index.js";
-import { Across } from "../Across.js";
-import { Tappable } from "../Tappable.js";
-import { Type } from "../Type.js";
+import { usePhone } from "../hooks/runtime.js";
+import { useWording } from "../hooks/wording.js";
+import { kinds, palette, sizes } from "../theme/index.js";
+import { Across } from "./Across.js";
+import { Tappable } from "./Tappable.js";
+import { Type } from "./Type.js";
 
 export const NUMBER_WIDTH = 30;
 export const BUBBLES_WIDTH = CHOICES.length * sizes.touch;

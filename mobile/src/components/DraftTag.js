@@ -1,5 +1,5 @@
-import { useWording } from "../../hooks/wording.js";
-import { StatusTag } from "../StatusTag.js";
+import { useWording } from "../hooks/wording.js";
+import { StatusTag } from "./StatusTag.js";
 
 export function DraftTag({ draft }) {
   const { say } = useWording();
