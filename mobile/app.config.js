@@ -7,10 +7,7 @@ if (!process.env.API_URL) {
 }
 const server = { apiUrl: new URL(process.env.API_URL).origin, apiPins: process.env.API_PINS };
 
-// The plugin checks this when it writes a native project. A bundle can also be made on its own.
-if (process.env.NODE_ENV === "production") releaseServer(server);
-
-export default {
+const config = {
   name: "Chalkbell",
   slug: "chalkbell",
   version: "0.1.0",
@@ -64,3 +61,10 @@ export default {
   ],
   extra: { apiUrl: server.apiUrl, apiPins: server.apiPins?.match(/[^,\s]+/g) ?? [] },
 };
+
+// A function, since `expo export` loads this file before it sets NODE_ENV, and only calls it again.
+export default function appConfig() {
+  // The plugin checks this when it writes a native project. A bundle can also be made on its own.
+  if (process.env.NODE_ENV === "production") releaseServer(server);
+  return config;
+}
