@@ -1,7 +1,6 @@
 import { matchesSearch } from "@chalkbell/shared/text.js";
 import { useState } from "react";
-
-const SEARCH_FROM = 9;
+import { SEARCH_FROM } from "../components/SearchEntry.js";
 
 /** Searches a list that the phone holds whole, if it is long enough to need that. */
 export function useNameSearch(records = [], nameOf) {

@@ -15,7 +15,8 @@ const ADVISED_PROBLEMS = ["device_offline", "not_permitted", "unreachable"];
 function Setback({ device, remote: { problem, command } }) {
   const { say, explain } = useWording();
 
-  if (problem) {
+  const isBackSince = problem?.code === "device_offline" && isReachable(device);
+  if (problem && !isBackSince) {
     const advice = ADVISED_PROBLEMS.includes(problem.code) && say(`devices.advice.${problem.code}`);
     return <Callout kind="bad" title={explain(problem)} message={advice} />;
   }

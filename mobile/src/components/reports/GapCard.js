@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useFigureWords, usePlannedOn, useReportLinks } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
@@ -7,7 +7,10 @@ import { Across } from "../Across.js";
 import { EdgeCard } from "../Cards.js";
 import { StatusTag } from "../StatusTag.js";
 import { Tappable } from "../Tappable.js";
-import { Type } from "../Type.js";
+import { MAX_TEXT_SCALE, Type } from "../Type.js";
+
+// The least width for the outcome's words. Larger text needs more, and the tag then goes below.
+const WORDS_WIDTH = 130;
 
 export const gapKey = ({ classId, outcomeId }) => `${classId} ${outcomeId}`;
 
@@ -17,12 +20,13 @@ export function GapCard({ gap, threshold, filters }) {
   const { success } = useFigureWords();
   const { openGap, planLesson } = useReportLinks();
   const plannedOn = usePlannedOn(gap);
+  const minWidth = WORDS_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const { className, outcome } = gap;
 
   return (
     <EdgeCard kind="bad">
-      <Across>
-        <Tappable style={styles.words} onPress={() => openGap(gap, filters)}>
+      <Across wraps>
+        <Tappable style={[styles.words, { minWidth }]} onPress={() => openGap(gap, filters)}>
           <Type variant="cardTitle" numberOfLines={3}>
             {outcome.text}
           </Type>
@@ -54,5 +58,5 @@ export function GapCard({ gap, threshold, filters }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1, minHeight: sizes.touch, justifyContent: "center" },
-  end: { maxWidth: "45%", minHeight: sizes.touch, justifyContent: "center" },
+  end: { minHeight: sizes.touch, justifyContent: "center" },
 });

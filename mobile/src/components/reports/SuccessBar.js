@@ -29,7 +29,11 @@ export function SuccessBar({ label, detail, value, figure, threshold, onPress })
     >
       <Across gap={4} style={styles.words}>
         <Grow>
-          <Type variant={detail ? "label" : "second"} color={palette.text} numberOfLines={3}>
+          <Type
+            variant={detail ? "label" : "second"}
+            color={palette.text}
+            numberOfLines={onPress ? 3 : undefined}
+          >
             {label}
           </Type>
           {Boolean(detail) && <Type variant="second">{detail}</Type>}
