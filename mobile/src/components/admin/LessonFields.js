@@ -4,7 +4,7 @@ import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { MomentBox, MomentEntry } from "../fields/MomentEntry.js";
-import { RecordChoice } from "../fields/RecordChoice.js";
+import { RecordChoice } from "./RecordChoice.js";
 
 export const weekdayChoices = ({ weekday }) =>
   MONDAY_FIRST.map((value) => ({ value, label: weekday(value) }));

@@ -5,7 +5,7 @@ import { EqualColumns } from "../Across.js";
 import { SegmentsEntry } from "../fields/ChoiceEntry.js";
 import { SwitchEntry } from "../fields/SwitchEntry.js";
 import { NumberEntry, TextEntry } from "../fields/TextEntry.js";
-import { RecordChoice } from "../fields/RecordChoice.js";
+import { RecordChoice } from "./RecordChoice.js";
 
 const PROPER_NAME = { autoCapitalize: "words", autoCorrect: false };
 const CODE = { autoCapitalize: "characters", autoCorrect: false };

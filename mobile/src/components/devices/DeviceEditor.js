@@ -7,7 +7,7 @@ import { useFeedback } from "../../hooks/feedback.js";
 import { useSchemaForm } from "../../hooks/forms.js";
 import { useSave } from "../../hooks/server-data.js";
 import { useWording } from "../../hooks/wording.js";
-import { RecordChoice } from "../fields/RecordChoice.js";
+import { RecordChoice } from "../admin/RecordChoice.js";
 import { EditorPage } from "../EditorPage.js";
 import { TextEntry } from "../fields/TextEntry.js";
 import { GroupHeading } from "../Type.js";

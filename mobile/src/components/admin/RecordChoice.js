@@ -1,9 +1,9 @@
 import { asChoices } from "../../hooks/school.js";
 import { useList } from "../../hooks/server-data.js";
 import { useWording } from "../../hooks/wording.js";
-import { ChoiceEntry } from "./ChoiceEntry.js";
+import { ChoiceEntry } from "../fields/ChoiceEntry.js";
 import { NoChoicesYet } from "../NoChoicesYet.js";
-import { AddMissingRecord } from "../admin/AddingRecords.js";
+import { AddMissingRecord } from "./AddingRecords.js";
 
 /** A field that picks from one of the school's short lists. `first` are choices to go above it. */
 export function RecordChoice({ records, first = [], ...entry }) {
