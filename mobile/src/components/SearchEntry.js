@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { useWording } from "../hooks/wording.js";
 import { fonts, palette, sizes } from "../theme/index.js";
@@ -12,12 +13,15 @@ export const SEARCH_FROM = 9;
 /** Unlike Paper's Searchbar, it gives a screen reader no buttons that do nothing. */
 export function SearchEntry({ value, onChange }) {
   const { say } = useWording();
+  const [isFocused, setFocused] = useState(false);
   return (
-    <Across gap={0} style={styles.bar}>
+    <Across gap={0} style={[styles.bar, isFocused && styles.focused]}>
       <Glyph name="search" />
       <TextInput
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         aria-label={say("common.search")}
         placeholder={say("common.search")}
         placeholderTextColor={palette.faintText}
@@ -47,12 +51,15 @@ const styles = StyleSheet.create({
     borderRadius: sizes.controlRadius,
     backgroundColor: palette.surface,
   },
+  focused: { borderColor: palette.brand },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: sizes.gap,
-    borderRadius: sizes.controlRadius,
+    // The bar shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
     fontFamily: fonts.regular,
     fontSize: 15,
     color: palette.text,
