@@ -6,6 +6,7 @@ import { useNow } from "./clock.js";
 import { useDrafts, useSaveDraft } from "./drafts.js";
 import { useSupervisedSessions } from "./exams.js";
 import { useFeedback } from "./feedback.js";
+import { useAskedRemoval } from "./removal.js";
 import { usePhone, useSignedIn } from "./runtime.js";
 import { FLEETING, useList, useRead, useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
@@ -77,7 +78,6 @@ export function useSaveResult({ examId, sessionId, examTitle }) {
 /** Asks, then drops the student's unsent result, or else removes the saved one. Resolves to whether it did. */
 export function useRemoveResult({ fullName, draft, result }) {
   const { outbox } = useSignedIn();
-  const { confirm, showProblem } = useFeedback();
   const { say } = useWording();
   const removal = useWrite(() =>
     draft && result
@@ -85,16 +85,10 @@ export function useRemoveResult({ fullName, draft, result }) {
       : outbox.erase("/results", (result ?? draft.record).id),
   );
 
-  async function askAndRemove() {
-    const isAgreed = await confirm({
-      title: say(draft ? "results.discardTitle" : "results.removeTitle", { name: fullName }),
-      message: say(draft ? "results.discardMessage" : "results.removeMessage"),
-      action: say(draft ? "common.discard" : "common.remove"),
-      isDestructive: true,
-    });
-    if (isAgreed) await removal.mutateAsync();
-    return isAgreed;
-  }
-
-  return () => askAndRemove().catch(showProblem);
+  const question = {
+    title: say(draft ? "results.discardTitle" : "results.removeTitle", { name: fullName }),
+    message: say(draft ? "results.discardMessage" : "results.removeMessage"),
+    action: say(draft ? "common.discard" : "common.remove"),
+  };
+  return useAskedRemoval(question, removal.mutateAsync);
 }

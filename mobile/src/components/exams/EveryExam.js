@@ -1,9 +1,9 @@
-import { matchesSearch } from "@chalkbell/shared/text.js";
 import { useRouter } from "expo-router";
-import { useState } from "react";
 import { useExamList } from "../../hooks/exams.js";
+import { useNameSearch } from "../../hooks/name-search.js";
 import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { RecordCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
 import { CardList } from "../Scroller.js";
@@ -17,35 +17,34 @@ export function EveryExam({ onCreate, header }) {
   const router = useRouter();
   const exams = useExamList();
   const subjectName = useNames("/subjects");
-  const [search, setSearch] = useState("");
+  const search = useNameSearch(exams.data, (exam) => exam.title);
 
   const summary = (exam) =>
-    [
+    dotted(
       ...exam.subjectIds.map(subjectName),
       say("common.classCount", { count: exam.classIds.length }),
-    ].join(" · ");
+    );
 
   const unscheduled = <StatusTag kind="warning" icon="calendar" label={say("exams.toSchedule")} />;
-  const empty =
-    exams.data?.length > 0 ? (
-      <Vacancy icon="search" title={say("common.noMatches")} />
-    ) : (
-      <Vacancy
-        kind="exams"
-        icon="document-text"
-        title={say("exams.noneYet")}
-        action={onCreate && { label: say("exams.createOne"), icon: "add", onPress: onCreate }}
-      />
-    );
+  const empty = search.text ? (
+    <Vacancy icon="search" title={say("common.noMatches")} />
+  ) : (
+    <Vacancy
+      kind="exams"
+      icon="document-text"
+      title={say("exams.noneYet")}
+      action={onCreate && { label: say("exams.createOne"), icon: "add", onPress: onCreate }}
+    />
+  );
 
   return (
     <CardList
-      items={exams.data?.filter((exam) => matchesSearch(exam.title, search))}
+      items={search.found}
       header={
         <>
           {header}
           {onCreate && <RoundButton />}
-          {exams.data?.length > 0 && <SearchEntry value={search} onChange={setSearch} />}
+          {search.isOffered && <SearchEntry value={search.text} onChange={search.setText} />}
         </>
       }
       empty={<Loaded reads={[exams]}>{() => empty}</Loaded>}

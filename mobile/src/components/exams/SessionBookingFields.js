@@ -3,6 +3,7 @@ import { useClassList } from "../../hooks/school.js";
 import { useRoomChoices, useStaffChoices } from "../../hooks/session-choices.js";
 import { useObstacleFinder } from "../../hooks/session-editor.js";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { fittingDuties } from "../../services/duties.js";
 import { Callout } from "../Callout.js";
 import { ChoiceEntry } from "../fields/ChoiceEntry.js";
@@ -19,7 +20,7 @@ function BookingEntry({ name, read, choices, findObstacle, ...entry }) {
     return {
       ...choice,
       obstacle,
-      detail: [choice.detail, obstacle?.reason].filter(Boolean).join(" · "),
+      detail: dotted(choice.detail, obstacle?.reason),
       tag: obstacle?.isClash && { kind: "bad", icon: "time", label: say("exams.busy") },
       isDiscouraged: obstacle?.isClash,
     };

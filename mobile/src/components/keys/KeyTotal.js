@@ -1,7 +1,7 @@
 import { totalPoints } from "@chalkbell/shared/scoring.js";
-import { compact } from "es-toolkit";
 import { View } from "react-native";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { palette } from "../../theme/index.js";
 import { Type } from "../Type.js";
 
@@ -19,7 +19,7 @@ export function KeyTotal({ questions }) {
       <Type variant="title" color={palette.brandText} maxFontSizeMultiplier={1.25}>
         {say("keys.total", { count: total, points: number(total, 2) })}
       </Type>
-      <Type variant="second">{compact(counts).join(" · ")}</Type>
+      <Type variant="second">{dotted(...counts)}</Type>
     </View>
   );
 }

@@ -1,8 +1,13 @@
 import { useScoreText } from "../../hooks/results.js";
 import { useWording } from "../../hooks/wording.js";
 import { palette } from "../../theme/index.js";
-import { RecordCard } from "../Cards.js";
+import { Across, Grow } from "../Across.js";
+import { EdgeCard } from "../Cards.js";
+import { KindMark } from "../Glyph.js";
 import { Type } from "../Type.js";
+
+// The card stays on the screen, and must leave room for the answers below it.
+const PINNED_TEXT = { maxFontSizeMultiplier: 1.2 };
 
 export function ScoreOutOf({ score, outOf, variant = "figure" }) {
   const { say } = useWording();
@@ -13,9 +18,10 @@ export function ScoreOutOf({ score, outOf, variant = "figure" }) {
       variant={variant}
       color={palette.brandText}
       aria-label={say("results.scoreOutOf", figures)}
+      {...PINNED_TEXT}
     >
       {figures.score}
-      <Type variant="second"> / {figures.outOf}</Type>
+      <Type variant="second" {...PINNED_TEXT}>{` / ${figures.outOf}`}</Type>
     </Type>
   );
 }
@@ -25,13 +31,19 @@ export function ExamineeCard({ student, score, outOf }) {
   const { say } = useWording();
   const { fullName, className, number } = student;
   return (
-    <RecordCard
-      kind="students"
-      edge="top"
-      icon="person"
-      title={fullName}
-      subtitle={say("exams.classAndNumber", { className, number })}
-      trailing={<ScoreOutOf score={score} outOf={outOf} />}
-    />
+    <EdgeCard kind="students" edge="top">
+      <Across>
+        <KindMark kind="students" icon="person" />
+        <Grow>
+          <Type variant="cardTitle" numberOfLines={3} {...PINNED_TEXT}>
+            {fullName}
+          </Type>
+          <Type variant="second" {...PINNED_TEXT}>
+            {say("exams.classAndNumber", { className, number })}
+          </Type>
+        </Grow>
+        <ScoreOutOf score={score} outOf={outOf} />
+      </Across>
+    </EdgeCard>
   );
 }

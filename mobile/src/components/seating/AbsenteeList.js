@@ -1,9 +1,9 @@
 import { indexById } from "@chalkbell/shared/seating.js";
-import { matchesSearch } from "@chalkbell/shared/text.js";
-import { compact, partition } from "es-toolkit";
+import { partition } from "es-toolkit";
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useNameSearch } from "../../hooks/name-search.js";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { RecordCard } from "../Cards.js";
 import { CardList } from "../Scroller.js";
 import { SearchEntry } from "../SearchEntry.js";
@@ -12,8 +12,6 @@ import { GroupHeading, Type } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
 import { AttendanceTag } from "./AttendanceTag.js";
 import { RegisterProgress } from "./RegisterProgress.js";
-
-const SEARCH_FROM = 9;
 
 function AbsenteeTag({ student }) {
   const { say } = useWording();
@@ -30,11 +28,10 @@ function AbsenteeTag({ student }) {
 export function AbsenteeList({ session, plan, absentees }) {
   const { say } = useWording();
   const router = useRouter();
-  const [search, setSearch] = useState("");
   const rooms = indexById(absentees.rooms);
 
   const detailOf = (student) =>
-    compact([say("exams.classAndNumber", student), rooms.get(student.roomId)?.name]).join(" · ");
+    dotted(say("exams.classAndNumber", student), rooms.get(student.roomId)?.name);
   const open = ({ id, makeUpSessionId }) =>
     router.push(
       makeUpSessionId
@@ -44,11 +41,7 @@ export function AbsenteeList({ session, plan, absentees }) {
 
   const [recorded, unrecorded] = partition(absentees.items, (student) => student.attendance);
   const students = [...recorded, ...unrecorded];
-  const shown = search
-    ? students.filter((student) =>
-        matchesSearch(`${student.fullName} ${detailOf(student)}`, search),
-      )
-    : students;
+  const search = useNameSearch(students, (student) => `${student.fullName} ${detailOf(student)}`);
 
   const header = (
     <>
@@ -59,20 +52,18 @@ export function AbsenteeList({ session, plan, absentees }) {
           {say("seating.absent.unrecorded", { count: unrecorded.length })}
         </Type>
       )}
-      {(students.length >= SEARCH_FROM || search !== "") && (
-        <SearchEntry value={search} onChange={setSearch} />
-      )}
+      {search.isOffered && <SearchEntry value={search.text} onChange={search.setText} />}
     </>
   );
 
   return (
     <CardList
       header={header}
-      items={shown}
+      items={search.found}
       empty={
         <Vacancy
-          icon={search ? "search" : "people"}
-          title={say(search ? "common.noMatches" : "seating.absent.nobody")}
+          icon={search.text ? "search" : "people"}
+          title={say(search.text ? "common.noMatches" : "seating.absent.nobody")}
         />
       }
       renderItem={(student) => (

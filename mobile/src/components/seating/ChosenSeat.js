@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { palette } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
 import { TapPill } from "../Pills.js";
@@ -8,6 +9,9 @@ import { StatusTag } from "../StatusTag.js";
 import { GlyphButton } from "../Tappable.js";
 import { Type } from "../Type.js";
 import { NOTE_ICONS } from "./PlanRoom.js";
+
+// The footer does not scroll, and must leave room for the seat that is tapped next.
+const FOOTER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.25 };
 
 function nextStepFor({ student, place }) {
   if (!student) return "seating.tapStudent";
@@ -29,18 +33,13 @@ export function ChosenSeat({ rooms, choice }) {
     <>
       <Across gap={4}>
         <Grow accessible aria-live="polite">
-          <Type variant="cardTitle">{student?.fullName ?? say("seating.emptySeat")}</Type>
-          {student && <Type variant="second">{say("exams.classAndNumber", student)}</Type>}
-          <Type variant="second">{where}</Type>
+          <Type variant="cardTitle" {...FOOTER_TEXT}>
+            {student?.fullName ?? say("seating.emptySeat")}
+          </Type>
+          <Type variant="second" {...FOOTER_TEXT}>
+            {dotted(student && say("exams.classAndNumber", student), where)}
+          </Type>
         </Grow>
-        {mayWrite && student && place && (
-          <TapPill
-            icon={NOTE_ICONS.pinned}
-            label={say(place.pinned ? "seating.unpin" : "seating.pin")}
-            isOn={place.pinned}
-            onPress={choice.pinOrUnpin}
-          />
-        )}
         <GlyphButton icon="close" label={say("common.close")} onPress={choice.clear} />
       </Across>
       {notes.length > 0 && (
@@ -56,9 +55,21 @@ export function ChosenSeat({ rooms, choice }) {
         </Across>
       )}
       {mayWrite && (
-        <Type variant="label" color={palette.brandText}>
-          {say(nextStepFor(choice))}
-        </Type>
+        <Across>
+          <Grow>
+            <Type variant="label" color={palette.brandText} {...FOOTER_TEXT} numberOfLines={3}>
+              {say(nextStepFor(choice))}
+            </Type>
+          </Grow>
+          {student && place && (
+            <TapPill
+              icon={NOTE_ICONS.pinned}
+              label={say(place.pinned ? "seating.unpin" : "seating.pin")}
+              isOn={place.pinned}
+              onPress={choice.pinOrUnpin}
+            />
+          )}
+        </Across>
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { countAttendance } from "@chalkbell/shared/seating.js";
 import { useRouter } from "expo-router";
 import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { registerGroups } from "../../services/seating-view.js";
 import { EqualColumns } from "../Across.js";
 import { Callout } from "../Callout.js";
@@ -46,7 +47,7 @@ export function RegisterProgress({ session, plan }) {
             {awaited.map((group) => (
               <TapPill
                 key={group.id}
-                label={[group.name, ...supervisorsOf(group)].join(" · ")}
+                label={dotted(group.name, ...supervisorsOf(group))}
                 icon="chevron-forward"
                 onPress={() => router.push(`/sessions/${session.id}/register?groupId=${group.id}`)}
               />

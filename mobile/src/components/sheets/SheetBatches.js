@@ -1,7 +1,7 @@
-import { matchesSearch } from "@chalkbell/shared/text.js";
 import { partition } from "es-toolkit";
 import { useState } from "react";
 import { useSheetSharing } from "../../hooks/answer-sheets.js";
+import { useNameSearch } from "../../hooks/name-search.js";
 import { useOwnRoomId } from "../../hooks/session.js";
 import { useWording } from "../../hooks/wording.js";
 import { classBatches, roomBatches, wholeBatch } from "../../services/sheet-batches.js";
@@ -15,14 +15,11 @@ import { Vacancy } from "../Vacancy.js";
 import { BatchCard, PartsPanel } from "./SheetCards.js";
 import { KeyNeeded, SeatingNeeded } from "./SheetNotices.js";
 
-const SEARCH_FROM = 9;
-
 export function SheetBatches({ session, plan }) {
   const { say, explain } = useWording();
   const sharing = useSheetSharing(session);
   const ownRoomId = useOwnRoomId(session);
   const [chosen, setChosen] = useState(null);
-  const [search, setSearch] = useState("");
 
   const batchesBy = {
     room: partition(roomBatches(plan), (batch) => batch.id === ownRoomId).flat(),
@@ -31,11 +28,12 @@ export function SheetBatches({ session, plan }) {
   };
   const groupings = Object.keys(batchesBy).filter((name) => batchesBy[name].length > 0);
   const grouping = groupings.includes(chosen) ? chosen : groupings[0];
+  const search = useNameSearch(batchesBy[grouping], (batch) => batch.name);
   const keyless = batchesBy.class.filter((batch) => batch.needsKey);
 
   function regroup(name) {
     setChosen(name);
-    setSearch("");
+    search.setText("");
   }
 
   if (plan.students.length === 0) {
@@ -44,7 +42,7 @@ export function SheetBatches({ session, plan }) {
   return (
     <>
       <CardList
-        items={batchesBy[grouping].filter((batch) => matchesSearch(batch.name, search))}
+        items={search.found}
         header={
           <>
             {keyless.length > 0 && <KeyNeeded examId={session.examId} classes={keyless} />}
@@ -60,9 +58,7 @@ export function SheetBatches({ session, plan }) {
                 <Type variant="second">{say("keys.sheets.advice")}</Type>
               </Grow>
             </Across>
-            {batchesBy[grouping].length >= SEARCH_FROM && (
-              <SearchEntry value={search} onChange={setSearch} />
-            )}
+            {search.isOffered && <SearchEntry value={search.text} onChange={search.setText} />}
           </>
         }
         empty={<Vacancy icon="search" title={say("common.noMatches")} />}

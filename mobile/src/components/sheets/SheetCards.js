@@ -1,7 +1,8 @@
-import { compact, range } from "es-toolkit";
+import { range } from "es-toolkit";
 import { FlatList } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { palette } from "../../theme/index.js";
 import { BottomPanel } from "../BottomPanel.js";
 import { RecordCard } from "../Cards.js";
@@ -37,7 +38,7 @@ export function BatchCard({ batch, grouping, isOwnRoom, sharing }) {
     <RecordCard
       {...look}
       title={batch.name}
-      subtitle={compact(facts).join(" · ")}
+      subtitle={dotted(...facts)}
       accessibilityHint={say("keys.sheets.shareHint")}
       disabled={batch.needsKey || sharing.isBusy}
       onPress={() => sharing.share(batch)}

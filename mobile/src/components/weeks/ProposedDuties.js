@@ -2,6 +2,7 @@ import { sortBy, sumBy, without } from "es-toolkit";
 import { useRoomChoices, useStaffChoices } from "../../hooks/session-choices.js";
 import { useObstacleFinder } from "../../hooks/session-editor.js";
 import { useWording } from "../../hooks/wording.js";
+import { dotted } from "../../services/dotted.js";
 import { dutyCounter, withDutyChanged } from "../../services/exam-week.js";
 import { EqualColumns } from "../Across.js";
 import { SeatsForStudents } from "../exams/SeatsAgainstStudents.js";
@@ -29,7 +30,7 @@ export function ProposedDuties({ week, session, onChange }) {
       .filter(({ value }) => value === ownId || !isTaken(value))
       .map((choice) => ({
         ...choice,
-        detail: [choice.detail, findObstacle(choice.value)?.reason].filter(Boolean).join(" · "),
+        detail: dotted(choice.detail, findObstacle(choice.value)?.reason),
       }));
 
   return (
