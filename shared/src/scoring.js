@@ -57,3 +57,6 @@ export function pointsPerOutcome(questions, answers) {
 /** From 0 to 100, or null when there was nothing to earn. */
 export const successOf = ({ earned, possible }) =>
   possible > 0 ? (100 * toUnits(earned)) / toUnits(possible) : null;
+
+/** A total entered before its paper lost points is kept as typed, and counts as full marks. */
+export const countedScore = (result, outOf) => Math.min(result.score, outOf);

@@ -60,6 +60,9 @@ export async function fitRoster(school, session, before) {
   if (!before) return changeRoster(school, session.id, { current: [], wanted: members });
 
   const current = await school.store.rosters.forSessions([session.id]);
+  const isPostponed = hasStarted(before, school.now()) && !hasStarted(session, school.now());
+  if (isPostponed) await school.store.rosters.patch(session.id, idsOf(current), { attendance: null });
+
   // Once it has started, only the edit itself adds or drops students, whoever has changed class.
   const isFixed = hasStarted(before, school.now()) && hasStarted(session, school.now());
   const settled = isFixed ? current : await markedEntries(school, [session]);

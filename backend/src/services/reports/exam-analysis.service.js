@@ -1,4 +1,4 @@
-import { isTotalOnly, totalPoints } from "@chalkbell/shared/scoring.js";
+import { countedScore, isTotalOnly, totalPoints } from "@chalkbell/shared/scoring.js";
 import { groupBy, uniq } from "es-toolkit";
 import { getExamAccess } from "../marking/access.service.js";
 import { withoutCorrect } from "../marking/key-reading.service.js";
@@ -13,10 +13,12 @@ export async function loadMarkedExam(school, examId, { classId }) {
   const filter = await reportFilter(school, { examId, classId });
   const results = await store.results.all({ examId, classId: filter.classIds });
   const papers = await store.answerKeys.all({ id: uniq(results.map((result) => result.paperId)) });
+  const outOf = new Map(papers.map((paper) => [paper.id, totalPoints(paper.questions)]));
+  const counted = (result) => ({ ...result, score: countedScore(result, outOf.get(result.paperId)) });
   return {
     filter,
     papers,
-    results: results.sort(byStudentNumber),
+    results: results.map(counted).sort(byStudentNumber),
     access: await getExamAccess(school, examId),
     classes: await store.reports.classNames(uniq(results.map((result) => result.classId))),
     outcomes: await outcomesOf(school, papers),

@@ -1,5 +1,5 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { pointsPerOutcome, successOf, toPoints } from "@chalkbell/shared/scoring.js";
+import { countedScore, pointsPerOutcome, successOf, toPoints } from "@chalkbell/shared/scoring.js";
 import { keyBy, pick } from "es-toolkit";
 import { outcomesOf } from "../outcome-names.js";
 import { averageOf, judged, rounded } from "./figures.js";
@@ -8,12 +8,13 @@ import { datedExams } from "./trend.service.js";
 
 function examLine({ sitting, result }) {
   const outOf = toPoints(sitting.paperTotal);
+  const score = countedScore(result, outOf);
   return {
     ...pick(sitting, ["examId", "title", "date"]),
     resultId: result.id,
-    score: result.score,
+    score,
     outOf,
-    percent: rounded(successOf({ earned: result.score, possible: outOf })),
+    percent: rounded(successOf({ earned: score, possible: outOf })),
     classAverage: averageOf([sitting], "points"),
   };
 }

@@ -75,3 +75,13 @@ test("a session entered after its day gets the class as it is now", async () => 
 
   expect(session).toMatchObject({ status: "finished", studentCount: 3 });
 });
+
+test("a session that is postponed after its start gets a fresh register", async () => {
+  const { manager, store, session, ada, change, at } = await sessionForAda();
+  clock.set(session.start);
+  await manager.put(`/sessions/${session.id}/register`, { entries: [{ studentId: ada.id, attendance: "absent" }] });
+
+  await change({ start: at("09:00", { inDays: 7 }) });
+
+  expect(await store.rosters.forSessions([session.id])).toMatchObject([{ attendance: null }]);
+});

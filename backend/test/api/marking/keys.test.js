@@ -150,6 +150,15 @@ test.each([
   expect(await okBody(marker.get(`/results/${id}`))).toMatchObject({ score: 25, needsReview });
 });
 
+test("a total that its paper no longer allows counts as full marks", async () => {
+  const { manager, marker, key, keyWithFirst, mark } = await schoolWithKey();
+  await mark(40);
+
+  await okBody(marker.put(pathOf(key), keyWithFirst({ voided: true })));
+
+  expect((await okBody(manager.get("/reports"))).overall.average).toBe(100);
+});
+
 test("saving a flagged total unchanged clears its flag", async () => {
   const { marker, key, keyWithFirst, mark } = await schoolWithKey();
   const [result] = await mark(25);
