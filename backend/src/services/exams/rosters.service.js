@@ -61,7 +61,8 @@ export async function fitRoster(school, session, before) {
 
   const current = await school.store.rosters.forSessions([session.id]);
   const isPostponed = hasStarted(before, school.now()) && !hasStarted(session, school.now());
-  if (isPostponed) await school.store.rosters.patch(session.id, idsOf(current), { attendance: null });
+  if (isPostponed)
+    await school.store.rosters.patch(session.id, idsOf(current), { attendance: null });
 
   // Once it has started, only the edit itself adds or drops students, whoever has changed class.
   const isFixed = hasStarted(before, school.now()) && hasStarted(session, school.now());

@@ -1,4 +1,10 @@
-import { countedScore, isTotalOnly, scoreOf, totalPoints, toUnits } from "@chalkbell/shared/scoring.js";
+import {
+  countedScore,
+  isTotalOnly,
+  scoreOf,
+  totalPoints,
+  toUnits,
+} from "@chalkbell/shared/scoring.js";
 import { groupBy, sumBy } from "es-toolkit";
 
 function tallyClass(paper, results) {

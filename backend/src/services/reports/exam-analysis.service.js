@@ -14,7 +14,10 @@ export async function loadMarkedExam(school, examId, { classId }) {
   const results = await store.results.all({ examId, classId: filter.classIds });
   const papers = await store.answerKeys.all({ id: uniq(results.map((result) => result.paperId)) });
   const outOf = new Map(papers.map((paper) => [paper.id, totalPoints(paper.questions)]));
-  const counted = (result) => ({ ...result, score: countedScore(result, outOf.get(result.paperId)) });
+  const counted = (result) => ({
+    ...result,
+    score: countedScore(result, outOf.get(result.paperId)),
+  });
   return {
     filter,
     papers,

@@ -79,7 +79,9 @@ test("a session entered after its day gets the class as it is now", async () => 
 test("a session that is postponed after its start gets a fresh register", async () => {
   const { manager, store, session, ada, change, at } = await sessionForAda();
   clock.set(session.start);
-  await manager.put(`/sessions/${session.id}/register`, { entries: [{ studentId: ada.id, attendance: "absent" }] });
+  await manager.put(`/sessions/${session.id}/register`, {
+    entries: [{ studentId: ada.id, attendance: "absent" }],
+  });
 
   await change({ start: at("09:00", { inDays: 7 }) });
 
