@@ -1,5 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
-import { act } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
+import { delay } from "es-toolkit";
 import { AppState, DeviceEventEmitter } from "react-native";
 import {
   expectGone,
@@ -12,7 +13,7 @@ import {
   tap,
 } from "../support/app.js";
 import { phoneOf } from "../support/phone.js";
-import { newSchool } from "../support/server.js";
+import { newSchool, server } from "../support/server.js";
 
 const appStateListeners = new Set();
 AppState.addEventListener.mockImplementation((_event, listener) => {
@@ -23,6 +24,12 @@ AppState.addEventListener.mockImplementation((_event, listener) => {
 const moveTo = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)));
 
 const pressBack = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
+/** A real keychain answers later than React can draw a screen. */
+function withSlowKeychain({ secureStorage, ...phone }) {
+  const getItem = (key) => delay(200).then(() => secureStorage.getItem(key));
+  return { ...phone, secureStorage: { ...secureStorage, getItem } };
+}
 
 test("the back button closes an open panel", async () => {
   await openAs((await newSchool()).teacher);
@@ -74,9 +81,11 @@ test("coming back from the background shows what changed meanwhile", async () =>
 
 test("the first screen still follows the server after Android mounts the running app again", async () => {
   const { admin, addSession } = await newSchool();
-  const root = await launch(await phoneOf(admin));
+  const root = await launch(withSlowKeychain(await phoneOf(admin)));
   screen.unmount();
+  server.requests.length = 0;
   await mount(root);
+  await waitFor(() => expect(server.requests).toContain("GET /api/me"));
   await expectShown("No exams scheduled");
   await addSession({ start: new Date().toISOString() });
 
