@@ -78,6 +78,12 @@ describe.each(["android", "ios"])("the %s bundle", (platform) => {
     expect(new Set(fonts)).toEqual(new Set([...FONTS_IN_USE, ...FONTS_OF_LIBRARIES[platform]]));
   });
 
+  test("takes only the parts in use of Paper and date-fns", () => {
+    const wholeLibrary = /\/(react-native-paper\/lib\/module|date-fns)\/index\./;
+
+    expect(sources.filter((source) => wholeLibrary.test(source))).toEqual([]);
+  });
+
   test("holds nothing for the browser preview or the tests", () => {
     expect(
       sources.filter((source) => /\/react-native-web\/|^\/mobile\/test\//.test(source)),

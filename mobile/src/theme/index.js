@@ -2,7 +2,7 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { mapValues } from "es-toolkit";
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
 
 export const palette = {
   brand: "#2563EB",
@@ -82,14 +82,15 @@ export const typeScale = {
   tag: style(fonts.semibold, 12, 16),
 };
 
+// DefaultTheme is MD3LightTheme, whose own name would bring all of Paper into a release.
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: 3,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: "normal", letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.brand,
     primaryContainer: palette.brandTint,
     onPrimaryContainer: palette.brandText,
@@ -115,7 +116,7 @@ export const paperTheme = {
     error: kinds.bad.solid,
     backdrop: palette.scrim,
     elevation: {
-      ...mapValues(MD3LightTheme.colors.elevation, () => palette.surface),
+      ...mapValues(DefaultTheme.colors.elevation, () => palette.surface),
       level0: "transparent",
     },
   },
