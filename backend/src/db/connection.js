@@ -16,10 +16,14 @@ const fieldName = memoize(camelCase);
 
 export const toFields = (row) => mapKeys(row, (_value, column) => fieldName(column));
 
+// Long lists name their own fields, which saves copying every row.
+const withFieldNames = (rows) =>
+  Object.keys(rows[0] ?? {}).some((name) => name.includes("_")) ? rows.map(toFields) : rows;
+
 /** Rows come back with camelCase fields, from built queries and raw SQL alike. */
 function toRecords(response) {
-  if (response instanceof pg.Result) return response.rows.map(toFields);
-  if (Array.isArray(response)) return response.map(toFields);
+  if (response instanceof pg.Result) return withFieldNames(response.rows);
+  if (Array.isArray(response)) return withFieldNames(response);
   return response && typeof response === "object" ? toFields(response) : response;
 }
 

@@ -18,10 +18,10 @@ function selectList({ table, fields, links = {} }, computed) {
       ORDER BY position
     )`,
   );
-  const named = Object.entries({ ...lists, ...computed }).map(
-    ([field, sql]) => `${sql} AS ${quoted(field)}`,
-  );
-  return [...["id", ...fields, "version"].map(quoted), ...named].join(", ");
+  const columns = ["id", ...fields, "version"].map((field) => [field, quoted(field)]);
+  return [...columns, ...Object.entries({ ...lists, ...computed })]
+    .map(([field, sql]) => `${sql} AS "${field}"`)
+    .join(", ");
 }
 
 /**
