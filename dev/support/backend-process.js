@@ -1,8 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { fileURLToPath } from "node:url";
+import { readFileSync } from "node:fs";
 
-export const SERVER_SCRIPT = fileURLToPath(new URL("../../backend/src/server.js", import.meta.url));
+const ROOT = new URL("../../", import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL("package.json", ROOT)));
+// What `npm start` runs, without npm, so that the process can be killed and measured.
+const START_ARGUMENTS = scripts.start.split("node ")[1].split(" ");
 
 /**
  * The production backend as a process of its own, on a local backend's database and secret.
@@ -19,7 +22,8 @@ export async function startBackendProcess(
     TOKEN_SECRET: parts.settings.tokenSecret,
     ...(pemFile ? { TLS_CERT_FILE: pemFile, TLS_KEY_FILE: pemFile } : { TRUST_PROXY: "loopback" }),
   };
-  const child = spawn(process.execPath, [SERVER_SCRIPT], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
+    cwd: ROOT,
     env,
     stdio: ["ignore", "pipe", stderr],
   });
