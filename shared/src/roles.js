@@ -1,6 +1,6 @@
-export const STAFF_ROLES = ["admin", "manager", "teacher"];
+export const USER_ROLES = ["admin", "manager", "teacher"];
 
-const EVERYONE = STAFF_ROLES;
+const EVERYONE = USER_ROLES;
 const LEADERS = ["admin", "manager"];
 const ADMINS = ["admin"];
 

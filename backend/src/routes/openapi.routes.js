@@ -1,5 +1,5 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry } from "@asteasolutions/zod-to-openapi";
-import { may, STAFF_ROLES } from "@chalkbell/shared/roles.js";
+import { may, USER_ROLES } from "@chalkbell/shared/roles.js";
 import { once } from "es-toolkit";
 import { z } from "zod";
 import { listRoutes } from "./route-list.js";
@@ -25,7 +25,7 @@ function requestBody({ group, schemas, fileField }) {
 function operation(route) {
   const { group, method, path, permission, schemas } = route;
   const parameters = (path.match(/(?<=:)\w+/g) ?? []).map((name) => [name, z.string()]);
-  const roles = permission && STAFF_ROLES.filter((role) => may({ role }, permission));
+  const roles = permission && USER_ROLES.filter((role) => may({ role }, permission));
 
   return {
     method,

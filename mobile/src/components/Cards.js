@@ -78,7 +78,7 @@ export function FigureTile({ kind, icon, figure, label, onPress }) {
 }
 
 /** One labelled fact inside a card. */
-export function Fact({ icon, label, children }) {
+export function DetailLine({ icon, label, children }) {
   return (
     <Across gap={12} accessible style={styles.fact}>
       <Glyph name={icon} />

@@ -29,7 +29,7 @@ export function PeriodBar({ label, unit, onStep }) {
   );
 }
 
-export function WeekBar({ date, onChange }) {
+export function WeekStepper({ date, onChange }) {
   const wording = useWording();
   const { from, to } = weekSpan(date);
   const label = `${wording.date(from, "d MMM")} – ${wording.date(to, "d MMM yyyy")}`;

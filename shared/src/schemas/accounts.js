@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LANGUAGES } from "../languages.js";
-import { STAFF_ROLES } from "../roles.js";
+import { USER_ROLES } from "../roles.js";
 import { foldForSearch } from "../text.js";
 import { isTimeZone } from "../time.js";
 import { line, listQuery, refusedAs, search } from "./fields.js";
@@ -36,14 +36,14 @@ export const institutionCodeSchema = z.object({ code: institutionCode });
 export const userSchema = z.object({
   displayName: line(120),
   username,
-  role: z.enum(STAFF_ROLES),
+  role: z.enum(USER_ROLES),
   active: z.boolean().default(true),
 });
 
 export const userQuery = listQuery({
   search,
   archived: z.stringbool(),
-  role: z.enum(STAFF_ROLES),
+  role: z.enum(USER_ROLES),
   active: z.stringbool(),
 });
 

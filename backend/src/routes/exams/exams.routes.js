@@ -4,7 +4,7 @@ import { allow } from "../../middleware/allow.js";
 import { takes } from "../../middleware/takes.js";
 import {
   countExamContents,
-  getExam,
+  readExam,
   listExams,
   removeExam,
   saveExam,
@@ -22,7 +22,7 @@ router.post("/exams", allow("sessions.write"), takes({ body: examSchema }), asyn
 });
 
 router.get("/exams/:id", allow("sessions.read"), async (req, res) => {
-  res.json(await getExam(req.school, req.params.id));
+  res.json(await readExam(req.school, req.params.id));
 });
 
 router.put(

@@ -3,7 +3,7 @@ import { difference } from "es-toolkit";
 import { refuseDroppingResults } from "../marking/key-checks.service.js";
 import { requireLive } from "../references.js";
 
-export const getExam = ({ store }, id) => store.exams.getById(id);
+export const readExam = ({ store }, id) => store.exams.getById(id);
 
 export const listExams = ({ store }, { classId, subjectId, ...query }) =>
   store.exams.page({ ...query, classIds: classId, subjectIds: subjectId });

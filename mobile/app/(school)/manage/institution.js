@@ -1,7 +1,7 @@
 import { institutionSchema } from "@chalkbell/shared/schemas/accounts.js";
 import { LANGUAGE_CHOICES } from "../../../src/components/account/LanguageChoice.js";
 import { LicenceWarning } from "../../../src/components/admin/LicenceWarning.js";
-import { EdgeCard, Fact } from "../../../src/components/Cards.js";
+import { EdgeCard, DetailLine } from "../../../src/components/Cards.js";
 import { EditorPage } from "../../../src/components/EditorPage.js";
 import { ChoiceEntry, SegmentsEntry } from "../../../src/components/fields/ChoiceEntry.js";
 import { NumberEntry, TextEntry } from "../../../src/components/fields/TextEntry.js";
@@ -53,12 +53,12 @@ export default function InstitutionScreen() {
       <GroupHeading>{say("admin.licence.title")}</GroupHeading>
       <LicenceWarning />
       <EdgeCard>
-        <Fact icon="ribbon-outline" label={say("admin.licence.type")}>
+        <DetailLine icon="ribbon-outline" label={say("admin.licence.type")}>
           {say("admin.licence.validTo", { date: date(institution.licenceExpires) })}
-        </Fact>
-        <Fact icon="business-outline" label={say("account.institutionCode")}>
+        </DetailLine>
+        <DetailLine icon="business-outline" label={say("account.institutionCode")}>
           {institution.code}
-        </Fact>
+        </DetailLine>
       </EdgeCard>
     </EditorPage>
   );

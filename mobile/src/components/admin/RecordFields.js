@@ -1,4 +1,4 @@
-import { STAFF_ROLES } from "@chalkbell/shared/roles.js";
+import { USER_ROLES } from "@chalkbell/shared/roles.js";
 import { useWatch } from "react-hook-form";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
@@ -11,7 +11,7 @@ const PROPER_NAME = { autoCapitalize: "words", autoCorrect: false };
 const CODE = { autoCapitalize: "characters", autoCorrect: false };
 
 export const roleChoices = ({ say }) =>
-  STAFF_ROLES.map((value) => ({ value, label: say(`common.roles.${value}`) }));
+  USER_ROLES.map((value) => ({ value, label: say(`common.roles.${value}`) }));
 
 export function UserFields() {
   const wording = useWording();

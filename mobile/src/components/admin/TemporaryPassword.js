@@ -6,7 +6,7 @@ import { sizes } from "../../theme/index.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { BottomPanel } from "../BottomPanel.js";
-import { EdgeCard, Fact } from "../Cards.js";
+import { EdgeCard, DetailLine } from "../Cards.js";
 import { Type } from "../Type.js";
 import { CopyButton } from "./CopyButton.js";
 
@@ -35,9 +35,9 @@ export function TemporaryPassword({ account, onClose }) {
       <ScrollView contentContainerStyle={styles.content}>
         <EdgeCard kind="staff">
           {lines.map(({ icon, label, value }) => (
-            <Fact key={icon} icon={icon} label={label}>
+            <DetailLine key={icon} icon={icon} label={label}>
               <Type variant="title">{value}</Type>
-            </Fact>
+            </DetailLine>
           ))}
         </EdgeCard>
         <Type variant="second">{say("admin.password.shownOnce")}</Type>

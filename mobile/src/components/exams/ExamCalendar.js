@@ -9,7 +9,7 @@ import { useWording } from "../../hooks/wording.js";
 import { daysOfWeek } from "../../services/calendar.js";
 import { EdgeCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
-import { WeekBar } from "../PeriodBar.js";
+import { WeekStepper } from "../PeriodBar.js";
 import { CardList } from "../Scroller.js";
 import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
@@ -51,7 +51,7 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
       />
     ) : (
       <EdgeCard style={styles.week}>
-        <WeekBar date={date} onChange={onDateChange} />
+        <WeekStepper date={date} onChange={onDateChange} />
       </EdgeCard>
     );
 

@@ -5,7 +5,7 @@ import { useSignedIn } from "../../hooks/runtime.js";
 import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { dutyRoomId } from "../../services/duties.js";
-import { EdgeCard, Fact } from "../Cards.js";
+import { EdgeCard, DetailLine } from "../Cards.js";
 
 export function SessionFacts({ session }) {
   const { timeZone } = useSignedIn().institution;
@@ -24,21 +24,21 @@ export function SessionFacts({ session }) {
 
   return (
     <EdgeCard>
-      <Fact icon="time-outline" label={say("exams.when")}>
+      <DetailLine icon="time-outline" label={say("exams.when")}>
         {`${day(dateIn(session.start, timeZone))}, ${sessionHours(session, timeZone)}`}
-      </Fact>
-      <Fact icon="school-outline" label={say("common.classes")}>
+      </DetailLine>
+      <DetailLine icon="school-outline" label={say("common.classes")}>
         {listed(session.classIds, className)}
-      </Fact>
-      <Fact icon="business-outline" label={say("common.rooms")}>
+      </DetailLine>
+      <DetailLine icon="business-outline" label={say("common.rooms")}>
         {listed(session.roomIds, roomName)}
-      </Fact>
-      <Fact icon="eye-outline" label={say("exams.supervisors")}>
+      </DetailLine>
+      <DetailLine icon="eye-outline" label={say("exams.supervisors")}>
         {supervisors.join("\n") || say("common.none")}
-      </Fact>
-      <Fact icon="create-outline" label={say("exams.markers")}>
+      </DetailLine>
+      <DetailLine icon="create-outline" label={say("exams.markers")}>
         {listed(session.markerIds, staffName)}
-      </Fact>
+      </DetailLine>
     </EdgeCard>
   );
 }

@@ -1,17 +1,23 @@
 import { useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { Switch } from "react-native-paper";
 import { sizes } from "../../theme/index.js";
-import { Across, Grow } from "../Across.js";
+import { Across } from "../Across.js";
 import { Type } from "../Type.js";
 
 export function SwitchBox({ label, hint, value, onChange, disabled }) {
   return (
-    <Across style={styles.line}>
-      <Grow>
+    <Across>
+      {/* The words take a tap too, since the switch alone is smaller than a thumb. */}
+      <Pressable
+        accessible={false}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
         <Type variant="strong">{label}</Type>
         {Boolean(hint) && <Type variant="second">{hint}</Type>}
-      </Grow>
+      </Pressable>
       <Switch
         accessibilityLabel={label}
         value={value}
@@ -27,4 +33,6 @@ export function SwitchEntry({ name, ...props }) {
   return <SwitchBox value={Boolean(field.value)} onChange={field.onChange} {...props} />;
 }
 
-const styles = StyleSheet.create({ line: { minHeight: sizes.touch, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  words: { flex: 1, justifyContent: "center", minHeight: sizes.touch, paddingVertical: 4 },
+});

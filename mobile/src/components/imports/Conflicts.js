@@ -6,7 +6,7 @@ import { useWording } from "../../hooks/wording.js";
 import { sizes } from "../../theme/index.js";
 import { BigButton } from "../BigButton.js";
 import { BottomPanel } from "../BottomPanel.js";
-import { EdgeCard, Fact, RecordCard } from "../Cards.js";
+import { EdgeCard, DetailLine, RecordCard } from "../Cards.js";
 import { Segments } from "../Segments.js";
 import { Type } from "../Type.js";
 
@@ -22,12 +22,12 @@ function ConflictCard({ conflict, decision, onDecide }) {
       <Type variant="cardTitle" role="heading">
         {say("imports.number", { number })} · {place(conflict)}
       </Type>
-      <Fact icon="school-outline" label={say("imports.conflicts.current")}>
+      <DetailLine icon="school-outline" label={say("imports.conflicts.current")}>
         {current.fullName} · {current.class}
-      </Fact>
-      <Fact icon="document-text-outline" label={say("imports.conflicts.incoming")}>
+      </DetailLine>
+      <DetailLine icon="document-text-outline" label={say("imports.conflicts.incoming")}>
         {incoming.fullName} · {incoming.class}
-      </Fact>
+      </DetailLine>
       <Segments
         choices={DECISIONS.map((value) => ({ value, label: say(`imports.conflicts.${value}`) }))}
         value={decision}

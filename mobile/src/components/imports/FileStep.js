@@ -2,7 +2,7 @@ import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from "@chalkbell/shared/schemas
 import { useShareFile, XLSX } from "../../hooks/sharing.js";
 import { useWording } from "../../hooks/wording.js";
 import { BigButton } from "../BigButton.js";
-import { EdgeCard, Fact } from "../Cards.js";
+import { EdgeCard, DetailLine } from "../Cards.js";
 import { Page } from "../Page.js";
 import { Scroller } from "../Scroller.js";
 import { GroupHeading, Type } from "../Type.js";
@@ -27,18 +27,18 @@ function FileAdvice({ kind }) {
   return (
     <>
       <EdgeCard>
-        <Fact icon="document-text-outline" label={say("imports.file.sources")}>
+        <DetailLine icon="document-text-outline" label={say("imports.file.sources")}>
           {say(`imports.kinds.${kind}.sources`)}
-        </Fact>
-        <Fact icon="grid-outline" label={say("imports.file.columns")}>
+        </DetailLine>
+        <DetailLine icon="grid-outline" label={say("imports.file.columns")}>
           {say(`imports.kinds.${kind}.columns`)}
-        </Fact>
-        <Fact icon="folder-outline" label={say("imports.file.formats", limits)}>
+        </DetailLine>
+        <DetailLine icon="folder-outline" label={say("imports.file.formats", limits)}>
           {say("imports.file.formatNames")}
-        </Fact>
-        <Fact icon="repeat-outline" label={say("imports.file.again")}>
+        </DetailLine>
+        <DetailLine icon="repeat-outline" label={say("imports.file.again")}>
           {say(`imports.kinds.${kind}.again`)}
-        </Fact>
+        </DetailLine>
       </EdgeCard>
       <GroupHeading>{say("imports.file.noFile")}</GroupHeading>
       <BigButton

@@ -1,5 +1,5 @@
 import { useWording } from "../../hooks/wording.js";
-import { Fact } from "../Cards.js";
+import { DetailLine } from "../Cards.js";
 
 /** The named `fields` of a plan, to read. */
 export function PlanFacts({ plan, fields }) {
@@ -18,9 +18,9 @@ export function PlanFacts({ plan, fields }) {
   return fields.map((field) => {
     const [icon, label, text] = facts[field];
     return (
-      <Fact key={field} icon={icon} label={label}>
+      <DetailLine key={field} icon={icon} label={label}>
         {text || say("common.none")}
-      </Fact>
+      </DetailLine>
     );
   });
 }

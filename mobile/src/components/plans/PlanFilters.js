@@ -7,7 +7,7 @@ import { asChoices, useStaffList } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { palette, sizes } from "../../theme/index.js";
 import { EdgeCard } from "../Cards.js";
-import { WeekBar } from "../PeriodBar.js";
+import { WeekStepper } from "../PeriodBar.js";
 import { ChoicePill, PillStrip, TapPill } from "../Pills.js";
 
 function TeacherPill(props) {
@@ -27,7 +27,7 @@ export function PlanFilters({ filter, plans, onChange }) {
   return (
     <View style={styles.filters}>
       <EdgeCard style={styles.week}>
-        <WeekBar date={filter.date} onChange={(date) => onChange({ date })} />
+        <WeekStepper date={filter.date} onChange={(date) => onChange({ date })} />
       </EdgeCard>
       <PillStrip>
         {mayPickTeacher && (

@@ -7,9 +7,9 @@ import { serverPins, serverUrl } from "../../config/server.js";
 import { camera } from "./camera.js";
 import { documents } from "./documents.js";
 import { haptics } from "./haptics.js";
+import { keychain } from "./keychain.js";
 import { MomentPicker } from "./MomentPicker.js";
 import { reachability } from "./reachability.js";
-import { secureStorage } from "./secure-storage.js";
 import { signInBrowser } from "./sign-in-browser.js";
 
 /** All that the app takes from the phone itself. Screens reach it with usePhone(). */
@@ -20,7 +20,7 @@ export const phoneServices = () => ({
   http: axios.create({ adapter: "xhr" }),
   onReachability: reachability(serverUrl()),
   storage: AsyncStorage,
-  secureStorage,
+  secureStorage: keychain,
   signInBrowser,
   language: getLocales()[0].languageCode,
   newId: randomUUID,

@@ -2,7 +2,7 @@ import { supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { BigButton } from "../../../../src/components/BigButton.js";
-import { EdgeCard, Fact } from "../../../../src/components/Cards.js";
+import { EdgeCard, DetailLine } from "../../../../src/components/Cards.js";
 import { SessionCard } from "../../../../src/components/exams/SessionCard.js";
 import { StepTiles } from "../../../../src/components/exams/StepTiles.js";
 import { Loaded } from "../../../../src/components/Loaded.js";
@@ -72,12 +72,12 @@ export default function OneExamScreen() {
         {(exam, sessions) => (
           <Scroller>
             <EdgeCard>
-              <Fact icon="book-outline" label={say("common.subjects")}>
+              <DetailLine icon="book-outline" label={say("common.subjects")}>
                 {exam.subjectIds.map(subjectName).join(", ") || say("common.none")}
-              </Fact>
-              <Fact icon="school-outline" label={say("common.classes")}>
+              </DetailLine>
+              <DetailLine icon="school-outline" label={say("common.classes")}>
                 {exam.classIds.map(className).sort(compareNames).join(", ")}
-              </Fact>
+              </DetailLine>
             </EdgeCard>
 
             <StepTiles
