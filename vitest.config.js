@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 const project = (name, options) => ({
@@ -5,10 +6,13 @@ const project = (name, options) => ({
 });
 
 const API_TESTS = "backend/test/api/**/*.test.js";
-const setupFiles = ["backend/test/support/setup.js"];
+// Each file gets its own backend and database, so files can share the loaded modules.
+const WITH_BACKEND = { setupFiles: ["backend/test/support/setup.js"], isolate: false };
 
 export default defineConfig({
   test: {
+    // More could use up PostgreSQL's usual 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       project("unit", {
         include: [
@@ -21,9 +25,9 @@ export default defineConfig({
         include: [API_TESTS, "backend/test/postgres/**/*.test.js"],
         globalSetup: "backend/test/support/template-database.js",
         provide: { store: "postgres" },
-        setupFiles,
+        ...WITH_BACKEND,
       }),
-      project("memory", { include: [API_TESTS], provide: { store: "memory" }, setupFiles }),
+      project("memory", { include: [API_TESTS], provide: { store: "memory" }, ...WITH_BACKEND }),
       project("browser", {
         include: ["dev/test/browser/**/*.test.js"],
         testTimeout: 180_000,

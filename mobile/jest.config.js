@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   rootDir: import.meta.dirname,
@@ -8,6 +10,8 @@ const project = (platform, testMatch) => ({
 });
 
 export default {
+  // On a first run every worker compiles React Native for itself, so more are no quicker.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   // Each file loads the whole app, so only the acceptance checks run under both presets.
   projects: [
