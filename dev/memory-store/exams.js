@@ -62,6 +62,14 @@ function rosterTable(tables) {
         .where((entry) => sessionIds.includes(entry.sessionId))
         .map(withNames)
         .sort((a, b) => compareNames(a.fullName, b.fullName)),
+    inClasses: async (sessionIds, classIds) =>
+      entries.where(
+        (entry) =>
+          sessionIds.includes(entry.sessionId) &&
+          [entry, tables.peek("students").get(entry.studentId)].some(({ classId }) =>
+            classIds.includes(classId),
+          ),
+      ),
     add: async (sessionId, students) =>
       students.forEach((student) => entries.put({ ...student, sessionId, attendance: null })),
     patch: async (sessionId, studentIds, values) =>

@@ -1,6 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { hasStarted } from "@chalkbell/shared/sessions.js";
-import { groupBy, negate, pick, unionBy } from "es-toolkit";
+import { groupBy, intersectionBy, negate, pick, unionBy } from "es-toolkit";
 import { flagSeating } from "../seating/attention.service.js";
 
 const idsOf = (entries) => entries.map((entry) => entry.studentId);
@@ -30,7 +30,8 @@ async function markedEntries({ store }, sessions) {
   return results.map((result) => pick(result, ["sessionId", "studentId", "classId"]));
 }
 
-async function changeRoster(school, sessionId, { current, wanted }) {
+/** Replaces the `current` entries, which may be only part of the roster, with the `wanted`. */
+async function changeRoster(school, { id: sessionId, studentCount }, { current, wanted }) {
   const { rosters, sessions } = school.store;
   const classBefore = new Map(current.map((entry) => [entry.studentId, entry.classId]));
   const wantedIds = new Set(idsOf(wanted));
@@ -49,7 +50,10 @@ async function changeRoster(school, sessionId, { current, wanted }) {
     await rosters.patch(sessionId, idsOf(entries), { classId });
   }
 
-  await sessions.patch({ id: sessionId }, { studentCount: wanted.length });
+  await sessions.patch(
+    { id: sessionId },
+    { studentCount: studentCount + joined.length - left.length },
+  );
   await flagSeating(school, { id: sessionId });
 }
 
@@ -57,7 +61,7 @@ async function changeRoster(school, sessionId, { current, wanted }) {
 export async function fitRoster(school, session, before) {
   const admits = admitting(session);
   const members = (await presentMembers(school, session.classIds)).filter(admits);
-  if (!before) return changeRoster(school, session.id, { current: [], wanted: members });
+  if (!before) return changeRoster(school, session, { current: [], wanted: members });
 
   const current = await school.store.rosters.forSessions([session.id]);
   const isPostponed = hasStarted(before, school.now()) && !hasStarted(session, school.now());
@@ -69,7 +73,7 @@ export async function fitRoster(school, session, before) {
   const settled = isFixed ? current : await markedEntries(school, [session]);
   const newcomers = isFixed ? members.filter(negate(admitting(before))) : members;
   const wanted = joining(settled.filter(admits), newcomers);
-  return changeRoster(school, session.id, { current, wanted });
+  return changeRoster(school, session, { current, wanted });
 }
 
 /** After students join or leave these classes, updates each session that has yet to start. */
@@ -78,15 +82,14 @@ export async function followClasses(school, classIds) {
   const sessions = await store.sessions.all({ classIds, startsAfter: now().toISOString() });
   if (sessions.length === 0) return;
 
-  const members = await presentMembers(
-    school,
-    sessions.flatMap((session) => session.classIds),
-  );
-  const rosters = bySession(await store.rosters.forSessions(sessions.map((session) => session.id)));
+  const members = await presentMembers(school, classIds);
+  const sessionIds = sessions.map((session) => session.id);
+  const rosters = bySession(await store.rosters.inClasses(sessionIds, classIds));
   const marked = bySession(await markedEntries(school, sessions));
   for (const session of sessions) {
     const current = rosters[session.id] ?? [];
-    const wanted = joining(marked[session.id] ?? [], members.filter(admitting(session)));
-    await changeRoster(school, session.id, { current, wanted });
+    const kept = intersectionBy(current, marked[session.id] ?? [], (entry) => entry.studentId);
+    const wanted = joining(kept, members.filter(admitting(session)));
+    await changeRoster(school, session, { current, wanted });
   }
 }

@@ -39,11 +39,10 @@ export function studentsLeftOut(students, matches, unread) {
   const matched = new Set(matches.flatMap(({ student, rival }) => [student, rival]));
   const unreadNumbers = new Set(unread.map(numberKey));
   const unreadNames = new Set(unread.map(({ fullName }) => spellingKey(fullName)));
+  const isUnread = (student) =>
+    unread.length > 0 &&
+    (unreadNumbers.has(numberKey(student)) || unreadNames.has(spellingKey(student.fullName)));
   return students.filter(
-    (student) =>
-      !student.archived &&
-      !matched.has(student) &&
-      !unreadNumbers.has(numberKey(student)) &&
-      !unreadNames.has(spellingKey(student.fullName)),
+    (student) => !student.archived && !matched.has(student) && !isUnread(student),
   );
 }

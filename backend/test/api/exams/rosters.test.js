@@ -87,3 +87,13 @@ test("a session that is postponed after its start gets a fresh register", async 
 
   expect(await store.rosters.forSessions([session.id])).toMatchObject([{ attendance: null }]);
 });
+
+test("a change in one class leaves the session's other classes counted", async () => {
+  const { store, addClass, addSession, addStudent } = await newSchool();
+  const classIds = [(await addClass({ students: 2 })).id, (await addClass({ students: 3 })).id];
+  const { id } = await addSession({ classIds });
+
+  await addStudent({ classId: classIds[0] });
+
+  expect((await store.sessions.getById(id)).studentCount).toBe(6);
+});

@@ -19,6 +19,17 @@ export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
         .select("fullName", "number", "needsFrontSeat", className())
         .orderBy(["fullName", "studentId"]),
 
+    /** The entries that have one of the classes, or whose student is in one now. */
+    inClasses: async (sessionIds, classIds) =>
+      from("rosterEntries")
+        .whereIn("sessionId", sessionIds)
+        .where((entry) =>
+          entry
+            .whereIn("classId", classIds)
+            .orWhereIn("studentId", from("students").select("id").whereIn("classId", classIds)),
+        )
+        .select("sessionId", "studentId", "classId"),
+
     /** Takes `{ studentId, classId }` for each. */
     add: (sessionId, students) =>
       insertRows(
