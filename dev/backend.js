@@ -51,7 +51,7 @@ export async function startDevBackend({ isFake }) {
     .Router()
     .use("/boards", boards.router)
     .use("/camera", cameraRoutes(parts));
-  const server = await serve(createServer(), { port: BACKEND_PORT }, parts, (serving) =>
+  const server = await serve(createServer, { port: BACKEND_PORT }, parts, (serving) =>
     express()
       .use(cors({ origin: PREVIEW_ORIGINS, maxAge: 600 }))
       .use("/dev", devRoutes)

@@ -26,12 +26,15 @@ const securityHeaders = helmet({
   crossOriginOpenerPolicy: false,
 });
 
+// A district's boards would bury everything else, at hundreds of lines a second.
+const isAnsweredBoard = (req, res) => Boolean(req.board) && res.statusCode < 400;
+
 // The query is left out, since it can hold a searched name.
 const requestLog = (log) =>
   morgan(
     (tokens, req, res) =>
       `${req.method} ${req.originalUrl.split("?")[0]} ${tokens.status(req, res) ?? "-"} ${tokens["response-time"](req, res) ?? "-"} ms`,
-    { stream: { write: (line) => log.info(line.trimEnd()) } },
+    { skip: isAnsweredBoard, stream: { write: (line) => log.info(line.trimEnd()) } },
   );
 
 function neverCache(_req, res, next) {
@@ -54,9 +57,10 @@ export function createApp(parts) {
   return express()
     .set("trust proxy", parts.settings.trustProxy)
     .set("etag", false)
-    .use(requestLog(parts.log), securityHeaders, neverCache, compression({ level: 1 }))
+    .use(requestLog(parts.log), securityHeaders, neverCache)
     .use("/oauth", express.urlencoded(), routes.oauth, replyAsOAuth(parts.log))
     .use("/api", routes.open)
+    .use(compression({ level: 1 }))
     .use("/api", identify(parts), express.json({ limit: MAX_JSON }), routes.signedIn)
     .use(noSuchRoute, replyToError(parts.log));
 }

@@ -10,22 +10,21 @@ import { migrate } from "./db/migrate.js";
 import { systemParts } from "./parts.js";
 import { serve } from "./serve.js";
 
-const createServer = (tls) =>
+const serverMaker = (tls) => (options) =>
   tls
-    ? https.createServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) })
-    : http.createServer();
+    ? https.createServer({
+        ...options,
+        cert: readFileSync(tls.certFile),
+        key: readFileSync(tls.keyFile),
+      })
+    : http.createServer(options);
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
   await migrate(settings.databaseUrl);
 
   const parts = { ...systemParts(), settings, database: openDatabase(settings.databaseUrl) };
-  const running = await serve(
-    createServer(settings.tls),
-    { port: settings.port },
-    parts,
-    createApp,
-  );
+  const running = await serve(serverMaker(settings.tls), { port: settings.port }, parts, createApp);
   console.log(`Chalkbell is serving ${settings.publicUrl} on port ${running.port}`);
 
   await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);

@@ -22,7 +22,7 @@ export const localParts = ({ settings, ...standIns }) => ({
 export async function startLocalBackend(standIns, createHandler = createApp) {
   const parts = localParts(standIns);
   const { port, stop } = await serve(
-    createServer(),
+    createServer,
     { port: 0, host: "127.0.0.1" },
     parts,
     createHandler,

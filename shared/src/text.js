@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { once } from "es-toolkit/function";
 
 // Control characters other than white space, zero-width marks and halves of surrogate pairs.
 const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\u200B\uFEFF]/gu;

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_MEGABYTES } from "@chalkbell/shared/schemas/imports.js";
+import { MAX_IMPORT_MEGABYTES } from "@chalkbell/shared/import-limits.js";
 import { useMutation } from "@tanstack/react-query";
 import { mapValues, union } from "es-toolkit";
 import { useState } from "react";

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_IMPORT_ROWS } from "../import-limits.js";
 import { LANGUAGES } from "../languages.js";
 import { username } from "./accounts.js";
 import { id, ids, line } from "./fields.js";
@@ -7,9 +8,6 @@ export const IMPORT_KINDS = ["students", "staff", "outcomes", "timetable"];
 
 /** The ones that the app offers. The server takes any label of the Encoding Standard. */
 export const IMPORT_ENCODINGS = ["utf-8", "windows-1254", "windows-1252", "utf-16le"];
-
-export const MAX_IMPORT_MEGABYTES = 10;
-export const MAX_IMPORT_ROWS = 50_000;
 
 // Each one is hashed slowly on purpose, and the phone waits only 15 s for the reply.
 export const MAX_PASSWORDS_AT_ONCE = 500;

@@ -1,5 +1,5 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { MAX_IMPORT_ROWS } from "@chalkbell/shared/schemas/imports.js";
+import { MAX_IMPORT_ROWS } from "@chalkbell/shared/import-limits.js";
 
 // As wide as an .xls. One stray cell in the last column would otherwise cost 16,384 in its row.
 export const MAX_COLUMNS = 256;

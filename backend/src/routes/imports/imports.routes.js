@@ -1,9 +1,9 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { MAX_IMPORT_MEGABYTES } from "@chalkbell/shared/import-limits.js";
 import {
   IMPORT_KINDS,
   importQuery,
   importSchema,
-  MAX_IMPORT_MEGABYTES,
   passwordSlipsSchema,
   templateQuery,
 } from "@chalkbell/shared/schemas/imports.js";

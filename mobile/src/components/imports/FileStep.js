@@ -1,4 +1,4 @@
-import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from "@chalkbell/shared/schemas/imports.js";
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from "@chalkbell/shared/import-limits.js";
 import { useShareFile, XLSX } from "../../hooks/sharing.js";
 import { useWording } from "../../hooks/wording.js";
 import { BigButton } from "../BigButton.js";

@@ -4,9 +4,11 @@ const BOARD_COLUMNS = `
   devices.id, devices.institution_id, devices.credential_hash, devices.code_counts,
   institutions.time_zone, institutions.licence_expires`;
 
+// Losing one of these in a crash costs nothing, so the commit does not wait for the disk.
 const MARK_SEEN = `
   UPDATE devices SET last_seen = :now FROM institutions
   WHERE credential_hash = :credentialHash AND institutions.id = devices.institution_id
+    AND set_config('synchronous_commit', 'off', true) = 'off'
   RETURNING ${BOARD_COLUMNS}`;
 
 const HAND_OVER_ORDERS = `
