@@ -1,5 +1,6 @@
-import { isEqual, Mutex } from "es-toolkit";
+import { isEqual, minBy, Mutex } from "es-toolkit";
 import { openDraftShelf, prevailingRecord, rivalOf } from "./draft-shelf.js";
+import { trackFailureRuns } from "./failure-runs.js";
 import { trackOwnVersions } from "./own-versions.js";
 
 const FIRST_RETRY_MS = 1000;
@@ -7,6 +8,9 @@ const LONGEST_RETRY_MS = 60_000;
 
 const isRefusal = ({ status, code }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status) && code !== "licence_inactive";
+
+// The other failures, such as a rate limit, would meet any draft alike.
+const mayLieInDraft = ({ status }) => status === 0 || status >= 500;
 
 const isOnlyOnPhone = (draft) => draft && !draft.sent && !draft.record.version && !rivalOf(draft);
 
@@ -17,6 +21,7 @@ const isOnlyOnPhone = (draft) => draft && !draft.sent && !draft.record.version &
 export async function openOutbox({ storage, userId, api, isOnline, onServerCopy, onRoundOver }) {
   const { drafts, find, change, blank } = await openDraftShelf(storage, userId);
   const ownVersions = trackOwnVersions();
+  const failureRuns = trackFailureRuns();
   const sending = new Mutex();
   let retryMs = FIRST_RETRY_MS;
   let retryTimer;
@@ -41,6 +46,14 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
     });
   }
 
+  async function noteFailed({ sent: { id } }, { status }) {
+    failureRuns.note(id);
+    if (status !== 500 || !failureRuns.isStuck(id)) return;
+    // The server cannot take that write, so an edit need not wait for it. At worst, they conflict.
+    await change(id, (draft) => draft && { ...draft, sent: draft.record });
+  }
+
+  /** Throws unless the server takes the draft or refuses it. */
   async function send(id) {
     // If a reply was lost, that same write goes again before any later edit. The server knows a repeat.
     const draft = await change(id, (now) => now && { ...now, sent: now.sent ?? now.record });
@@ -49,13 +62,24 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
       const saved = await api.save(draft.path, draft.sent);
       if (!isClosed) await noteSaved(draft, saved);
     } catch (failure) {
-      if (isClosed || !isRefusal(failure)) throw failure;
+      if (isClosed) throw failure;
+      if (mayLieInDraft(failure)) await noteFailed(draft, failure);
+      if (!isRefusal(failure)) throw failure;
       await noteRefused(draft, failure);
     }
+    failureRuns.forget(id);
   }
 
-  const nextToSend = () =>
-    !isClosed && isOnline() && drafts.getState().find((draft) => !draft.problem);
+  function nextToSend() {
+    if (isClosed || !isOnline()) return undefined;
+    const waiting = drafts.getState().filter((draft) => !draft.problem);
+    return minBy(waiting, ({ record }) => failureRuns.turnOf(record.id));
+  }
+
+  function retryLater() {
+    if (!isClosed) retryTimer = setTimeout(sync, retryMs);
+    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+  }
 
   /** Sends the waiting drafts in order. After a failure that may pass, it tries again later. */
   async function sync() {
@@ -63,14 +87,13 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
     clearTimeout(retryTimer);
     let hasAnswers = false;
     try {
-      while (nextToSend()) {
-        await send(nextToSend().record.id);
+      for (let draft = nextToSend(); draft; draft = nextToSend()) {
+        await send(draft.record.id);
         hasAnswers = true;
         retryMs = FIRST_RETRY_MS;
       }
     } catch {
-      if (!isClosed) retryTimer = setTimeout(sync, retryMs);
-      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+      retryLater();
     }
     sending.release();
     if (hasAnswers) onRoundOver();

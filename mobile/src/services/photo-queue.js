@@ -1,5 +1,6 @@
 import { Mutex, sortBy } from "es-toolkit";
 import { createStore } from "zustand";
+import { trackFailureRuns } from "./failure-runs.js";
 import { stageOf } from "./photo-stages.js";
 import { rowsUnder, storedJson } from "./stored-json.js";
 
@@ -8,6 +9,7 @@ const PHOTO_FORMAT = 1;
 // These say nothing about the photo, and would stop every other one too.
 const HOLD_UPS = ["unreachable", "not_signed_in", "licence_inactive"];
 
+const inOrder = (photos) => sortBy(photos, ["sequence"]);
 const isUnread = (photo) => stageOf(photo) === "unread";
 
 /*
@@ -20,16 +22,19 @@ const isUnread = (photo) => stageOf(photo) === "unread";
  */
 
 /** One user's photos of answer sheets. `photos` is a store that holds them as an array, oldest first. */
-export async function openPhotoQueue({ phone, api, userId }) {
+export async function openPhotoQueue({ phone, api, userId, isOnline }) {
   const { storage, camera, newId } = phone;
   const prefix = `photo.${userId}.`;
   const rowOf = (id) => storedJson(storage, prefix + id);
   const lastTarget = storedJson(storage, `photo-target.${userId}`);
 
   const stored = (await rowsUnder(storage, prefix)).map(([, text]) => JSON.parse(text));
-  const photos = createStore(() => sortBy(stored, ["sequence"]));
+  const photos = createStore(() => inOrder(stored));
   const uploading = new Mutex();
+  const failureRuns = trackFailureRuns();
   let isClosed = false;
+
+  const lastPlace = () => (photos.getState().at(-1)?.sequence ?? 0) + 1;
 
   async function update(id, changes) {
     const list = photos
@@ -37,7 +42,7 @@ export async function openPhotoQueue({ phone, api, userId }) {
       .map((photo) => (photo.id === id ? { ...photo, ...changes } : photo));
     const updated = list.find((photo) => photo.id === id);
     if (!updated || isClosed) return;
-    photos.setState(list, true);
+    photos.setState(inOrder(list), true);
     // On a full disk the row stays as it was, and the photo is read again after a restart.
     await rowOf(id)
       .write(updated)
@@ -53,21 +58,28 @@ export async function openPhotoQueue({ phone, api, userId }) {
     }
   }
 
-  const firstUnread = () => (isClosed ? undefined : photos.getState().find(isUnread));
+  async function noteUnanswered({ id }) {
+    failureRuns.note(id);
+    if (failureRuns.isStuck(id)) await update(id, { sequence: lastPlace() });
+  }
+
+  const firstUnread = () =>
+    isClosed || !isOnline() ? undefined : photos.getState().find(isUnread);
 
   async function readAll() {
     await uploading.acquire();
     for (let photo = firstUnread(); photo; photo = firstUnread()) {
       const outcome = await read(photo);
-      if (HOLD_UPS.includes(outcome.problem?.code)) break;
+      const code = outcome.problem?.code;
+      if (code === "unreachable") await noteUnanswered(photo);
+      if (HOLD_UPS.includes(code)) break;
       await update(photo.id, outcome);
     }
     uploading.release();
   }
 
   async function keep(shot, target) {
-    const sequence = (photos.getState().at(-1)?.sequence ?? 0) + 1;
-    const photo = { format: PHOTO_FORMAT, id: newId(), target, sequence };
+    const photo = { format: PHOTO_FORMAT, id: newId(), target, sequence: lastPlace() };
     await camera.keep(shot, photo.id);
     await rowOf(photo.id).write(photo);
     photos.setState((list) => [...list, photo], true);
@@ -100,7 +112,8 @@ export async function openPhotoQueue({ phone, api, userId }) {
     },
 
     async readAgain(id) {
-      await update(id, { reading: null, problem: null });
+      // The first read photo is the one on the screen, and this must not take its place.
+      await update(id, { reading: null, problem: null, sequence: lastPlace() });
       await readAll();
     },
 

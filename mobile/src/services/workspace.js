@@ -30,7 +30,7 @@ export async function openWorkspace({ phone, server, api, profile, reloadProfile
     },
     onRoundOver: () => queryClient.invalidateQueries(),
   });
-  const photoQueue = await openPhotoQueue({ phone, api, userId });
+  const photoQueue = await openPhotoQueue({ phone, api, userId, isOnline: server.isOnline });
   const unfinishedPlans = await openUnfinishedPlans(phone.storage, userId);
   const { backlog, close: closeBacklog } = watchBacklog(outbox.drafts, photoQueue.photos);
   const ahead = createAheadFetcher({ api, cache, profile, isOnline: server.isOnline });

@@ -3,16 +3,20 @@ import { readFileSync } from "node:fs";
 import { startFakeApi } from "@chalkbell/dev/fake-api/index.js";
 import { markingBuilders } from "@chalkbell/dev/support/marking-builders.js";
 import { openTestSchool } from "@chalkbell/dev/support/test-school.js";
-import { afterAll, afterEach, expect, onTestFinished, test, vi } from "vitest";
-import { diskOf, planMaker, startServices } from "../support/bare-phone.js";
+import { MINUTE_MS } from "@chalkbell/shared/time.js";
+import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
+import { diskOf, nodeHttp, planMaker, startServices } from "../support/bare-phone.js";
 
 const fake = await startFakeApi();
 afterAll(fake.stop);
-afterEach(() => fake.setFault());
+afterEach(() => {
+  fake.setFault();
+  vi.useRealTimers();
+});
 
-async function phoneFor(user, disk) {
+async function phoneFor(user, { disk, http } = {}) {
   const storage = disk ?? (await diskOf(fake, user));
-  const { outbox, setOnline } = await startServices({ fake, user, storage });
+  const { outbox, setOnline } = await startServices({ fake, user, storage, http });
   onTestFinished(outbox.close);
 
   async function save(record, path = "/plans") {
@@ -32,12 +36,12 @@ async function phoneFor(user, disk) {
   return { outbox, storage, setOnline, save, reconnect, insist, problems };
 }
 
-async function teacherAtWork() {
+async function teacherAtWork(standIns) {
   const school = await openTestSchool(fake);
   const { teacher, store } = school;
   return {
     ...school,
-    ...(await phoneFor(teacher)),
+    ...(await phoneFor(teacher, standIns)),
     plan: (await planMaker(school))("Sets"),
     titles: async () => (await store.plans.all({})).map((plan) => plan.title),
     editElsewhere: (plan) =>
@@ -52,6 +56,73 @@ test("a draft that meets a 500 is sent again by itself", async () => {
   await outbox.put({ path: "/plans", record: plan });
 
   await expect.poll(titles, { timeout: 30_000 }).toEqual(["Sets"]);
+});
+
+describe("a draft on which the server fails every time", () => {
+  /** A plan called "Poison" has met this status once, and always will. */
+  async function afterFirstFailure(status) {
+    const request = async (config) =>
+      config.data?.title === "Poison" ? { status } : nodeHttp.request(config);
+    const teacher = await teacherAtWork({ http: { request } });
+    const poison = { ...teacher.plan, id: randomUUID(), title: "Poison" };
+    await teacher.save(poison);
+
+    async function retryInAMinute() {
+      vi.setSystemTime(Date.now() + MINUTE_MS);
+      teacher.setOnline(true);
+      await teacher.outbox.sync();
+    }
+    return { ...teacher, poison, retryInAMinute };
+  }
+
+  test("keeps its place at first", async () => {
+    const { save, plan, titles } = await afterFirstFailure(500);
+
+    await save(plan);
+
+    expect(await titles()).toEqual([]);
+  });
+
+  test.each([500, 502])("with %i, lets a later draft go ahead", async (status) => {
+    const { save, plan, retryInAMinute, reconnect, titles } = await afterFirstFailure(status);
+    await save(plan);
+
+    await retryInAMinute();
+    await reconnect();
+
+    expect(await titles()).toEqual(["Sets"]);
+  });
+
+  test("stays waiting, and is not called refused", async () => {
+    const { retryInAMinute, problems } = await afterFirstFailure(500);
+
+    await retryInAMinute();
+
+    expect(problems()).toEqual([undefined]);
+  });
+
+  test("does not hold up a draft that was stuck only while the server was down", async () => {
+    const { save, plan, retryInAMinute, titles } = await afterFirstFailure(500);
+    fake.setFault({ status: 500 });
+    await save(plan);
+    await retryInAMinute();
+    await retryInAMinute();
+
+    fake.setFault();
+    await retryInAMinute();
+
+    expect(await titles()).toEqual(["Sets"]);
+  });
+
+  test("is mended by an edit", async () => {
+    const { save, poison, retryInAMinute, titles } = await afterFirstFailure(500);
+    await save({ ...poison, title: "Mended" });
+
+    await retryInAMinute();
+    await retryInAMinute();
+
+    expect(await titles()).toEqual(["Mended"]);
+  });
 });
 
 test("a refused draft stays with its reason and holds up no other", async () => {
@@ -160,7 +231,7 @@ test("a draft stored by the first release is still opened and sent", async () =>
   const disk = await diskOf(fake, teacher);
   await disk.setItem(key, JSON.stringify(draft));
 
-  await (await phoneFor(teacher, disk)).reconnect();
+  await (await phoneFor(teacher, { disk })).reconnect();
 
   expect(await store.plans.all({})).toMatchObject([{ ...draft.record, version: 2 }]);
 });

@@ -1,27 +1,33 @@
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { MINUTE_MS } from "@chalkbell/shared/time.js";
+import { afterEach, expect, test, vi } from "vitest";
 import { openPhotoQueue } from "../../src/services/photo-queue.js";
 import { checkedAgainst, stageOf } from "../../src/services/photo-stages.js";
 import { RequestFailure } from "../../src/services/server-link.js";
 import { standInCamera } from "../support/camera.js";
 import { memoryStorage } from "../support/memory-storage.js";
 
+afterEach(() => vi.useRealTimers());
+
+const unreachable = new RequestFailure(0, { code: "unreachable" });
 const target = { examId: "physics" };
 
 const newPhone = () => ({ storage: memoryStorage(), camera: standInCamera(), newId: randomUUID });
 
-/** A shot is text here, and this server reads any but "blurred" and "poison". */
+/** A shot is text here, and this server reads any but "blurred", "poison" and "endless". */
 const reader = {
   async postForm(url, { photo }) {
     const shot = await photo.text();
     if (shot === "blurred") throw new RequestFailure(422, { code: "photo_blurred" });
     if (shot === "poison") throw new RequestFailure(500);
+    if (shot === "endless") throw unreachable;
     return { url, shot };
   },
 };
-const offline = { postForm: () => Promise.reject(new RequestFailure(0, { code: "unreachable" })) };
+const offline = { postForm: () => Promise.reject(unreachable) };
 
-const open = (phone, api, userId = "tugba") => openPhotoQueue({ phone, api, userId });
+const open = (phone, api, userId = "tugba") =>
+  openPhotoQueue({ phone, api, userId, isOnline: () => api !== offline });
 
 async function stagesAfterSync(queue) {
   await queue.sync();
@@ -34,6 +40,31 @@ test("a photo that the server refuses or fails on does not stop those behind it"
   await queue.add(["blurred", "poison", "sharp"], target);
 
   expect(await stagesAfterSync(queue)).toEqual(["refused", "refused", "read"]);
+});
+
+test("a photo that never gets an answer goes behind the others", async () => {
+  const queue = await open(newPhone(), reader);
+  await queue.add(["endless", "sharp"], target);
+  await queue.sync();
+
+  vi.setSystemTime(Date.now() + MINUTE_MS);
+  await queue.sync();
+
+  expect(await stagesAfterSync(queue)).toEqual(["read", "unread"]);
+});
+
+test("a photo that is read again does not displace the sheet being checked", async () => {
+  const phone = newPhone();
+  const queue = await open(phone, reader);
+  await queue.add(["poison", "being checked"], target);
+  await queue.sync();
+  const [{ id }] = queue.photos.getState();
+  phone.camera.kept.set(id, "read again");
+
+  await queue.readAgain(id);
+
+  const shots = queue.photos.getState().map(({ reading }) => reading.shot);
+  expect(shots).toEqual(["being checked", "read again"]);
 });
 
 test("a shot that the phone cannot open is counted, and the rest are kept", async () => {
