@@ -22,21 +22,6 @@ export const SECTION_HEADERS = headed("section, şube, şubesi, şube adı");
 
 export const SUBJECT_HEADERS = headed("subject, subject name, ders adı, dersin adı, ders, course");
 
-export const NAME_HEADERS = {
-  fullName: headed(
-    "full name, name surname, name and surname, display name",
-    "adı soyadı, ad soyad, ad soyadı, adı ve soyadı, ad ve soyad, isim soyisim",
-  ),
-  firstName: headed(
-    "first name, first names, given name, given names, forename, adı, ad, isim, name",
-  ),
-  middleName: headed("middle name, ikinci adı, ikinci ad"),
-  lastName: headed("last name, surname, family name, soyadı, soyad, soyisim"),
-};
-
-export const personIn = ({ fullName, firstName, middleName, lastName }) =>
-  fullName || [firstName, middleName, lastName].filter(Boolean).join(" ");
-
 // Every line is tried as a header, so the cells that cannot be one are passed over cheaply.
 const mayBeHeader = (cell) => cell.length <= MAX_HEADER_LENGTH && /^\D/.test(cell);
 

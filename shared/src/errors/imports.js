@@ -1,5 +1,7 @@
 const FIELDS = {
   name: { en: "name", tr: "Ad soyad" },
+  firstName: { en: "first name", tr: "Ad" },
+  lastName: { en: "last name", tr: "Soyad" },
   number: { en: "student number", tr: "Öğrenci numarası" },
   class: { en: "class", tr: "Sınıf" },
   section: { en: "section", tr: "Şube" },

@@ -1,9 +1,10 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { userSchema } from "@chalkbell/shared/schemas/accounts.js";
-import { headed, NAME_HEADERS, personIn } from "../columns.js";
-import { interpretRecords, quoted, storable, storableName } from "../entries.js";
+import { headed } from "../columns.js";
+import { interpretRecords, quoted, storable } from "../entries.js";
 import { openUpload } from "../files/open-file.js";
 import { spellingKey } from "../names.js";
+import { NAME_HEADERS, personIn, storablePerson } from "../people.js";
 import { isRemark, isSummary, standsAlone } from "../remarks.js";
 import { tableRecords } from "../table.js";
 
@@ -61,7 +62,7 @@ export default async function readStaff(upload) {
   const table = tableRecords(await openUpload(upload, LAYOUT), LAYOUT);
 
   return interpretRecords(table, ({ place, values }) => {
-    const displayName = storableName("name", personIn(values), userSchema.shape.displayName);
+    const displayName = storablePerson(values, userSchema.shape.displayName);
     const username = usernameIn(values.username);
     if (usernames.has(username)) {
       throw new Refusal("import_repeated", {

@@ -1,9 +1,10 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { studentSchema } from "@chalkbell/shared/schemas/school.js";
 import { classInTitle } from "../class-names.js";
-import { CLASS_HEADERS, headed, NAME_HEADERS, personIn, SECTION_HEADERS } from "../columns.js";
-import { badValue, interpretRecords, storable, storableName } from "../entries.js";
+import { CLASS_HEADERS, headed, SECTION_HEADERS } from "../columns.js";
+import { badValue, interpretRecords, storable } from "../entries.js";
 import { openUpload } from "../files/open-file.js";
+import { NAME_HEADERS, personIn, storablePerson } from "../people.js";
 import { isRemark, isSummary } from "../remarks.js";
 import { classFinder, withClassesFromTitles } from "../student-classes.js";
 import { tableRecords } from "../table.js";
@@ -69,7 +70,7 @@ export default async function readStudents({ chosenClass, knownGrades = new Map(
   const classes = new Map();
   const classIn = classFinder({ chosenClass, knownGrades });
   const reading = interpretRecords({ ...table, records }, ({ place, values }) => {
-    const fullName = storableName("name", personIn(values), studentSchema.shape.fullName);
+    const fullName = storablePerson(values, studentSchema.shape.fullName);
     const number = numberIn(values.number);
     const { name, grade, classKey } = classIn(values);
     if (numbers.has(number)) {

@@ -23,6 +23,24 @@ describe("students", () => {
     expect(faults(await read("Class;Number;Name", line))).toEqual([code]);
   });
 
+  test.each([
+    ["9A;2;;Ak", "The first name is missing"],
+    ["9A;2;Can;", "The last name is missing"],
+  ])("half a name, as in %s, is a problem", async (line, message) => {
+    const reading = await read("Sınıf;No;Adı;Soyadı", "9A;1;Ali;Öz", line);
+
+    expect(reading).toMatchObject({
+      rows: [{ fullName: "Ali Öz" }],
+      problems: [{ row: 3, message }],
+    });
+  });
+
+  test("a full name needs neither of its halves", async () => {
+    const reading = await read("Class;No;Full name;First name;Last name", "9A;1;Ali Öz;;Öz");
+
+    expect(column(reading, "fullName")).toEqual(["Ali Öz"]);
+  });
+
   test("a class that a workbook stores as a date is a problem", async () => {
     const file = workbookFile({ List: [HEADER, [{ t: "n", v: 46031, z: "d-m" }, 1, "Ali Öz"]] });
 
@@ -100,6 +118,12 @@ describe("staff", () => {
     const reading = await read("Name", "Öz, Ali", "Can Ak", "Printed on 07.01.2027");
 
     expect(column(reading, "displayName")).toEqual(["Öz, Ali", "Can Ak"]);
+  });
+
+  test("an empty column of first names is a problem in every row", async () => {
+    const reading = await read("First name;Last name;Role", ";Öz;teacher", ";Ak;");
+
+    expect(faults(reading)).toEqual(["import_value_missing", "import_value_missing"]);
   });
 
   test("a repeated or malformed username is a problem", async () => {
