@@ -29,10 +29,10 @@ function matchingRows(tables) {
 
   function withStart(sitting) {
     const sessions = rows("sessions").filter(
-      ({ cancelled, examId, classIds }) =>
-        !cancelled && examId === sitting.examId && classIds.includes(sitting.classId),
+      ({ examId, classIds }) => examId === sitting.examId && classIds.includes(sitting.classId),
     );
-    return { ...sitting, start: inOrder(sessions, "start")[0] ?? null };
+    const [first] = sortBy(sessions, ["cancelled", "start"]);
+    return { ...sitting, start: first?.start ?? null };
   }
 
   const sittings = (filter) => rows("tallies").map(withStart).filter(isMatch(filter));

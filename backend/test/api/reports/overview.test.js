@@ -83,6 +83,32 @@ test("nobody is absent from a cancelled session", async () => {
   expect((await reportFor(manager)).overall.absentCount).toBe(0);
 });
 
+async function markedThenCancelled() {
+  const school = await schoolWithKey();
+  const { manager, session, mark } = school;
+  await mark("A---");
+  await okBody(manager.put(`/sessions/${session.id}`, { ...session, status: "cancelled" }));
+  return school;
+}
+
+test("the results of a cancelled session count on its day", async () => {
+  const { manager } = await markedThenCancelled();
+
+  const ofThatDay = await reportFor(manager, { from: "2027-01-06", to: "2027-01-06" });
+
+  expect(ofThatDay.overall.resultCount).toBe(1);
+  expect(ofThatDay).toEqual(await reportFor(manager));
+});
+
+test("an exam takes the date of the session that replaces a cancelled one", async () => {
+  const { manager, examId, addSession, at } = await markedThenCancelled();
+  await addSession({ examId, start: at("06:00") });
+
+  const { exams } = await okBody(manager.get("/reports/trend"));
+
+  expect(exams).toMatchObject([{ date: "2027-01-07" }]);
+});
+
 test("a student called to a make-up counts once, whether or not they sit it", async () => {
   const { manager, mark, examId, studentIds, addSession, at } = await schoolWithKey({
     students: 2,

@@ -4,9 +4,9 @@
 
 const allOf = (...conditions) => conditions.filter(Boolean).join(" AND ");
 
-export const LIVE_SESSIONS = `(
-  SELECT institution_id, id AS session_id, exam_id, start, ends_at FROM sessions WHERE NOT cancelled
-) AS live`;
+export const SESSIONS = `(
+  SELECT institution_id, id AS session_id, exam_id, start, ends_at, cancelled FROM sessions
+) AS session`;
 
 const ofExamAndClasses = ({ examId, classIds }) =>
   allOf(
@@ -18,10 +18,13 @@ const ofExamAndClasses = ({ examId, classIds }) =>
 const ofTopic = ({ subjectId, outcomeId }) =>
   allOf(subjectId && "subject_id = :subjectId", outcomeId && "outcome_id = :outcomeId");
 
-/** A sitting is dated by its first session, so a make-up counts with the exam that it makes up. */
+/**
+ * A sitting is dated by its first session, so a make-up counts with the exam that it makes up.
+ * A cancelled session keeps its results, and so dates a sitting that has no other.
+ */
 export const sittingStarts = (filter) => `(
-  SELECT exam_id, class_id, min(start) AS start
-  FROM ${LIVE_SESSIONS} JOIN session_classes USING (institution_id, session_id)
+  SELECT exam_id, class_id, coalesce(min(start) FILTER (WHERE NOT cancelled), min(start)) AS start
+  FROM ${SESSIONS} JOIN session_classes USING (institution_id, session_id)
   WHERE ${ofExamAndClasses(filter)}
   GROUP BY exam_id, class_id
 ) AS starts`;

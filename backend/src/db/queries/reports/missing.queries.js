@@ -1,14 +1,15 @@
-import { LIVE_SESSIONS, matchingSittings } from "./conditions.js";
+import { matchingSittings, SESSIONS } from "./conditions.js";
 
 // One row for each exam and student, however many of its sessions they missed.
 const missing = (filter) => `(
   SELECT DISTINCT ON (exam_id, student_id)
     student_id, class_id, attendance IS NOT DISTINCT FROM 'present' AS awaiting
-  FROM roster_entries AS entry JOIN ${LIVE_SESSIONS} USING (institution_id, session_id)
-  WHERE ${matchingSittings(filter)} AND ends_at <= :now AND marked IS NOT TRUE
+  FROM roster_entries AS entry JOIN ${SESSIONS} USING (institution_id, session_id)
+  WHERE ${matchingSittings(filter)} AND NOT cancelled AND ends_at <= :now AND marked IS NOT TRUE
     AND NOT EXISTS (
       SELECT FROM results
-      WHERE (institution_id, exam_id, student_id) = (:institutionId, live.exam_id, entry.student_id)
+      WHERE (institution_id, exam_id, student_id)
+        = (:institutionId, session.exam_id, entry.student_id)
     )
   ORDER BY exam_id, student_id, awaiting DESC, start
 ) AS missing`;
