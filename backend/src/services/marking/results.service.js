@@ -9,6 +9,7 @@ import {
   totalPoints,
 } from "@chalkbell/shared/scoring.js";
 import { omit, pick } from "es-toolkit";
+import { followClasses } from "../exams/rosters.service.js";
 import { hasTakenEffect, holdsContent, withDigest } from "../repeated-writes.js";
 import { getCandidate, getMarkingAccess } from "./access.service.js";
 import { showResult } from "./result-reading.service.js";
@@ -49,14 +50,14 @@ const markingStudent = (school, { examId, studentId }, work) =>
   school.alongside(async (school) => {
     const { store } = school;
     const access = await getMarkingAccess(school, examId);
-    const { classId, sessionId } = await getCandidate(school, access, studentId);
+    const { student, classId, sessionId } = await getCandidate(school, access, studentId);
     const paper = paperForClass(await store.answerKeys.all({ examId }), classId);
     if (!paper) throw new Refusal("key_missing");
 
     await store.lock(`results ${examId} ${classId}`);
     const current = await store.results.findFirst({ examId, studentId });
     const show = (result) => showResult(result, paper, access);
-    return work(school, { classId, sessionId, paper, current, show });
+    return work(school, { student, classId, sessionId, paper, current, show });
   });
 
 /** As markingStudent, for the student of an existing result. */
@@ -126,9 +127,13 @@ export const replaceResult = (school, id, draft) =>
     return show(result);
   });
 
+/** It can change a roster, which kept the student for this result's sake when they left the class. */
 export const removeResult = (school, id) =>
-  markingResult(school, id, async (school, { paper, current }) => {
-    await school.store.results.remove(id);
-    await keepEarlier(school, current, "removed");
-    await retally(school, paper, [current.classId]);
-  });
+  school.exclusively((school) =>
+    markingResult(school, id, async (school, { student, paper, current }) => {
+      await school.store.results.remove(id);
+      await keepEarlier(school, current, "removed");
+      await retally(school, paper, [current.classId]);
+      await followClasses(school, [current.classId, student.classId]);
+    }),
+  );

@@ -1,5 +1,11 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
+import { markingBuilders } from "../../../../dev/support/marking-builders.js";
 import { okBody, clock, newSchool } from "../../support/backend.js";
+
+async function rosterOf({ manager }, session) {
+  const { students } = await okBody(manager.get(`/sessions/${session.id}/seating`));
+  return students.map((entry) => `${entry.fullName} ${entry.className}`);
+}
 
 async function sessionForAda() {
   const school = await newSchool();
@@ -7,10 +13,7 @@ async function sessionForAda() {
   const ada = await school.addStudent({ classId, fullName: "Ada" });
   const session = await school.addSession({ classIds: [classId] });
 
-  async function roster() {
-    const { students } = await okBody(school.manager.get(`/sessions/${session.id}/seating`));
-    return students.map((entry) => `${entry.fullName} ${entry.className}`);
-  }
+  const roster = () => rosterOf(school, session);
   const moveAda = async () =>
     okBody(
       school.admin.put(`/students/${ada.id}`, { ...ada, classId: (await school.addClass()).id }),
@@ -96,4 +99,50 @@ test("a change in one class leaves the session's other classes counted", async (
   await addStudent({ classId: classIds[0] });
 
   expect((await store.sessions.getById(id)).studentCount).toBe(6);
+});
+
+describe("a student who is marked before the session, and then moves class", () => {
+  /** The session is for 9/A and 9/B, and the school also has 9/C. */
+  async function markedAdaMovesTo(className) {
+    const school = await newSchool();
+    const { admin, manager, addClass } = school;
+    const { addKey, addResult } = markingBuilders(school);
+    const classIds = {};
+    for (const name of ["9/A", "9/B", "9/C"]) classIds[name] = (await addClass({ name })).id;
+    const ada = await school.addStudent({ classId: classIds["9/A"], fullName: "Ada" });
+    const session = await school.addSession({ classIds: [classIds["9/A"], classIds["9/B"]] });
+    await addKey({ examId: session.examId });
+    const result = await addResult({ examId: session.examId, studentId: ada.id, score: 50 });
+    await okBody(admin.put(`/students/${ada.id}`, { ...ada, classId: classIds[className] }));
+
+    return {
+      roster: () => rosterOf(school, session),
+      addClassmate: (fullName) => school.addStudent({ classId: classIds[className], fullName }),
+      removeResult: () => okBody(manager.delete(`/results/${result.id}`)),
+    };
+  }
+
+  test("keeps their one place when their new class changes", async () => {
+    const { addClassmate, roster } = await markedAdaMovesTo("9/B");
+
+    await addClassmate("Can");
+
+    expect(await roster()).toEqual(["Ada 9/A", "Can 9/B"]);
+  });
+
+  test("sits with their new class once the result is deleted", async () => {
+    const { removeResult, roster } = await markedAdaMovesTo("9/B");
+
+    await removeResult();
+
+    expect(await roster()).toEqual(["Ada 9/B"]);
+  });
+
+  test("leaves a session that their new class does not sit once the result is deleted", async () => {
+    const { removeResult, roster } = await markedAdaMovesTo("9/C");
+
+    await removeResult();
+
+    expect(await roster()).toEqual([]);
+  });
 });

@@ -19,7 +19,10 @@ export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
         .select("fullName", "number", "needsFrontSeat", className())
         .orderBy(["fullName", "studentId"]),
 
-    /** The entries that have one of the classes, or whose student is in one now. */
+    /**
+     * The entries that have one of the classes, or whose student is in one now. The two differ
+     * for a student who was marked before they moved.
+     */
     inClasses: async (sessionIds, classIds) =>
       from("rosterEntries")
         .whereIn("sessionId", sessionIds)
