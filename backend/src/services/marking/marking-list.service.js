@@ -7,18 +7,10 @@ import { ownClassIds } from "../school/classes.service.js";
 import { seatsByStudent } from "../seating/saved-plan.js";
 import { getExamAccess, likeliestEntry } from "./access.service.js";
 import { showKeys } from "./key-reading.service.js";
-import { visibleAnswers } from "./result-reading.service.js";
+import { shownScore, visibleAnswers } from "./result-reading.service.js";
 
 const STUDENT_FIELDS = ["studentId", "fullName", "number", "classId", "className"];
-const RESULT_FIELDS = [
-  "id",
-  "version",
-  "score",
-  "source",
-  "needsReview",
-  "enteredByName",
-  "updatedAt",
-];
+const RESULT_FIELDS = ["id", "version", "source", "needsReview", "enteredByName", "updatedAt"];
 
 const studentIdOf = (record) => record.studentId;
 const placeKey = (sessionId, studentId) => `${sessionId} ${studentId}`;
@@ -104,7 +96,11 @@ function lineFor(examinee, { access, papers, ownIds }) {
     status: statusOf(result, entry),
     mayMark,
     result: result
-      ? { ...pick(result, RESULT_FIELDS), ...visibleAnswers(result, paper, access) }
+      ? {
+          ...pick(result, RESULT_FIELDS),
+          ...visibleAnswers(result, paper, access),
+          ...shownScore(result, paper),
+        }
       : null,
   };
 }

@@ -1,6 +1,11 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
-import { isTotalOnly, pointsPerOutcome, totalPoints } from "@chalkbell/shared/scoring.js";
+import {
+  countedScore,
+  isTotalOnly,
+  pointsPerOutcome,
+  totalPoints,
+} from "@chalkbell/shared/scoring.js";
 import { keyBy, omit, uniq } from "es-toolkit";
 import { dutySessions } from "../exams/duties.service.js";
 import { withoutDigests } from "../repeated-writes.js";
@@ -12,9 +17,16 @@ export function visibleAnswers(result, paper, rights) {
   return { answers: answersHidden ? [] : result.answers, answersHidden };
 }
 
+/** The score that reports count too. `typedScore` is a total that is now above the paper's points. */
+export function shownScore(result, paper) {
+  const score = countedScore(result, totalPoints(paper.questions));
+  return { score, typedScore: score === result.score ? null : result.score };
+}
+
 export const showResult = (result, paper, rights) => ({
   ...withoutDigests(result),
   ...visibleAnswers(result, paper, rights),
+  ...shownScore(result, paper),
   outOf: totalPoints(paper.questions),
   perOutcome: pointsPerOutcome(paper.questions, result.answers),
 });

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { questionsFrom } from "../../../../dev/support/marking-builders.js";
 import { clock, newSchool, okBody } from "../../support/backend.js";
 import { schoolWithKey } from "../../support/marked-exam.js";
@@ -150,13 +150,46 @@ test.each([
   expect(await okBody(marker.get(`/results/${id}`))).toMatchObject({ score: 25, needsReview });
 });
 
-test("a total that its paper no longer allows counts as full marks", async () => {
-  const { manager, marker, key, keyWithFirst, mark } = await schoolWithKey();
-  await mark(40);
+describe("a total of 38 on a paper that falls from 40 points to 30", () => {
+  async function schoolWithHighTotal() {
+    const school = await schoolWithKey();
+    const { marker, key, keyWithFirst, mark } = school;
+    const [{ id }] = await mark(38);
+    const shrunk = await okBody(marker.put(pathOf(key), keyWithFirst({ voided: true })));
+    const read = (path) => okBody(school.manager.get(path));
+    return { ...school, shrunk, read, resultPath: `/results/${id}` };
+  }
 
-  await okBody(marker.put(pathOf(key), keyWithFirst({ voided: true })));
+  test("counts as full marks in reports", async () => {
+    const { read } = await schoolWithHighTotal();
 
-  expect((await okBody(manager.get("/reports"))).overall.average).toBe(100);
+    expect((await read("/reports")).overall.average).toBe(100);
+  });
+
+  test("is full marks wherever results are listed, beside what was typed", async () => {
+    const { read, resultPath, examId } = await schoolWithHighTotal();
+    const shown = { score: 30, typedScore: 38 };
+
+    expect(await read(resultPath)).toMatchObject(shown);
+    expect((await read("/results")).items).toMatchObject([shown]);
+    expect((await read(`/exams/${examId}/marking`)).students[0].result).toMatchObject(shown);
+  });
+
+  test("is 38 again when the paper regains its points", async () => {
+    const { marker, key, shrunk, read, resultPath } = await schoolWithHighTotal();
+
+    await okBody(marker.put(pathOf(key), { ...shrunk, questions: key.questions }));
+
+    expect(await read(resultPath)).toMatchObject({ score: 38, typedScore: null });
+  });
+
+  test("goes into the history when full marks are confirmed", async () => {
+    const { marker, read, resultPath } = await schoolWithHighTotal();
+
+    await okBody(marker.put(resultPath, await read(resultPath)));
+
+    expect((await read(`${resultPath}/history`)).items).toMatchObject([{ score: 38 }]);
+  });
 });
 
 test("saving a flagged total unchanged clears its flag", async () => {
