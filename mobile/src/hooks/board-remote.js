@@ -1,7 +1,7 @@
 import { hasEnded } from "@chalkbell/shared/boards/commands.js";
 import { isReachable } from "@chalkbell/shared/boards/devices.js";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useFollowedCommand } from "./command-progress.js";
 import { useFeedback } from "./feedback.js";
 import { usePhone } from "./runtime.js";
@@ -14,18 +14,25 @@ export function useBoardRemote(device) {
   const { say } = useWording();
   const { haptics } = usePhone();
 
-  const send = useWrite(async (api, { type, isConfirmed }) => {
-    // Refused here, since the board may have just come back and would then shut down unasked.
-    if (type === "shutdown" && !isConfirmed) throw new Refusal("device_offline");
-    return api.post(`/devices/${device.id}/commands`, { type });
-  });
-  const command = useFollowedCommand(send.data, device);
-  const isAwaited = command !== undefined && !hasEnded(command) && isReachable(device);
+  const [problem, setProblem] = useState(null);
+  const write = useWrite((api, type) => api.post(`/devices/${device.id}/commands`, { type }));
+  const command = useFollowedCommand(write.data, device);
+  const isBoardThere = isReachable(device);
+  const isAwaited = command !== undefined && !hasEnded(command) && isBoardThere;
   const isDone = command?.status === "done";
 
   useEffect(() => {
     if (isDone) haptics.success();
   }, [isDone, haptics]);
+
+  useEffect(() => {
+    if (isBoardThere) setProblem((shown) => (shown?.code === "device_offline" ? null : shown));
+  }, [isBoardThere]);
+
+  function send(type) {
+    setProblem(null);
+    write.mutate(type, { onError: setProblem });
+  }
 
   const agreesTo = (question, values) =>
     confirm({
@@ -37,17 +44,16 @@ export function useBoardRemote(device) {
 
   return {
     command,
-    problem: send.error,
-    busyWith: send.isPending || isAwaited ? send.variables.type : undefined,
-    lock: () => send.mutate({ type: "lock" }),
+    problem,
+    busyWith: write.isPending || isAwaited ? write.variables : undefined,
+    lock: () => send("lock"),
     async unlock() {
-      if (!device.exam || (await agreesTo("endExam", device.exam))) send.mutate({ type: "unlock" });
+      if (!device.exam || (await agreesTo("endExam", device.exam))) send("unlock");
     },
     async shutDown() {
       const { name, roomName } = device;
-      if (!isReachable(device)) send.mutate({ type: "shutdown", isConfirmed: false });
-      else if (await agreesTo("shutdown", { name, roomName }))
-        send.mutate({ type: "shutdown", isConfirmed: true });
+      if (!isBoardThere) setProblem(new Refusal("device_offline"));
+      else if (await agreesTo("shutdown", { name, roomName })) send("shutdown");
     },
   };
 }

@@ -82,16 +82,42 @@ test("a shutdown that the board refuses is shown with its reason", async () => {
   await expectShown("The board's system refused to shut down: Access denied");
 });
 
+describe("'Device offline', after a refused shutdown", () => {
+  async function refusedThenBack() {
+    const school = await schoolWithBoard();
+    await school.cutOff();
+    await openAs(school.manager, school.boardScreen);
+    await tap("Shut down");
+    await expectShown("Device offline");
+    await school.bringBack();
+    await expectShown("Online");
+    return school;
+  }
+
+  test("clears when the board returns", async () => {
+    await refusedThenBack();
+
+    await expectGone("Device offline");
+  });
+
+  test("does not come back when a colleague later shuts the board down", async () => {
+    const { admin, board } = await refusedThenBack();
+
+    await admin.post(`/devices/${board.device.id}/commands`, { type: "shutdown" });
+
+    await expectShown("Off");
+    expect(screen.queryAllByText("Device offline").length).toBe(0);
+  });
+});
+
 test("someone else's pending command is followed until it ends", async () => {
-  const { manager, teacher, board, boardScreen, cutOff } = await schoolWithBoard();
+  const { manager, teacher, board, boardScreen, cutOff, bringBack } = await schoolWithBoard();
   await cutOff();
   await manager.post(`/devices/${board.device.id}/commands`, { type: "lock" });
   await openAs(teacher, boardScreen);
   await expectShown("Pending");
 
-  await board.switchOff();
-  board.network.plugIn();
-  await board.switchOn();
+  await bringBack();
 
   await expectShown("Done");
 });

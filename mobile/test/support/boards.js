@@ -37,6 +37,12 @@ export async function schoolWithBoard(standIns) {
       await school.store.devices.patch({ id }, { lastSeen: fiveMinutesAgo() });
     },
 
+    async bringBack() {
+      await board.switchOff();
+      board.network.plugIn();
+      await board.switchOn();
+    },
+
     /** Starts a session in room B, which the teacher supervises. */
     startSession: (fields) =>
       school.addSession({
