@@ -62,6 +62,8 @@ function rosterTable(tables) {
         .where((entry) => sessionIds.includes(entry.sessionId))
         .map(withNames)
         .sort((a, b) => compareNames(a.fullName, b.fullName)),
+    forStudent: async (studentId, sessionIds) =>
+      sessionIds.flatMap((sessionId) => entries.find(rosterKey({ sessionId, studentId })) ?? []),
     inClasses: async (sessionIds, classIds) =>
       entries.where(
         (entry) =>

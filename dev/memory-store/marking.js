@@ -1,7 +1,7 @@
 import { ANSWER_KEY } from "@chalkbell/backend/db/queries/marking/answer-keys.queries.js";
 import { EARLIER_RESULT } from "@chalkbell/backend/db/queries/marking/earlier-results.queries.js";
 import { RESULT } from "@chalkbell/backend/db/queries/marking/results.queries.js";
-import { pick, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 import { rosterKey } from "./exams.js";
 import { memoryRecords } from "./records.js";
 import { refersTo } from "./tables.js";
@@ -40,7 +40,7 @@ function resultTable(tables) {
     return entries.some((entry) => sessionIds.includes(entry.sessionId));
   }
 
-  const results = memoryRecords(tables, RESULT, {
+  return memoryRecords(tables, RESULT, {
     references: [
       refersTo("exams", "examId", "cascade"),
       refersTo("students", "studentId"),
@@ -57,17 +57,6 @@ function resultTable(tables) {
       enteredByName: userName(tables, "enteredBy"),
     },
   });
-
-  return {
-    ...results,
-    rosterEntries: async (studentId, sessionIds) =>
-      entriesOf(studentId, sessionIds).map((entry) =>
-        pick(entry, ["sessionId", "classId", "attendance"]),
-      ),
-    async setScores(scores) {
-      for (const { id, score } of scores) await results.patch({ id }, { score });
-    },
-  };
 }
 
 const earlierResultTable = (tables) =>

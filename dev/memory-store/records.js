@@ -65,6 +65,7 @@ export function memoryRecords(tables, kind, { references, filters = {}, computed
       return fresh.map((record) => record.id);
     },
     patch: async (filter, values) => table.patchWhere(matching(filter), values),
+    patchEach: async (rows) => rows.forEach((row) => table.put({ ...table.find(row.id), ...row })),
     remove: async (filter) => table.removeWhere(matching(filter)),
     removeUnlessReferenced: async (id) => table.removeUnlessReferenced((row) => row.id === id),
   });

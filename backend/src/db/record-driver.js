@@ -58,6 +58,14 @@ export function recordQueries(scope, kind, { filters = {}, computed = {} } = {})
     return query;
   }
 
+  /** Writes each of `rows`, as `next`, over the row with its id. */
+  function updateEach(rows) {
+    return from(table)
+      .update(mapValues(omit(rows[0], ["id"]), (_value, field) => db.ref(`next.${field}`)))
+      .updateFrom(db.raw("? AS next", [rowSet(table, rows)]))
+      .whereRaw("next.id = ??.id", [table]);
+  }
+
   async function insertLinks(records) {
     for (const [field, link] of Object.entries(links)) {
       const rows = records.flatMap((record) =>
@@ -98,15 +106,8 @@ export function recordQueries(scope, kind, { filters = {}, computed = {} } = {})
     /** Writes each record that is one version ahead of its row, and gives their ids. */
     async replace(records) {
       if (records.length === 0) return [];
-      const rows = records.map(toRow);
-      const changes = Object.keys(omit(rows[0], ["id"])).map((field) => [
-        field,
-        db.ref(`next.${field}`),
-      ]);
-      const written = await from(table)
-        .update(Object.fromEntries(changes))
-        .updateFrom(db.raw("? AS next", [rowSet(table, rows)]))
-        .whereRaw("next.id = ??.id AND next.version = ??.version + 1", [table, table])
+      const written = await updateEach(records.map(toRow))
+        .whereRaw("next.version = ??.version + 1", [table])
         .returning(`${table}.id`);
 
       const ids = new Set(written.map((row) => row.id));
@@ -120,6 +121,9 @@ export function recordQueries(scope, kind, { filters = {}, computed = {} } = {})
     },
 
     patch: async (filter, values) => matching(filter).update(values),
+    async patchEach(rows) {
+      if (rows.length > 0) await updateEach(rows);
+    },
     remove: async (filter) => matching(filter).delete(),
     removeUnlessReferenced: (id) => scope.deleteUnlessReferenced(from(table).where({ id })),
   });

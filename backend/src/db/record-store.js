@@ -94,6 +94,8 @@ export function recordStore(kind, driver) {
 
     /** Sets columns that the server keeps, without making anyone's open editor stale. */
     patch: (filter, columns) => driver.patch(filter, columns),
+    /** As `patch`, with each record's own values. Takes `{ id, …the same columns }` for each. */
+    patchEach: (rows) => driver.patchEach(rows),
 
     remove: (id) => driver.remove({ id: [id] }),
     removeAll: (filter) => driver.remove(filter),

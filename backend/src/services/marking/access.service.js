@@ -2,7 +2,7 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { coversClass } from "@chalkbell/shared/papers.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { hasEnded, hasStarted, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
-import { groupBy, orderBy, uniq } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 
 /** What the user may do in one exam. `sessions` are those of its sessions that are not cancelled. */
 export function rightsIn({ user, now }, sessions) {
@@ -56,45 +56,4 @@ export async function getMarkingAccess(school, examId) {
   const access = await getExamAccess(school, examId);
   if (!access.mayMarkSomeone) throw new Refusal("not_permitted");
   return access;
-}
-
-/** Of a student's roster entries, the one for the session that they most likely sat, if any. */
-export function likeliestEntry(entries, sessions, now) {
-  const sessionOf = (entry) => sessions.find((session) => session.id === entry.sessionId);
-  const signs = [
-    (entry) => entry.attendance === "present",
-    (entry) => entry.attendance !== "absent",
-    (entry) => hasStarted(sessionOf(entry), now),
-    (entry) => sessionOf(entry).start,
-  ];
-  return orderBy(entries, signs, ["desc"])[0];
-}
-
-export const rosterEntriesOf = ({ store }, { sessions }, studentId) =>
-  store.results.rosterEntries(
-    studentId,
-    sessions.map((session) => session.id),
-  );
-
-/**
- * A student for whom the user may scan or save, as `{ student, classId, sessionId }`: the class
- * that they sit the exam in, and their session, which is null while the exam has none for them.
- */
-export async function getCandidate(school, access, studentId) {
-  const student = await school.store.students.getById(studentId);
-  const entries = await rosterEntriesOf(school, access, studentId);
-  if (!access.mayMark(entries)) throw new Refusal("not_permitted");
-
-  // Whatever the register says, marks that come before a make-up are from the session already held.
-  const held = access.sessions.filter((session) => hasStarted(session, school.now()));
-  const sat = entries.filter(({ sessionId }) => held.some(({ id }) => id === sessionId));
-  const entry =
-    (await school.store.results.findFirst({ examId: access.exam.id, studentId })) ??
-    likeliestEntry(sat.length > 0 ? sat : entries, access.sessions, school.now());
-  if (entry) return { student, classId: entry.classId, sessionId: entry.sessionId };
-
-  if (student.archived || !access.exam.classIds.includes(student.classId)) {
-    throw new Refusal("student_outside_exam");
-  }
-  return { student, classId: student.classId, sessionId: null };
 }

@@ -85,7 +85,7 @@ export const reviseKey = (school, id, draft) =>
     const { answerKeys, results } = school.store;
     const { before, key, classIds, newScores, flaggedIds } = await planChange(school, id, draft);
     const saved = await answerKeys.update(id, key);
-    await results.setScores(newScores);
+    await results.patchEach(newScores);
     await results.patch({ id: flaggedIds }, { needsReview: true });
     await retally(school, saved, classIds);
     if (xor(before.classIds, key.classIds).length > 0) await flagSeatingIfSplit(school, key.examId);

@@ -3,9 +3,11 @@ import { paperForClass } from "@chalkbell/shared/papers.js";
 import { totalPoints } from "@chalkbell/shared/scoring.js";
 import { compareNames } from "@chalkbell/shared/text.js";
 import { difference, groupBy, keyBy, pick, uniqBy } from "es-toolkit";
+import { idsOf } from "../records.js";
 import { ownClassIds } from "../school/classes.service.js";
 import { seatsByStudent } from "../seating/saved-plan.js";
-import { getExamAccess, likeliestEntry } from "./access.service.js";
+import { getExamAccess } from "./access.service.js";
+import { likeliestEntry } from "./candidates.service.js";
 import { showKeys } from "./key-reading.service.js";
 import { shownScore, visibleAnswers } from "./result-reading.service.js";
 
@@ -46,7 +48,7 @@ async function savedPlaces(school, sessions) {
 async function examinees(school, access, sessionId) {
   const { exam, sessions } = access;
   const results = await school.store.results.all({ examId: exam.id });
-  const roster = await school.store.rosters.forSessions(sessions.map((session) => session.id));
+  const roster = await school.store.rosters.forSessions(idsOf(sessions));
   const unscheduled = await unscheduledStudents(school, access);
   const places = await savedPlaces(school, sessions);
   const resultOf = keyBy(results, studentIdOf);

@@ -10,7 +10,8 @@ import { keyBy, omit, uniq } from "es-toolkit";
 import { dutySessions } from "../exams/duties.service.js";
 import { withoutDigests } from "../repeated-writes.js";
 import { ownClassIds } from "../school/classes.service.js";
-import { getExamAccess, rightsByExam, rightsIn, rosterEntriesOf } from "./access.service.js";
+import { getExamAccess, rightsByExam, rightsIn } from "./access.service.js";
+import { rosterEntriesOf } from "./candidates.service.js";
 
 export function visibleAnswers(result, paper, rights) {
   const answersHidden = !isTotalOnly(result) && !rights.seesStudentAnswers(paper);

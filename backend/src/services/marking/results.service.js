@@ -1,5 +1,4 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { paperForClass } from "@chalkbell/shared/papers.js";
 import {
   answerFits,
   answerTo,
@@ -11,7 +10,8 @@ import {
 import { omit, pick } from "es-toolkit";
 import { followClasses } from "../exams/rosters.service.js";
 import { hasTakenEffect, holdsContent, withDigest } from "../repeated-writes.js";
-import { getCandidate, getMarkingAccess } from "./access.service.js";
+import { getMarkingAccess } from "./access.service.js";
+import { getCandidate } from "./candidates.service.js";
 import { showResult } from "./result-reading.service.js";
 import { retally } from "./tallies.service.js";
 
@@ -45,27 +45,26 @@ const storedValues = ({ user, now }, { paper, current }, write) => ({
   updatedAt: now().toISOString(),
 });
 
-/** Runs `work(school, marking)` in a transaction, for a user who may mark this student. */
-const markingStudent = (school, { examId, studentId }, work) =>
-  school.alongside(async (school) => {
-    const { store } = school;
-    const access = await getMarkingAccess(school, examId);
-    const { student, classId, sessionId } = await getCandidate(school, access, studentId);
-    const paper = paperForClass(await store.answerKeys.all({ examId }), classId);
-    if (!paper) throw new Refusal("key_missing");
+/** The candidate, whose result nobody else can write until the transaction ends. */
+async function holdCandidate(school, { examId, studentId }) {
+  await school.store.lock(`result ${examId} ${studentId}`);
+  const access = await getMarkingAccess(school, examId);
+  const candidate = await getCandidate(school, access, studentId);
+  if (!candidate.paper) throw new Refusal("key_missing");
+  return { ...candidate, show: (result) => showResult(result, candidate.paper, access) };
+}
 
-    await store.lock(`results ${examId} ${classId}`);
-    const current = await store.results.findFirst({ examId, studentId });
-    const show = (result) => showResult(result, paper, access);
-    return work(school, { student, classId, sessionId, paper, current, show });
-  });
+/** As holdCandidate, for the student of an existing result. */
+async function holdOwnerOf(school, resultId) {
+  const candidate = await holdCandidate(school, await school.store.results.getById(resultId));
+  if (candidate.current?.id !== resultId) throw new Refusal("not_found");
+  return candidate;
+}
 
-/** As markingStudent, for the student of an existing result. */
-async function markingResult(school, id, work) {
-  return markingStudent(school, await school.store.results.getById(id), (school, marking) => {
-    if (marking.current?.id !== id) throw new Refusal("not_found");
-    return work(school, marking);
-  });
+/** Classmates' writes take turns here, so that the last one adds up all of them. */
+async function retallyClassOf(school, { paper, classId }) {
+  await school.store.lock(`results ${paper.examId} ${classId}`);
+  await retally(school, paper, [classId]);
 }
 
 async function keepEarlier({ store, user, now }, result, change) {
@@ -90,8 +89,9 @@ async function refuseTakenId({ store }, id) {
 }
 
 export const addResult = (school, draft) =>
-  markingStudent(school, draft, async (school, marking) => {
-    const { classId, sessionId, paper, current, show } = marking;
+  school.alongside(async (school) => {
+    const candidate = await holdCandidate(school, draft);
+    const { classId, sessionId, paper, current, show } = candidate;
     const content = contentOf(draft);
     if (current && repeatsPost(school, current, { id: draft.id, content })) return show(current);
     if (current) throw new Refusal("result_exists", { current: show(current) });
@@ -99,18 +99,19 @@ export const addResult = (school, draft) =>
 
     const result = await school.store.results.insert({
       ...pick(draft, ["id", "examId", "studentId"]),
-      ...storedValues(school, marking, { content }),
+      ...storedValues(school, candidate, { content }),
       classId,
       sessionId,
       paperId: paper.id,
     });
-    await retally(school, paper, [classId]);
+    await retallyClassOf(school, candidate);
     return show(result);
   });
 
 export const replaceResult = (school, id, draft) =>
-  markingResult(school, id, async (school, marking) => {
-    const { paper, current, show } = marking;
+  school.alongside(async (school) => {
+    const candidate = await holdOwnerOf(school, id);
+    const { current, show } = candidate;
     if (draft.examId !== current.examId || draft.studentId !== current.studentId) {
       throw new Refusal("result_belongs_elsewhere");
     }
@@ -121,19 +122,18 @@ export const replaceResult = (school, id, draft) =>
     if (!isReview && hasTakenEffect(current, write)) return show(current);
     if (!isFresh) throw new Refusal("stale_version", { current: show(current) });
 
-    const result = await school.store.results.update(id, storedValues(school, marking, write));
+    const result = await school.store.results.update(id, storedValues(school, candidate, write));
     await keepEarlier(school, current, "replaced");
-    await retally(school, paper, [current.classId]);
+    await retallyClassOf(school, candidate);
     return show(result);
   });
 
-/** It can change a roster, which kept the student for this result's sake when they left the class. */
+/** This can change a roster, which keeps a marked student after they leave the class. */
 export const removeResult = (school, id) =>
-  school.exclusively((school) =>
-    markingResult(school, id, async (school, { student, paper, current }) => {
-      await school.store.results.remove(id);
-      await keepEarlier(school, current, "removed");
-      await retally(school, paper, [current.classId]);
-      await followClasses(school, [current.classId, student.classId]);
-    }),
-  );
+  school.exclusively(async (school) => {
+    const candidate = await holdOwnerOf(school, id);
+    await school.store.results.remove(id);
+    await keepEarlier(school, candidate.current, "removed");
+    await retallyClassOf(school, candidate);
+    await followClasses(school, [candidate.classId, candidate.student.classId]);
+  });

@@ -1,9 +1,8 @@
 import { indexById, countAttendance } from "@chalkbell/shared/seating.js";
 import { hasEnded } from "@chalkbell/shared/sessions.js";
 import { groupBy, pick, uniq } from "es-toolkit";
+import { idsOf } from "../records.js";
 import { readPlan } from "./saved-plan.js";
-
-const idsOf = (records) => records.map((record) => record.id);
 
 /** As in reports: with no result, a student is absent once it is over, unless recorded present. */
 async function whoMissed({ store, now }, session, students) {

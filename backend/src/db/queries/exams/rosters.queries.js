@@ -19,6 +19,12 @@ export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
         .select("fullName", "number", "needsFrontSeat", className())
         .orderBy(["fullName", "studentId"]),
 
+    forStudent: async (studentId, sessionIds) =>
+      from("rosterEntries")
+        .where({ studentId })
+        .whereIn("sessionId", sessionIds)
+        .select("sessionId", "classId", "attendance"),
+
     /**
      * The entries that have one of the classes, or whose student is in one now. The two differ
      * for a student who was marked before they moved.

@@ -48,23 +48,4 @@ const computed = {
   enteredByName: columnOf("users", "display_name", { owner, key: "entered_by" }),
 };
 
-export const resultQueries = (scope) => ({
-  ...recordQueries(scope, RESULT, { filters, computed }),
-
-  /** The student's entries on these sessions' rosters, one of which their result refers to. */
-  rosterEntries: async (studentId, sessionIds) =>
-    scope
-      .from("rosterEntries")
-      .where({ studentId })
-      .whereIn("sessionId", sessionIds)
-      .select("sessionId", "classId", "attendance"),
-
-  /** Takes `{ id, score }` for each. Versions stay, so that no waiting draft turns stale. */
-  async setScores(scores) {
-    await scope.sql(
-      `UPDATE results SET score = next.score FROM :scores AS next
-       WHERE (results.institution_id, results.id) = (:institutionId, next.id)`,
-      { scores: scope.rowSet("results", scores) },
-    );
-  },
-});
+export const resultQueries = (scope) => recordQueries(scope, RESULT, { filters, computed });
