@@ -7,9 +7,10 @@ import {
   payloadFor,
 } from "@chalkbell/shared/boards/commands.js";
 import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
-import { may, overseesSchool } from "@chalkbell/shared/roles.js";
+import { may } from "@chalkbell/shared/roles.js";
 import { countBy, keyBy, omit } from "es-toolkit";
-import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
+import { idsOf } from "../records.js";
+import { getControlledDevice, getControlledDevices, inBoardsTurn } from "./control.service.js";
 import { byRoomAndName, canBeReached, stateAt } from "./device-status.js";
 
 function describeCommand(stored, now) {
@@ -51,7 +52,7 @@ export async function getBatch({ store, now }, id) {
 }
 
 async function queueFor({ store, user, now }, devices, { batchId, type, payload }) {
-  const deviceIds = devices.map((device) => device.id);
+  const deviceIds = idsOf(devices);
   if (LOCK_ACTIONS.includes(type)) await store.commands.expirePending(deviceIds, LOCK_ACTIONS);
   await store.commands.insertForEach(deviceIds, {
     batchId,
@@ -66,8 +67,7 @@ async function queueFor({ store, user, now }, devices, { batchId, type, payload 
 export const sendCommand = (school, deviceId, { type, payload }) =>
   inBoardsTurn(school, async (school) => {
     const { store, user, now } = school;
-    const device = await store.devices.getById(deviceId);
-    await requireControl(school, [device]);
+    const device = await getControlledDevice(school, deviceId);
     if (type === "shutdown") {
       if (!may(user, "devices.shutdown")) throw new Refusal("not_permitted");
       if (!canBeReached(device, now())) throw new Refusal("device_offline");
@@ -79,16 +79,13 @@ export const sendCommand = (school, deviceId, { type, payload }) =>
     return describeCommand(command, now());
   });
 
-export async function sendBatch(school, { id = randomUUID(), type, payload, ...targets }) {
-  if (targets.all && !overseesSchool(school.user)) throw new Refusal("not_permitted");
-
-  return inBoardsTurn(school, async (school) => {
-    const isRepeat = (await school.store.commands.inBatch(id)).length > 0;
+export const sendBatch = (school, { id = randomUUID(), type, payload, ...targets }) =>
+  inBoardsTurn(school, async (school) => {
+    const sent = await school.store.commands.inBatch(id);
+    const isRepeat = sent.some((command) => command.issuedBy === school.user.id);
     if (!isRepeat) {
-      const devices = await getTargets(school, targets);
-      await requireControl(school, devices);
+      const devices = await getControlledDevices(school, targets);
       await queueFor(school, devices, { batchId: id, type, payload });
     }
     return getBatch(school, id);
   });
-}

@@ -3,7 +3,7 @@ import { lessonsInProgress } from "@chalkbell/shared/lessons.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { hasStarted, roomIdsWatchedBy } from "@chalkbell/shared/sessions.js";
 import { DAY_MS, instantAfter } from "@chalkbell/shared/time.js";
-import { difference, unionBy } from "es-toolkit";
+import { difference, isSubset, unionBy } from "es-toolkit";
 
 /** The rooms where the user has a lesson or supervises an exam at this moment. */
 export async function currentRoomIds({ store, user, institution, now }) {
@@ -23,20 +23,31 @@ export async function currentRoomIds({ store, user, institution, now }) {
   return [...roomIdsWatchedBy(session, user.id), ...difference(teachingIn, session.roomIds)];
 }
 
-export async function requireControl(school, devices) {
+async function requireControl(school, roomIds) {
   if (overseesSchool(school.user)) return;
-  const roomIds = await currentRoomIds(school);
-  if (!devices.every(({ roomId }) => roomIds.includes(roomId))) throw new Refusal("not_permitted");
+  if (!isSubset(await currentRoomIds(school), roomIds)) throw new Refusal("not_permitted");
 }
 
-/** The chosen devices and those in the chosen rooms, each once. */
-export async function getTargets({ store }, { all, roomIds, deviceIds }) {
+export async function getControlledDevice(school, id) {
+  const device = await school.store.devices.getById(id);
+  await requireControl(school, [device.roomId]);
+  return device;
+}
+
+/** The chosen devices and those in the chosen rooms, each once, if the user controls them all. */
+export async function findControlledDevices(school, { all, roomIds, deviceIds }) {
+  const { store, user } = school;
+  if (all && !overseesSchool(user)) throw new Refusal("not_permitted");
   await store.rooms.getByIds(roomIds);
-  const devices = unionBy(
-    await store.devices.all(all ? {} : { roomId: roomIds }),
-    await store.devices.getByIds(deviceIds),
-    (device) => device.id,
-  );
+  const chosen = await store.devices.getByIds(deviceIds);
+  await requireControl(school, [...roomIds, ...chosen.map((device) => device.roomId)]);
+
+  const inRooms = await store.devices.all(all ? {} : { roomId: roomIds });
+  return unionBy(inRooms, chosen, (device) => device.id);
+}
+
+export async function getControlledDevices(school, targets) {
+  const devices = await findControlledDevices(school, targets);
   if (devices.length === 0) throw new Refusal("no_boards_there");
   return devices;
 }

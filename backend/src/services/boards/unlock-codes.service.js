@@ -7,7 +7,7 @@ import {
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { mapValues, omit, range } from "es-toolkit";
 import { unlockCodesPage } from "../../print/boards/unlock-codes.js";
-import { getTargets, inBoardsTurn, requireControl } from "./control.service.js";
+import { getControlledDevice, getControlledDevices, inBoardsTurn } from "./control.service.js";
 import { byRoomAndName, canBeReached } from "./device-status.js";
 
 const signerWith = (key) => (text) => createHmac("sha256", key).update(text).digest("hex");
@@ -55,8 +55,7 @@ async function issueCodes({ store, user, now }, device, { kind, count, secret })
 
 export const issueAppCode = (school, deviceId, secret) =>
   inBoardsTurn(school, async (school) => {
-    const device = await school.store.devices.getById(deviceId);
-    await requireControl(school, [device]);
+    const device = await getControlledDevice(school, deviceId);
     if (!device.credentialHash) throw new Refusal("device_not_paired");
     if (canBeReached(device, school.now())) throw new Refusal("device_online");
 
@@ -67,7 +66,8 @@ export const issueAppCode = (school, deviceId, secret) =>
 /** A page of new codes for each of the chosen boards that is paired. */
 export const printCodes = (school, targets, secret) =>
   inBoardsTurn(school, async (school) => {
-    const devices = (await getTargets(school, targets)).filter((device) => device.credentialHash);
+    const chosen = await getControlledDevices(school, targets);
+    const devices = chosen.filter((device) => device.credentialHash);
     if (devices.length === 0) throw new Refusal("device_not_paired");
 
     const boards = [];

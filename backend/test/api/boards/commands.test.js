@@ -226,6 +226,21 @@ test("a teacher may not send a batch to a room that is not theirs now", async ()
   expect(response).toBeRefused(403, "not_permitted");
 });
 
+test("a teacher's batch to another room is not permitted, even if it has no boards", async () => {
+  const { teacher, addRoom } = await schoolWithDevice();
+  const batch = { type: "lock", roomIds: [(await addRoom()).id] };
+
+  expect(await teacher.post("/command-batches", batch)).toBeRefused(403, "not_permitted");
+});
+
+test("a teacher may not repeat a manager's batch", async () => {
+  const { manager, teacher, device } = await schoolWithDevice();
+  const batch = { id: randomUUID(), type: "lock", deviceIds: [device.id] };
+  await okBody(manager.post("/command-batches", batch));
+
+  expect(await teacher.post("/command-batches", batch)).toBeRefused(403, "not_permitted");
+});
+
 test("a waiting poll is answered when the server stops", async () => {
   const { credential, poll, getDevice } = await schoolWithDevice();
   const { setup } = await okBody(poll());
