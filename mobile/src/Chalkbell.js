@@ -2,6 +2,7 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { RuntimeContext } from "./hooks/runtime.js";
+import { reportForeground } from "./services/foreground.js";
 import { createServerLink } from "./services/server-link.js";
 import { createSignInFlow } from "./services/sign-in.js";
 import { createAccountStore } from "./store/account.store.js";
@@ -18,7 +19,7 @@ export function createChalkbell({ routes, phone }) {
 
   return function Chalkbell() {
     useEffect(() => {
-      const stops = [server.start(), account.start(), signIn.start()];
+      const stops = [server.start(), account.start(), signIn.start(), reportForeground()];
       return () => stops.forEach((stop) => stop());
     }, []);
 

@@ -1,5 +1,3 @@
-import { focusManager } from "@tanstack/react-query";
-import { AppState } from "react-native";
 import { watchBacklog } from "./backlog.js";
 import { createAheadFetcher } from "./fetch-ahead.js";
 import { openOutbox } from "./outbox.js";
@@ -12,7 +10,7 @@ import { openUnfinishedPlans } from "./unfinished-plans.js";
 const READS_BY_COLLECTION = { "/plans": planReads, "/results": resultReads };
 
 /** All that belongs to one sign-in. The next account gets a new one, and so sees none of it. */
-export async function openWorkspace({ phone, server, api, profile, reloadProfile }) {
+export async function openWorkspace({ phone, api, profile, isOnline }) {
   const userId = profile.user.id;
   const cache = await openQueryCache(phone.storage, userId);
   const { queryClient } = cache;
@@ -21,7 +19,7 @@ export async function openWorkspace({ phone, server, api, profile, reloadProfile
     storage: phone.storage,
     userId,
     api,
-    isOnline: server.isOnline,
+    isOnline,
     onServerCopy(path, record) {
       const { pathOf, withSaved } = READS_BY_COLLECTION[path];
       return reviseReads(queryClient, pathOf(record), (reply, params) =>
@@ -30,30 +28,19 @@ export async function openWorkspace({ phone, server, api, profile, reloadProfile
     },
     onRoundOver: () => queryClient.invalidateQueries(),
   });
-  const photoQueue = await openPhotoQueue({ phone, api, userId, isOnline: server.isOnline });
+  const photoQueue = await openPhotoQueue({ phone, api, userId, isOnline });
   const unfinishedPlans = await openUnfinishedPlans(phone.storage, userId);
   const { backlog, close: closeBacklog } = watchBacklog(outbox.drafts, photoQueue.photos);
-  const ahead = createAheadFetcher({ api, cache, profile, isOnline: server.isOnline });
+  const ahead = createAheadFetcher({ api, cache, profile, isOnline });
 
   async function catchUp() {
-    reloadProfile();
     photoQueue.sync();
     // The open screen and the user's own work have the connection first.
     await Promise.all([queryClient.invalidateQueries(), outbox.sync()]);
     await ahead.run();
   }
 
-  const stopWatchingServer = server.onReconnect(catchUp);
-  const foreground = AppState.addEventListener("change", (state) => {
-    if (state === "active") catchUp();
-    // React Query polls only while focused, and cannot tell that by itself on a phone.
-    focusManager.setFocused(state === "active");
-  });
-
   function close() {
-    stopWatchingServer();
-    foreground.remove();
-    focusManager.setFocused(undefined);
     ahead.close();
     outbox.close();
     photoQueue.close();

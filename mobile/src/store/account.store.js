@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import { createStore } from "zustand";
 import { createApiClient, withBearer } from "../services/api-client.js";
@@ -20,15 +21,26 @@ export function createAccountStore({ phone, server }) {
     const profile = await api?.get("/me").catch(() => undefined);
     if (!profile || !isCurrent(api) || isEqual(profile, store.getState().profile)) return;
     store.setState({ profile });
+    // What the server refused before, it may now allow, and the other way round.
+    store.getState().workspace.catchUp();
     await storedProfile.write(profile);
+  }
+
+  function catchUp() {
+    reloadProfile();
+    store.getState().workspace?.catchUp();
   }
 
   /** Drafts stay on the phone, for when their author signs in again. */
   async function leave() {
     store.getState().workspace?.close();
     store.setState({ isLoaded: true, profile: null, workspace: null });
-    await Promise.all([storedTokens.remove(), storedProfile.remove(), wipeCache(phone.storage)]);
-    phone.documents.forgetShared();
+    await Promise.all([
+      storedTokens.remove(),
+      storedProfile.remove(),
+      wipeCache(phone.storage),
+      phone.documents.forgetShared(),
+    ]);
   }
 
   async function open(tokens, profile) {
@@ -37,24 +49,16 @@ export function createAccountStore({ phone, server }) {
       onRefused: () => isCurrent(api) && leave(),
       onForbidden: reloadProfile,
     });
-    const workspace = await openWorkspace({
-      phone,
-      server,
-      api,
-      profile,
-      reloadProfile,
-    });
+    const workspace = await openWorkspace({ phone, api, profile, isOnline: server.isOnline });
     store.getState().workspace?.close();
     store.setState({ isLoaded: true, profile, workspace });
-    workspace.catchUp();
+    catchUp();
   }
 
   async function resume() {
     const [tokens, profile] = await Promise.all([storedTokens.read(), storedProfile.read()]);
-    if (tokens && profile) return open(tokens, profile);
-    // The app may have been killed halfway through signing out.
-    await wipeCache(phone.storage);
-    return store.setState({ isLoaded: true });
+    // One is left alone by a kill halfway through signing out, and on iOS by a reinstall.
+    await (tokens && profile ? open(tokens, profile) : leave());
   }
 
   return {
@@ -64,7 +68,12 @@ export function createAccountStore({ phone, server }) {
     start() {
       // A keychain that cannot be read must lead to sign-in, not to an endless splash screen.
       resume().catch(leave);
+      const stops = [
+        server.onReconnect(catchUp),
+        focusManager.subscribe((isInFront) => isInFront && catchUp()),
+      ];
       return () => {
+        stops.forEach((stop) => stop());
         store.getState().workspace?.close();
         // Android can mount the app again with this same store, as after a change of font size.
         store.setState({ isLoaded: false });
@@ -80,9 +89,8 @@ export function createAccountStore({ phone, server }) {
 
     async signOut() {
       const api = store.getState().workspace?.api;
-      await leave();
       // Offline, the phone has still forgotten the tokens, and they expire unused.
-      await api?.revoke().catch(() => {});
+      await leave().finally(() => api?.revoke().catch(() => {}));
     },
   };
 }
