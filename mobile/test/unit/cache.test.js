@@ -6,7 +6,7 @@ import { CACHE_BUDGET, CACHE_ROW_LIMIT } from "../../src/services/cache-storage.
 import { createAheadFetcher, FRESH_FOR_MS } from "../../src/services/fetch-ahead.js";
 import { openQueryCache, reviseReads } from "../../src/services/query-cache.js";
 import { MOST_STUDENTS, readAhead } from "../../src/services/reads-ahead.js";
-import { readKey } from "../../src/services/reads.js";
+import { oneRead, readKey } from "../../src/services/reads.js";
 import { diskOf, startServices } from "../support/bare-phone.js";
 import { memoryStorage } from "../support/memory-storage.js";
 
@@ -90,6 +90,16 @@ describe("the cache", () => {
       .catch(() => {});
 
     expect(await kept(["/seating"])).toEqual([]);
+  });
+
+  test("does not bring a refused read back when the server then falls silent", async () => {
+    const { queryClient, keep } = await cacheOn();
+    await keep("/seating", "names");
+    const get = vi.fn().mockRejectedValueOnce({ status: 403 }).mockRejectedValue({ status: 0 });
+    const read = () => queryClient.query({ ...oneRead({ get }, "/seating"), staleTime: 0 });
+    await read().catch(() => {});
+
+    await expect(read()).rejects.toEqual({ status: 403 });
   });
 
   test("shows a write even when a reply from before it arrives afterwards", async () => {
