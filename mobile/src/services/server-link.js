@@ -1,4 +1,5 @@
 import { isKnownError } from "@chalkbell/shared/errors/index.js";
+import { isJSON } from "es-toolkit";
 import { createStore } from "zustand";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -17,6 +18,12 @@ export class RequestFailure extends Error {
 }
 
 const unreachable = () => new RequestFailure(0, { code: "unreachable" });
+
+/** The refusal of a file comes as bytes too, and is no JSON if a proxy wrote it. */
+function refusalIn(bytes) {
+  const text = new TextDecoder().decode(bytes);
+  return isJSON(text) ? JSON.parse(text) : undefined;
+}
 
 /**
  * Sends requests, and keeps `connection`, a store of `{ isOnline }`. School Wi-Fi often stays
@@ -39,8 +46,18 @@ export function createServerLink({ serverUrl, http, onReachability }) {
     return isAnswered ? response : undefined;
   }
 
+  const answersWithin = async (timeout) =>
+    Boolean(await ask({ method: "HEAD", url: "/api/health" }, timeout));
+
   async function probe(timeout) {
-    if (await ask({ method: "HEAD", url: "/api/health" }, timeout)) setOnline(true);
+    if (await answersWithin(timeout)) setOnline(true);
+  }
+
+  // Android judges by whether it reaches Google, which says nothing of the school's server.
+  async function verify(isSaidReachable) {
+    if (isSaidReachable === isOnline()) return;
+    if (isSaidReachable) await probe(REQUEST_TIMEOUT_MS);
+    else setOnline(await answersWithin(QUICK_PROBE_MS));
   }
 
   async function send(request) {
@@ -58,14 +75,11 @@ export function createServerLink({ serverUrl, http, onReachability }) {
     if (response.status < 400) return response.data;
 
     const isBytes = request.responseType === "arraybuffer";
-    throw new RequestFailure(
-      response.status,
-      isBytes ? JSON.parse(new TextDecoder().decode(response.data)) : response.data,
-    );
+    throw new RequestFailure(response.status, isBytes ? refusalIn(response.data) : response.data);
   }
 
   function start() {
-    const stopListening = onReachability(setOnline);
+    const stopListening = onReachability(verify);
     const prober = setInterval(() => isOnline() || probe(REQUEST_TIMEOUT_MS), PROBE_EVERY_MS);
     return () => {
       stopListening();

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { createStore } from "zustand";
 import { PATIENCE_MS, watchBacklog } from "../../src/services/backlog.js";
 import {
@@ -17,9 +17,17 @@ function onDeadWifi() {
     new Promise((resolve, reject) =>
       isDead ? setTimeout(reject, timeout) : resolve({ status: 200, data: "saved" }),
     );
-  const server = createServerLink({ http: { request } });
+  const onReachability = vi.fn(() => () => {});
+  const server = createServerLink({ http: { request }, onReachability });
   const write = () => server.send({ method: "POST", url: "/api/rooms" }).catch(({ code }) => code);
-  return { server, write, restore: () => (isDead = false) };
+
+  async function hearFromPhone(isReachable) {
+    onTestFinished(server.start());
+    const [listener] = onReachability.mock.lastCall;
+    listener(isReachable);
+    await vi.advanceTimersByTimeAsync(QUICK_PROBE_MS);
+  }
+  return { server, write, hearFromPhone, restore: () => (isDead = false) };
 }
 
 test("once the server is known to be silent, a write fails after one short probe", async () => {
@@ -54,6 +62,42 @@ test("a request left hanging by an outage that is over does not put the phone of
   await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(server.isOnline()).toBe(true);
+});
+
+describe("the phone's word on the network", () => {
+  test("does not put the app offline while the server answers", async () => {
+    const { server, restore, hearFromPhone } = onDeadWifi();
+    restore();
+
+    await hearFromPhone(false);
+
+    expect(server.isOnline()).toBe(true);
+  });
+
+  test("does not put the app online while the server is silent", async () => {
+    const { server, hearFromPhone } = onDeadWifi();
+    server.connection.setState({ isOnline: false });
+
+    await hearFromPhone(true);
+
+    expect(server.isOnline()).toBe(false);
+  });
+
+  test("lets the app learn of an outage before a request times out", async () => {
+    const { server, hearFromPhone } = onDeadWifi();
+
+    await hearFromPhone(false);
+
+    expect(server.isOnline()).toBe(false);
+  });
+});
+
+test("a proxy's error page in place of a file fails like any other request", async () => {
+  const request = async () => ({ status: 500, data: new TextEncoder().encode("<html>") });
+
+  const download = createServerLink({ http: { request } }).send({ responseType: "arraybuffer" });
+
+  await expect(download).rejects.toMatchObject({ status: 500, code: "server_fault" });
 });
 
 test.each([
