@@ -11,6 +11,12 @@ import { createRoutes } from "./routes/index.js";
 // The seating plan of 20,000 students is the largest request.
 const MAX_JSON = "4mb";
 
+const compress = compression({ level: 1 });
+
+// No other open route is compressed. The size of a compressed reply can give away a ticket or token
+// that stands beside echoed input, and each waiting board would hold more memory.
+const OPEN_PAGES = ["/oauth/authorize", "/api/openapi.json"];
+
 const securityHeaders = helmet({
   // The default form-action would block the sign-in form's redirect to the app.
   contentSecurityPolicy: {
@@ -58,9 +64,9 @@ export function createApp(parts) {
     .set("trust proxy", parts.settings.trustProxy)
     .set("etag", false)
     .use(requestLog(parts.log), securityHeaders, neverCache)
+    .get(OPEN_PAGES, compress)
     .use("/oauth", express.urlencoded(), routes.oauth, replyAsOAuth(parts.log))
     .use("/api", routes.open)
-    .use(compression({ level: 1 }))
-    .use("/api", identify(parts), express.json({ limit: MAX_JSON }), routes.signedIn)
+    .use("/api", compress, identify(parts), express.json({ limit: MAX_JSON }), routes.signedIn)
     .use(noSuchRoute, replyToError(parts.log));
 }

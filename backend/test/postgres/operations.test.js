@@ -156,3 +156,9 @@ test("the OpenAPI document carries the limits that a route checks", async () => 
 
   expect(schema.properties.durationMin).toMatchObject({ minimum: 10, maximum: 300 });
 });
+
+test("the OpenAPI document is compressed", async () => {
+  const { headers } = await browser().get("/api/openapi.json");
+
+  expect(headers["content-encoding"]).toBe("gzip");
+});

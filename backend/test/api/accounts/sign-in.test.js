@@ -182,3 +182,18 @@ test("an unknown institution code is named as the problem", async () => {
 
   expect(response).toBeRefused(404, "unknown_institution");
 });
+
+test("the sign-in page is compressed", async () => {
+  const page = await openSignInPage(await newSchool());
+
+  expect(page.headers["content-encoding"]).toBe("gzip");
+});
+
+test("the page that carries a password ticket is not compressed", async () => {
+  const school = await newSchool();
+
+  const page = await submitPassword(school, await addNewcomer(school));
+
+  expect(page.text).toContain('name="ticket"');
+  expect(page.headers).not.toHaveProperty("content-encoding");
+});
