@@ -21,6 +21,15 @@ test("a room's sheets come in seat order", async () => {
   expect(studentIdsIn(await exam.printed({ roomId: exam.room.id }))).toEqual(seated);
 });
 
+test("a sheet is the same page after two choice questions trade places", async () => {
+  const { printed, reviseKey } = await schoolWithExam({ correct: "ABC" });
+  const before = await printed();
+
+  await reviseKey("BAC");
+
+  expect(await printed()).toBe(before);
+});
+
 test("a student without a seat still gets a sheet, after those who have one", async () => {
   const exam = await schoolWithExam();
   const [unseated, seated] = exam.studentIds;
