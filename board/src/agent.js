@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { followPairing, openBoard } from "./board.js";
 import { tryCode } from "./keypad.js";
 import { getPairing } from "./pairing.js";
+import { pause } from "./pause.js";
 import { stayInTouch } from "./server-link.js";
 
 const TICK_MS = 500;
@@ -9,7 +9,7 @@ const TICK_MS = 500;
 async function keepTime(board, stopping) {
   while (!stopping.aborted) {
     await board.change().catch((error) => board.log.error(error.stack));
-    await sleep(TICK_MS, null, { signal: stopping }).catch(() => {});
+    await pause(TICK_MS, stopping);
   }
 }
 

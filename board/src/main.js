@@ -26,7 +26,8 @@ const COMMANDS = {
 
     await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
     await agent.stop();
-    await display.close();
+    // The display is left open, so that a locked board stays covered while its agent restarts.
+    process.exit();
   },
 };
 

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { followPairing, standDown, takeNews } from "./board.js";
 import { getPairing } from "./pairing.js";
+import { pause } from "./pause.js";
 import { isOutOfStep, sendReport } from "./reports.js";
 
 const FIRST_RETRY_MS = 1000;
@@ -83,7 +84,7 @@ export async function stayInTouch(board, { connect, stateDir, stopping }) {
       if (REASONS_TO_STAND_DOWN.includes(error.code)) await standDown(board);
       if (error.message !== lastProblem) board.log.error(error.message);
       lastProblem = error.message;
-      await sleep(retryDelayMs(failures), null, { signal: stopping }).catch(() => {});
+      await pause(retryDelayMs(failures), stopping);
       failures += 1;
     }
   }

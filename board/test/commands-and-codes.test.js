@@ -1,12 +1,7 @@
-import { createHmac } from "node:crypto";
 import { rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { unlockCode } from "@chalkbell/shared/boards/unlock-codes.js";
 import { expect, test } from "vitest";
-import { instant, KEYPAD, loneBoard } from "./support/lone-board.js";
-
-const sign = (text) => createHmac("sha256", KEYPAD.key).update(text).digest("hex");
-const appCode = (serial) => unlockCode(sign, { kind: "app", serial });
+import { appCode, instant, KEYPAD, loneBoard } from "./support/lone-board.js";
 
 async function boardAfterFiveGuesses() {
   const board = await loneBoard();

@@ -26,6 +26,7 @@ const refusingSurface = (refusal) => ({
 
 /**
  * The board's own display. Where no real lock can be had, showing anything fails with the reason.
+ * `environment` has the `platform`, `env` and `uptime` of a Node process.
  *
  * - `show(view)` resolves once the view has its effect, or rejects with a Refusal. A view is
  *   `{ language, timeZone, school, room, locked, exam, message, codeLength }`. A lock that is
@@ -35,6 +36,6 @@ const refusingSurface = (refusal) => ({
  */
 export function openDisplay({ now, environment }) {
   const obstacle = obstacleIn(environment);
-  const surface = obstacle ? refusingSurface(obstacle) : x11Surface(environment.env.DISPLAY);
+  const surface = obstacle ? refusingSurface(obstacle) : x11Surface(environment);
   return displayOn(surface, { now });
 }

@@ -17,7 +17,10 @@ describe.each([
   ["a misspelt display", { platform: "linux", env: { DISPLAY: "zero" } }, "display_unreachable"],
 ])("a board with %s", (_name, environment, code) => {
   function open() {
-    const display = openDisplay({ now: () => NOW, environment });
+    const display = openDisplay({
+      now: () => NOW,
+      environment: { ...environment, uptime: process.uptime },
+    });
     onTestFinished(display.close);
     return display;
   }

@@ -1,7 +1,8 @@
-import { randomUUID } from "node:crypto";
+import { createHmac, randomUUID } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { unlockCode } from "@chalkbell/shared/boards/unlock-codes.js";
 import { onTestFinished } from "vitest";
 import { standInPower } from "../../../dev/boards/stand-in-power.js";
 import { standInDisplay } from "../../../dev/boards/stand-in-display.js";
@@ -10,6 +11,9 @@ import { boardClock } from "../../src/clock.js";
 import { tryCode } from "../../src/keypad.js";
 
 export const KEYPAD = { key: "test key", firstSerials: { app: 0, printed: 0 } };
+
+const sign = (text) => createHmac("sha256", KEYPAD.key).update(text).digest("hex");
+export const appCode = (serial) => unlockCode(sign, { kind: "app", serial });
 
 export const SILENT_LOG = { info() {}, error() {} };
 

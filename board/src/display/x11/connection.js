@@ -38,6 +38,8 @@ function connectionOf({ client, screen: screens }) {
     });
   }
 
+  // The library shares one cache of atoms among all connections, but each login has a new server.
+  client.atoms = { ...client.atoms };
   client.on("end", end);
   client.on("error", (error) => error.syscall && end());
 
@@ -67,4 +69,10 @@ export async function connect(address) {
     connection.close();
     throw error;
   }
+}
+
+/** Runs `work(connection)` on a connection that closes after it, whatever happens. */
+export async function withConnection(address, work) {
+  const connection = await connect(address);
+  return work(connection).finally(connection.close);
 }

@@ -17,15 +17,21 @@ function createSheet({ client }, { root }) {
 }
 
 /**
- * A plain window over the whole of each X screen, and so over every monitor. `onDisturbed` is
- * called when a window or the desktop's size changes, or the connection ends.
+ * A pointer grab holds only the first finger, and the x11 library cannot grab a touch device.
+ * Asking for the other fingers stops them at the cover, short of the desktop behind it.
  */
-export function createCover(connection, onDisturbed) {
+async function absorbTouches({ extension }, sheets) {
+  const xinput = await extension("xinput");
+  const mask = ["TouchBegin", "TouchUpdate", "TouchEnd"];
+  for (const { window } of sheets) {
+    xinput.XISelectEvents(window, { deviceId: xinput.AllMasterDevices, mask });
+  }
+}
+
+/** Puts a plain window over the whole of each X screen, and so over every monitor. */
+export async function raiseCover(connection) {
   const { client, screen, screens, ask } = connection;
   const sheets = screens.map((each) => createSheet(connection, each));
-
-  client.on("event", ({ name }) => WINDOW_CHANGES.includes(name) && onDisturbed());
-  client.on("end", onDisturbed);
 
   async function spreadSheet({ root, window }) {
     const { width, height } = await ask(client, "GetGeometry", root);
@@ -33,11 +39,21 @@ export function createCover(connection, onDisturbed) {
     client.MapWindow(window);
   }
 
-  return {
-    windows: sheets.map(({ window }) => window),
+  const cover = {
     mainWindow: sheets.find(({ root }) => root === screen.root).window,
 
     /** Puts the cover on top, at the desktop's present size. It changes nothing if it is there. */
     spread: () => Promise.all(sheets.map(spreadSheet)),
+
+    /** Calls the listener when a window or the desktop's size changes, or the connection ends. */
+    onDisturbed(listener) {
+      client.on("event", ({ name }) => WINDOW_CHANGES.includes(name) && listener());
+      client.on("end", listener);
+    },
+
+    remove: () => Promise.all(sheets.map(({ window }) => ask(client, "DestroyWindow", window))),
   };
+  await cover.spread();
+  await absorbTouches(connection, sheets);
+  return cover;
 }

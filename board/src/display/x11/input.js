@@ -40,15 +40,3 @@ export function forwardInput(connection, events) {
   // Only a closed connection fails here, and then there is no keypad for the press to reach.
   client.on("event", (event) => forward(event).catch(() => {}));
 }
-
-/**
- * A pointer grab holds only the first finger, and the x11 library cannot grab a touch device.
- * Asking for the other fingers stops them at the cover, short of the desktop behind it.
- */
-export async function absorbTouches({ extension }, windows) {
-  const xinput = await extension("xinput");
-  const mask = ["TouchBegin", "TouchUpdate", "TouchEnd"];
-  for (const window of windows) {
-    xinput.XISelectEvents(window, { deviceId: xinput.AllMasterDevices, mask });
-  }
-}

@@ -1,9 +1,12 @@
 import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { connect } from "./connection.js";
-import { guardDesktop, pause } from "./guard.js";
+import { pause } from "../../pause.js";
+import { withConnection } from "./connection.js";
+import { raiseCover } from "./cover.js";
+import { guardDesktop } from "./guard.js";
 import { forwardInput } from "./input.js";
+import { endStopgap } from "./stopgap.js";
 
 const PATIENCE_MS = 4000;
 const RECONNECT_MS = 1000;
@@ -26,26 +29,24 @@ export function createLock(address, events) {
     events.emit("lockChange", isHeld);
   }
 
-  function onCovered(window) {
-    coverWindow = window;
-    events.emit("damage");
-  }
-
-  async function hold(signal) {
-    const connection = await connect(address);
+  async function hold(connection, signal) {
+    forwardInput(connection, events);
+    const cover = await raiseCover(connection);
+    await endStopgap(connection);
     try {
-      forwardInput(connection, events);
-      await guardDesktop(connection, { signal, onCovered, onChecked: setHeld });
+      coverWindow = cover.mainWindow;
+      events.emit("damage");
+      await guardDesktop(connection, cover, { signal, onChecked: setHeld });
     } finally {
       coverWindow = null;
-      connection.close();
     }
+    await cover.remove();
   }
 
   async function keepTrying(signal) {
     while (!signal.aborted) {
       try {
-        await hold(signal);
+        await withConnection(address, (connection) => hold(connection, signal));
       } catch (error) {
         if (isHeld) {
           setHeld(false);
@@ -74,6 +75,8 @@ export function createLock(address, events) {
     wanted?.abort();
     wanted = null;
     setHeld(false);
+    // Where the display cannot be reached, there is no stopgap to end.
+    finished = finished.then(() => withConnection(address, endStopgap).catch(() => {}));
     // A frozen X server gives input back as soon as it runs again, so it is not waited for.
     await Promise.race([finished, sleep(PATIENCE_MS, null, { ref: false })]);
   }

@@ -1,12 +1,14 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { limitAsync } from "es-toolkit";
 import { panelsOf } from "../screens/index.js";
 import { pixelsOf } from "../screens/rasteriser.js";
 import { createCanvas } from "./canvas.js";
 import { connect } from "./connection.js";
+import { earnsStopgap, holdStopgap } from "./stopgap.js";
 
 const [address] = process.argv.slice(2);
 let canvas = null;
-let queue = Promise.resolve();
+let lastJob = {};
 
 function clear() {
   canvas?.close();
@@ -20,15 +22,29 @@ async function paint({ scene, coverWindow }) {
   await canvas.show(scene, coverWindow);
 }
 
-async function answer(job) {
+/** Gives the code of the failure, if there is one. */
+const paintInTurn = limitAsync(async (job) => {
   try {
-    await paint(job);
-    process.send({});
+    return await paint(job);
   } catch (error) {
     clear();
-    if (!(error instanceof Refusal)) console.error(error);
-    process.send({ failure: error instanceof Refusal ? error.code : "display_drawing_failed" });
+    if (error instanceof Refusal) return error.code;
+    console.error(error);
+    return "display_drawing_failed";
   }
+}, 1);
+
+async function answer(job) {
+  lastJob = job;
+  const failure = await paintInTurn(job);
+  // Without a callback, answering an agent that has just ended would end this process too.
+  process.send({ failure }, () => {});
+}
+
+async function outliveAgent() {
+  const { coverWindow, agentUptime } = lastJob;
+  if (coverWindow && earnsStopgap(agentUptime)) await holdStopgap(address).catch(() => {});
+  process.exit();
 }
 
 /** The first drawing compiles the rasteriser, which would otherwise delay the first message. */
@@ -38,8 +54,6 @@ function warmUp() {
 }
 
 process.title = "chalkbell-painter";
-process.on("disconnect", () => process.exit());
-process.on("message", (job) => {
-  queue = queue.then(() => answer(job));
-});
+process.on("message", answer);
+process.on("disconnect", outliveAgent);
 warmUp();

@@ -4,9 +4,10 @@ import { startPainter } from "./painter.js";
 
 /**
  * The agent's own process holds the lock and a second one draws on it, so slow drawing cannot
- * delay a lock, and a drawing process that dies cannot end one.
+ * delay a lock, and a drawing process that dies cannot end one. If the agent ends instead, the drawing
+ * process holds a stopgap.
  */
-export function x11Surface(address) {
+export function x11Surface({ env: { DISPLAY: address }, uptime }) {
   const events = new EventEmitter();
   const lock = createLock(address, events);
   const painter = startPainter(address);
@@ -16,7 +17,8 @@ export function x11Surface(address) {
     lock: lock.engage,
     unlock: lock.release,
     isLocked: lock.isHeld,
-    draw: (scene) => painter.paint({ scene, coverWindow: lock.coverWindow() }),
+    draw: (scene) =>
+      painter.paint({ scene, coverWindow: lock.coverWindow(), agentUptime: uptime() }),
     close: () => Promise.all([painter.stop(), lock.release()]),
   };
 }

@@ -49,7 +49,7 @@ export async function startDesktop({ serverOptions = [] } = {}) {
   const { client, screens, ask } = await openProgram();
 
   return {
-    environment: { platform: "linux", env },
+    environment: { platform: "linux", env, uptime: process.uptime },
     run,
     openProgram,
     pressKeys: (...keys) => run("xdotool", "key", ...keys),
