@@ -42,6 +42,26 @@ test.each(Object.entries(ACCESS))("%s lets in only %j", async (route, allowed) =
   expect(admitted).toEqual(allowed);
 });
 
+describe("a malformed write", () => {
+  const closedToTeachers = Object.keys(ACCESS).filter(
+    (route) =>
+      /^(POST|PUT)/.test(route) &&
+      ACCESS[route][0] === "admin" &&
+      !ACCESS[route].includes("teacher"),
+  );
+  // Every such route is left with the ids that say what it is about, and little else that is valid.
+  const NONSENSE = { version: "x", type: "x", questions: "x", answers: "x", entries: "x" };
+
+  test.each(closedToTeachers)("to %s is refused for permission first", async (route) => {
+    const { method, path, body } = sampleRequest(route, untouched);
+    const request = { method, path, body: { ...body, ...NONSENSE } };
+
+    const response = await sendRequest(backend, request, untouched.teacher.token());
+
+    expect(response).toBeRefused(403, "not_permitted");
+  });
+});
+
 describe("once the licence has expired", () => {
   const guarded = Object.entries(ACCESS).filter(
     ([route, allowed]) => allowed !== ANYONE && route !== "GET /api/me",

@@ -47,11 +47,11 @@ export const answerKeySchema = z.object({
   questions: z.array(questionSchema).min(1).max(MAX_QUESTIONS),
 });
 
-export const resultSchema = z
-  .object({
+export const candidateSchema = z.object({ examId: id, studentId: id });
+
+export const resultSchema = candidateSchema
+  .extend({
     id: id.optional(),
-    examId: id,
-    studentId: id,
     answers: z
       .array(z.string().max(9))
       .max(MAX_QUESTIONS)

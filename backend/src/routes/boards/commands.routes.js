@@ -2,8 +2,10 @@ import {
   commandBatchSchema,
   commandSchema,
   historyQuery,
+  targetsSchema,
 } from "@chalkbell/shared/schemas/boards.js";
 import { allow } from "../../middleware/allow.js";
+import { permissionFirst } from "../../middleware/permission-first.js";
 import { takes } from "../../middleware/takes.js";
 import {
   getBatch,
@@ -12,6 +14,10 @@ import {
   sendBatch,
   sendCommand,
 } from "../../services/boards/commands.service.js";
+import {
+  findControlledDevices,
+  getControlledDevice,
+} from "../../services/boards/control.service.js";
 import { apiRouter } from "../router.js";
 
 export const router = apiRouter();
@@ -29,6 +35,7 @@ router.post(
   "/devices/:id/commands",
   allow("devices.command"),
   takes({ body: commandSchema }),
+  permissionFirst(getControlledDevice),
   async (req, res) => {
     res.status(201).json(await sendCommand(req.school, req.params.id, req.input.body));
   },
@@ -42,6 +49,7 @@ router.post(
   "/command-batches",
   allow("devices.command"),
   takes({ body: commandBatchSchema }),
+  permissionFirst(findControlledDevices, targetsSchema),
   async (req, res) => {
     res.status(201).json(await sendBatch(req.school, req.input.body));
   },

@@ -1,13 +1,16 @@
 import { withVersion } from "@chalkbell/shared/schemas/fields.js";
 import { answerKeyQuery, answerKeySchema } from "@chalkbell/shared/schemas/marking.js";
 import { allow } from "../../middleware/allow.js";
+import { permissionFirst } from "../../middleware/permission-first.js";
 import { takes } from "../../middleware/takes.js";
+import { getEditingAccess } from "../../services/marking/access.service.js";
 import { getKey, listKeys } from "../../services/marking/key-reading.service.js";
 import {
   addKey,
-  reviseKey,
+  getEditableKey,
   previewKeyChange,
   removeKey,
+  reviseKey,
 } from "../../services/marking/keys.service.js";
 import { apiRouter } from "../router.js";
 
@@ -26,6 +29,7 @@ router.post(
   "/answer-keys",
   allow("keys.write"),
   takes({ body: answerKeySchema }),
+  permissionFirst(getEditingAccess, answerKeySchema.pick({ examId: true })),
   async (req, res) => {
     res.status(201).json(await addKey(req.school, req.input.body));
   },
@@ -39,6 +43,7 @@ router.put(
   "/answer-keys/:id",
   allow("keys.write"),
   takes({ body: withVersion(answerKeySchema) }),
+  permissionFirst(getEditableKey),
   async (req, res) => {
     res.json(await reviseKey(req.school, req.params.id, req.input.body));
   },
@@ -48,6 +53,7 @@ router.post(
   "/answer-keys/:id/preview",
   allow("keys.write"),
   takes({ body: withVersion(answerKeySchema) }),
+  permissionFirst(getEditableKey),
   async (req, res) => {
     res.json(await previewKeyChange(req.school, req.params.id, req.input.body));
   },

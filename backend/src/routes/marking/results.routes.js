@@ -1,6 +1,12 @@
 import { withVersion } from "@chalkbell/shared/schemas/fields.js";
-import { markingQuery, resultQuery, resultSchema } from "@chalkbell/shared/schemas/marking.js";
+import {
+  candidateSchema,
+  markingQuery,
+  resultQuery,
+  resultSchema,
+} from "@chalkbell/shared/schemas/marking.js";
 import { allow } from "../../middleware/allow.js";
+import { permissionFirst } from "../../middleware/permission-first.js";
 import { takes } from "../../middleware/takes.js";
 import { getMarkingList } from "../../services/marking/marking-list.service.js";
 import {
@@ -8,7 +14,13 @@ import {
   listEarlierResults,
   listResults,
 } from "../../services/marking/result-reading.service.js";
-import { addResult, removeResult, replaceResult } from "../../services/marking/results.service.js";
+import {
+  addResult,
+  getMarkable,
+  removeResult,
+  replaceResult,
+  requireMarkerOf,
+} from "../../services/marking/results.service.js";
 import { apiRouter } from "../router.js";
 
 export const router = apiRouter();
@@ -17,9 +29,15 @@ router.get("/results", allow("results.read"), takes({ query: resultQuery }), asy
   res.json(await listResults(req.school, req.input.query));
 });
 
-router.post("/results", allow("results.write"), takes({ body: resultSchema }), async (req, res) => {
-  res.status(201).json(await addResult(req.school, req.input.body));
-});
+router.post(
+  "/results",
+  allow("results.write"),
+  takes({ body: resultSchema }),
+  permissionFirst(getMarkable, candidateSchema),
+  async (req, res) => {
+    res.status(201).json(await addResult(req.school, req.input.body));
+  },
+);
 
 router.get("/results/:id", allow("results.read"), async (req, res) => {
   res.json(await getResult(req.school, req.params.id));
@@ -29,6 +47,7 @@ router.put(
   "/results/:id",
   allow("results.write"),
   takes({ body: withVersion(resultSchema) }),
+  permissionFirst(requireMarkerOf),
   async (req, res) => {
     res.json(await replaceResult(req.school, req.params.id, req.input.body));
   },

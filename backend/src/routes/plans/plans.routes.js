@@ -1,12 +1,14 @@
 import { withVersion } from "@chalkbell/shared/schemas/fields.js";
 import { planQuery, planSchema, planWeekQuery } from "@chalkbell/shared/schemas/plans.js";
 import { allow } from "../../middleware/allow.js";
+import { permissionFirst } from "../../middleware/permission-first.js";
 import { takes } from "../../middleware/takes.js";
 import {
   getPlan,
   listPlans,
   printWeek,
   removePlan,
+  requireAuthorOf,
   savePlan,
 } from "../../services/plans/plans.service.js";
 import { apiRouter } from "../router.js";
@@ -39,6 +41,7 @@ router.put(
   "/plans/:id",
   allow("plans.write"),
   takes({ body: withVersion(planSchema) }),
+  permissionFirst(requireAuthorOf),
   async (req, res) => {
     res.json(await savePlan(req.school, { ...req.input.body, id: req.params.id }));
   },

@@ -1,7 +1,9 @@
 import { sheetsPartQuery, sheetsQuery } from "@chalkbell/shared/schemas/marking.js";
 import { allow } from "../../middleware/allow.js";
+import { permissionFirst } from "../../middleware/permission-first.js";
 import { takesFile } from "../../middleware/takes-file.js";
 import { takes } from "../../middleware/takes.js";
+import { getMarkingAccess } from "../../services/marking/access.service.js";
 import { getKey } from "../../services/marking/key-reading.service.js";
 import { countPrintedSheets } from "../../services/sheets/codes.service.js";
 import { countSheetsToPrint, printAnswerSheets } from "../../services/sheets/printing.service.js";
@@ -24,7 +26,8 @@ router.get(
   allow("seating.read"),
   takes({ query: sheetsPartQuery }),
   async (req, res) => {
-    res.send(await printAnswerSheets(req.school, req.params.id, req.input.query));
+    const page = await printAnswerSheets(req.school, req.params.id, req.input.query);
+    res.type("html").send(page);
   },
 );
 
@@ -37,6 +40,7 @@ router.post(
   "/exams/:id/scans",
   allow("results.write"),
   takesFile("photo", { megabytes: 15 }),
+  permissionFirst(getMarkingAccess),
   async (req, res) => {
     res.json(await scanSheet(req.school, req.params.id, req.file.buffer));
   },

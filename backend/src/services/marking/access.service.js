@@ -57,3 +57,10 @@ export async function getMarkingAccess(school, examId) {
   if (!access.mayMarkSomeone) throw new Refusal("not_permitted");
   return access;
 }
+
+/** As getExamAccess, for a user who may edit this key or add it to its exam. */
+export async function getEditingAccess(school, key) {
+  const access = await getExamAccess(school, key.examId);
+  if (!access.mayEditKeys) throw new Refusal("not_permitted");
+  return access;
+}

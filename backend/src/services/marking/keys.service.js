@@ -2,18 +2,18 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { coversClass, sameLayout } from "@chalkbell/shared/papers.js";
 import { isTotalOnly, scoreOf } from "@chalkbell/shared/scoring.js";
 import { isEqual, omit, partition, uniq, xor } from "es-toolkit";
-import { refuseIfStale } from "../records.js";
+import { idsOf, refuseIfStale } from "../records.js";
 import { flagSeating } from "../seating/attention.service.js";
 import { countPrintedSheets, isPrintedFor } from "../sheets/codes.service.js";
-import { getExamAccess } from "./access.service.js";
+import { getEditingAccess } from "./access.service.js";
 import { checkedKey } from "./key-checks.service.js";
 import { getKey } from "./key-reading.service.js";
 import { retally } from "./tallies.service.js";
 
-async function getEditableExam(school, examId) {
-  const { exam, mayEditKeys } = await getExamAccess(school, examId);
-  if (!mayEditKeys) throw new Refusal("not_permitted");
-  return exam;
+export async function getEditableKey(school, id) {
+  const key = await school.store.answerKeys.getById(id);
+  const { exam } = await getEditingAccess(school, key);
+  return { key, exam };
 }
 
 /** Auto-seat keeps papers apart, so coming plans need a look when classes change paper. */
@@ -27,8 +27,7 @@ const markScheme = (key) =>
 
 /** The key as it would be saved, and what that would do to its results. */
 async function planChange(school, id, draft) {
-  const before = await school.store.answerKeys.getById(id);
-  const exam = await getEditableExam(school, before.examId);
+  const { key: before, exam } = await getEditableKey(school, id);
   if (draft.examId !== before.examId) throw new Refusal("key_changes_exam");
   refuseIfStale(draft, await getKey(school, id));
   const key = await checkedKey(school, { draft, before, exam });
@@ -39,7 +38,7 @@ async function planChange(school, id, draft) {
     before,
     key,
     classIds: uniq(results.map((result) => result.classId)),
-    flaggedIds: isEqual(markScheme(before), markScheme(key)) ? [] : totals.map(({ id }) => id),
+    flaggedIds: isEqual(markScheme(before), markScheme(key)) ? [] : idsOf(totals),
     newScores: answered.flatMap((result) => {
       const score = scoreOf(key.questions, result.answers);
       return score === result.score ? [] : [{ id: result.id, score }];
@@ -49,7 +48,7 @@ async function planChange(school, id, draft) {
 
 export const addKey = (school, draft) =>
   school.exclusively(async (school) => {
-    const exam = await getEditableExam(school, draft.examId);
+    const { exam } = await getEditingAccess(school, draft);
     const { id } = await school.store.answerKeys.insert(await checkedKey(school, { draft, exam }));
     await flagSeatingIfSplit(school, exam.id);
     return getKey(school, id);
@@ -94,9 +93,8 @@ export const reviseKey = (school, id, draft) =>
 
 export const removeKey = (school, id) =>
   school.exclusively(async (school) => {
-    const { examId, resultCount } = await school.store.answerKeys.getById(id);
-    await getEditableExam(school, examId);
-    if (resultCount > 0) throw new Refusal("key_has_results", { count: resultCount });
-    await flagSeatingIfSplit(school, examId);
+    const { key } = await getEditableKey(school, id);
+    if (key.resultCount > 0) throw new Refusal("key_has_results", { count: key.resultCount });
+    await flagSeatingIfSplit(school, key.examId);
     await school.store.answerKeys.remove(id);
   });

@@ -45,13 +45,23 @@ const storedValues = ({ user, now }, { paper, current }, write) => ({
   updatedAt: now().toISOString(),
 });
 
-/** The candidate, whose result nobody else can write until the transaction ends. */
-async function holdCandidate(school, { examId, studentId }) {
-  await school.store.lock(`result ${examId} ${studentId}`);
+/** The candidate of a result or draft, if the user may mark them, with a way to `show` it. */
+export async function getMarkable(school, { examId, studentId }) {
   const access = await getMarkingAccess(school, examId);
   const candidate = await getCandidate(school, access, studentId);
-  if (!candidate.paper) throw new Refusal("key_missing");
   return { ...candidate, show: (result) => showResult(result, candidate.paper, access) };
+}
+
+export async function requireMarkerOf(school, resultId) {
+  await getMarkable(school, await school.store.results.getById(resultId));
+}
+
+/** As getMarkable, and nobody else can write their result until the transaction ends. */
+async function holdCandidate(school, draft) {
+  await school.store.lock(`result ${draft.examId} ${draft.studentId}`);
+  const candidate = await getMarkable(school, draft);
+  if (!candidate.paper) throw new Refusal("key_missing");
+  return candidate;
 }
 
 /** As holdCandidate, for the student of an existing result. */

@@ -85,7 +85,11 @@ export const savePlan = (school, { id = randomUUID(), version, ...content }) =>
     );
   });
 
-export async function removePlan(school, id) {
+export async function requireAuthorOf(school, id) {
   refuseUnlessAuthor(school, await school.store.plans.getById(id));
+}
+
+export async function removePlan(school, id) {
+  await requireAuthorOf(school, id);
   await school.store.plans.remove(id);
 }

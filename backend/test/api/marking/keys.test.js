@@ -106,6 +106,13 @@ test.each([
   expect(await attempt(supervisor, key)).toBeRefused(403, "not_permitted");
 });
 
+test("a supervisor who sends back a key without its hidden answers is not permitted", async () => {
+  const { supervisor, key } = await schoolWithKey({ inDays: 1 });
+  const asSeen = await okBody(supervisor.get(pathOf(key)));
+
+  expect(await supervisor.put(pathOf(key), asSeen)).toBeRefused(403, "not_permitted");
+});
+
 test("another school's key is not found", async () => {
   const { key } = await schoolWithKey();
   const { admin } = await newSchool();
