@@ -19,14 +19,13 @@ export function useCapture(target) {
   const router = useRouter();
 
   async function bringIn({ open, replaced }) {
-    await photoQueue.aimAt(target);
-    const shots = await open();
-    if (!shots) return router.push(entryHref(target, { camera: "denied" }));
+    const outcome = await photoQueue.capture(open, target);
+    if (!outcome) return router.push(entryHref(target, { camera: "denied" }));
 
-    const lostCount = await photoQueue.add(shots, target);
+    const { keptCount, lostCount } = outcome;
     if (lostCount > 0) {
       confirm({ title: say("scans.lost", { count: lostCount }), message: say("scans.lostAdvice") });
-    } else if (replaced && shots.length > 0) {
+    } else if (replaced && keptCount > 0) {
       await photoQueue.discard(replaced.id);
     }
   }

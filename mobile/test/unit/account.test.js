@@ -57,7 +57,7 @@ test("after a day in the background, the app renews its token and learns of a ne
 test("photos that an ended licence held up are read once it is renewed", async () => {
   const { teacher, store } = await openTestSchool(fake, { licenceExpires: "2020-08-31" });
   const { photoQueue, reloadProfile } = await startOn(await phoneOf(teacher));
-  await photoQueue.add(["a sheet"], { examId: randomUUID() });
+  await photoQueue.capture(async () => ["a sheet"], { examId: randomUUID() });
   await photoQueue.sync();
   await store.institution.update({ licenceExpires: "2099-08-31" });
 

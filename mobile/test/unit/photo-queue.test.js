@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MINUTE_MS } from "@chalkbell/shared/time.js";
-import { afterEach, expect, test, vi } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import { openPhotoQueue } from "../../src/services/photo-queue.js";
 import { checkedAgainst, stageOf } from "../../src/services/photo-stages.js";
 import { RequestFailure } from "../../src/services/server-link.js";
@@ -29,6 +29,8 @@ const offline = { postForm: () => Promise.reject(unreachable) };
 const open = (phone, api, userId = "tugba") =>
   openPhotoQueue({ phone, api, userId, isOnline: () => api !== offline });
 
+const picking = (shots) => async () => shots;
+
 async function stagesAfterSync(queue) {
   await queue.sync();
   return queue.photos.getState().map(stageOf);
@@ -37,14 +39,14 @@ async function stagesAfterSync(queue) {
 test("a photo that the server refuses or fails on does not stop those behind it", async () => {
   const queue = await open(newPhone(), reader);
 
-  await queue.add(["blurred", "poison", "sharp"], target);
+  await queue.capture(picking(["blurred", "poison", "sharp"]), target);
 
   expect(await stagesAfterSync(queue)).toEqual(["refused", "refused", "read"]);
 });
 
 test("a photo that never gets an answer goes behind the others", async () => {
   const queue = await open(newPhone(), reader);
-  await queue.add(["endless", "sharp"], target);
+  await queue.capture(picking(["endless", "sharp"]), target);
   await queue.sync();
 
   vi.setSystemTime(Date.now() + MINUTE_MS);
@@ -56,7 +58,7 @@ test("a photo that never gets an answer goes behind the others", async () => {
 test("a photo that is read again does not displace the sheet being checked", async () => {
   const phone = newPhone();
   const queue = await open(phone, reader);
-  await queue.add(["poison", "being checked"], target);
+  await queue.capture(picking(["poison", "being checked"]), target);
   await queue.sync();
   const [{ id }] = queue.photos.getState();
   phone.camera.kept.set(id, "read again");
@@ -74,14 +76,17 @@ test("a shot that the phone cannot open is counted, and the rest are kept", asyn
     shot === "damaged" ? Promise.reject(new Error()) : keep(shot, id);
   const queue = await open(phone, reader);
 
-  expect(await queue.add(["damaged", "sharp"], target)).toBe(1);
+  expect(await queue.capture(picking(["damaged", "sharp"]), target)).toEqual({
+    keptCount: 1,
+    lostCount: 1,
+  });
   expect(await stagesAfterSync(queue)).toEqual(["read"]);
 });
 
 test("photos taken offline are read at their owner's next sign-in", async () => {
   const phone = newPhone();
   const before = await open(phone, offline);
-  await before.add(["first", "second"], target);
+  await before.capture(picking(["first", "second"]), target);
   expect(await stagesAfterSync(before)).toEqual(["unread", "unread"]);
   before.close();
 
@@ -90,7 +95,7 @@ test("photos taken offline are read at their owner's next sign-in", async () => 
 
 test("another account on the same phone gets none of them", async () => {
   const phone = newPhone();
-  await (await open(phone, offline)).add(["sharp"], target);
+  await (await open(phone, offline)).capture(picking(["sharp"]), target);
 
   expect(await stagesAfterSync(await open(phone, reader, "murat"))).toEqual([]);
 });
@@ -98,23 +103,39 @@ test("another account on the same phone gets none of them", async () => {
 test("a reading outlives a restart, so that it can be checked offline", async () => {
   const phone = newPhone();
   const before = await open(phone, reader);
-  await before.add(["sharp"], target);
+  await before.capture(picking(["sharp"]), target);
   await before.sync();
 
   expect(await stagesAfterSync(await open(phone, offline))).toEqual(["read"]);
 });
 
-test("a shot taken while the app was killed is read for the exam that was being scanned", async () => {
-  const phone = newPhone();
-  await (await open(phone, reader)).aimAt(target);
-  phone.camera.orphaned.push("sharp");
+describe("a shot taken while the app was killed", () => {
+  async function killedBehindCamera() {
+    const phone = newPhone();
+    const queue = await open(phone, reader);
+    const neverCloses = vi.fn(() => new Promise(() => {}));
+    queue.capture(neverCloses, target);
+    await vi.waitFor(() => expect(neverCloses).toHaveBeenCalled());
+    phone.camera.orphaned.push("sharp");
+    return phone;
+  }
 
-  const queue = await open(phone, reader);
-  await queue.sync();
+  test("is read for the exam that was being scanned", async () => {
+    const queue = await open(await killedBehindCamera(), reader);
 
-  expect(queue.photos.getState()).toMatchObject([
-    { reading: { url: "/exams/physics/scans", shot: "sharp" } },
-  ]);
+    await queue.sync();
+
+    expect(queue.photos.getState()).toMatchObject([
+      { reading: { url: "/exams/physics/scans", shot: "sharp" } },
+    ]);
+  });
+
+  test("does not go to another account, whose own scanning had ended", async () => {
+    const phone = await killedBehindCamera();
+    await (await open(phone, reader, "murat")).capture(picking([]), target);
+
+    expect(await stagesAfterSync(await open(phone, reader, "murat"))).toEqual([]);
+  });
 });
 
 test("a photo that is discarded while it is being read leaves nothing behind", async () => {
@@ -126,7 +147,7 @@ test("a photo that is discarded while it is being read leaves nothing behind", a
     },
   });
 
-  await queue.add(["sharp"], target);
+  await queue.capture(picking(["sharp"]), target);
 
   expect(await stagesAfterSync(queue)).toEqual([]);
   expect([phone.storage.rows.size, phone.camera.kept.size]).toEqual([0, 0]);

@@ -2,7 +2,6 @@ import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -16,7 +15,14 @@ const JPEG_QUALITY = 0.85;
 const photoFolder = () => new Directory(Paths.document, "sheet-photos");
 const fileOf = (id) => new File(photoFolder(), `${id}.jpg`);
 
-const shotsIn = (picked) => picked?.assets?.map((asset) => asset.uri) ?? [];
+const pickerFolder = () => new Directory(Paths.cache, "ImagePicker");
+
+async function shotsFrom(launch, options) {
+  // Whatever `recover` finds there must be from this opening, and not from someone else's.
+  if (pickerFolder().exists) pickerFolder().delete();
+  const { assets } = await launch(options);
+  return assets?.map((asset) => asset.uri) ?? [];
+}
 
 /** Library photos may be HEIC, which the server cannot decode, so even a small one is re-encoded. */
 async function asSmallJpeg(uri) {
@@ -37,7 +43,7 @@ export const camera = {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) return null;
     try {
-      return shotsIn(await launchCameraAsync());
+      return await shotsFrom(launchCameraAsync);
     } catch (error) {
       // Up to Android 9, the picker also asks for storage access as it opens.
       if (error.code === "ERR_USER_REJECTED_PERMISSIONS") return null;
@@ -45,13 +51,18 @@ export const camera = {
     }
   },
 
-  pick: async () =>
-    shotsIn(
-      await launchImageLibraryAsync({ allowsMultipleSelection: true, orderedSelection: true }),
-    ),
+  pick: () =>
+    shotsFrom(launchImageLibraryAsync, { allowsMultipleSelection: true, orderedSelection: true }),
 
-  /** The shots that came back to an app which Android had killed while the camera was open. */
-  recover: async () => shotsIn(await getPendingResultAsync()),
+  /**
+   * The shots that were never kept, since the app was killed first. getPendingResultAsync finds
+   * none when Android has killed the process outright, or only its activity.
+   */
+  async recover() {
+    const left = pickerFolder().exists ? pickerFolder().list() : [];
+    // The camera's file is made empty, and stays so if the user backs out.
+    return left.filter((file) => file.size > 0).map((file) => file.uri);
+  },
 
   /** Moves a shot out of the cache, which the system purges. */
   async keep(shot, id) {
