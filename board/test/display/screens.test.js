@@ -43,6 +43,26 @@ describe("the lock screen", () => {
     expect(wordsOn({ ...LOCK, keypad })).toContain("Wait 01:30");
   });
 
+  test("does not call a code wrong once a wait is over, since it may never have been checked", () => {
+    const keypad = { ...KEYPAD, isWrong: true, waitUntil: NOW.getTime() - 1000 };
+
+    expect(wordsOn({ ...LOCK, keypad })).toContain("Enter the unlock code");
+  });
+
+  test("shows a long exam title whole above the longest message", () => {
+    const title = `${"Further Mathematics, ".repeat(5)}make-up`;
+
+    expect(wordsOn({ ...EXAM, exam: { ...EXAM.exam, title }, message: { text: PROSE } })).toContain(
+      "make-up",
+    );
+  });
+
+  test("cuts a name that cannot fit its line short with an ellipsis", () => {
+    const [header] = panels({ ...LOCK, room: "W".repeat(60) });
+
+    expect(linesOf(header)).toEqual([expect.stringMatching(/^W{40,}…$/), LOCK.school]);
+  });
+
   test("keeps its parts apart and on the monitor, whatever the text and the monitor", () => {
     const letter = fc.constantFrom(..."WĞşi .");
     const text = (maxLength) => fc.string({ unit: letter, minLength: 1, maxLength, size: "max" });
@@ -98,8 +118,9 @@ describe("a message", () => {
     expect(words.match(/W/g)).toEqual(text.match(/W/g));
   });
 
-  test("with no spaces stays clear of its card's edge", () => {
-    const card = cardOf("Ş".repeat(280));
+  // The font sets two Ws further apart than their own widths.
+  test.each(["Ş", "W"])("that is one long run of %s stays clear of its card's edge", (letter) => {
+    const card = cardOf(letter.repeat(280));
 
     const pixels = pixelsOf(card);
 

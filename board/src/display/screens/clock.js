@@ -68,13 +68,16 @@ export function lowClock(scene, width) {
   const { title, figures, caption } = readingOf(scene);
   const size = 150;
   const x = roomFor(figures, size) + 32;
-  const beside = { x, width: width - x, height: 60, smallest: 30 };
+  const beside = { x, y: 0, width: width - x, smallest: 30 };
+  const above = textPanel(title, { ...TITLE, ...beside, height: 96, largest: 46 });
+  const below = textPanel(caption, { ...CAPTION, ...beside, height: 54, largest: 40 });
+  const top = (size - above.height - below.height) / 2;
   return {
     height: size,
     panels: [
-      textPanel(title, { ...TITLE, ...beside, y: 14, largest: 46 }),
+      { ...above, y: top },
       ...figurePanels(figures, { y: 0, size }),
-      textPanel(caption, { ...CAPTION, ...beside, y: 82, largest: 40 }),
+      { ...below, y: top + above.height },
     ],
   };
 }

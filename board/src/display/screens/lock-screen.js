@@ -7,17 +7,18 @@ import { rectangle } from "./shapes.js";
 import { textBlock } from "./text.js";
 import { COLOURS, WEIGHTS } from "./theme.js";
 
+const ROOM = { height: 68, largest: 52, smallest: 36, weight: WEIGHTS.bold };
+const SCHOOL = { y: 63, height: 49, largest: 38, smallest: 24, colour: COLOURS.secondText };
 const MESSAGE_GAP = 36;
 
 function headerPanel({ room, school }, box) {
   const side = box.height;
-  const line = { x: side + 28, width: box.width - side - 28, smallest: 24 };
+  const beside = { x: side + 28, width: box.width - side - 28 };
   const content =
     rectangle({ width: side, height: side, radius: 32, fill: COLOURS.brand }) +
     icon("lock", { x: side / 2, y: side / 2, size: 62 }) +
-    textBlock(room, { ...line, height: 68, largest: 52, weight: WEIGHTS.bold }).content +
-    textBlock(school, { ...line, y: 63, height: 49, largest: 38, colour: COLOURS.secondText })
-      .content;
+    textBlock(room, { ...ROOM, ...beside }).content +
+    textBlock(school, { ...SCHOOL, ...beside }).content;
   return { ...box, content };
 }
 

@@ -1,3 +1,4 @@
+import { memoize, sumBy } from "es-toolkit";
 import { inkWidthOf } from "./rasteriser.js";
 import { label, svgOf } from "./shapes.js";
 import { WEIGHTS } from "./theme.js";
@@ -8,26 +9,27 @@ const SAMPLE_SIZE = 100;
 const segmenter = new Intl.Segmenter();
 const lettersOf = (text) => Array.from(segmenter.segment(text), ({ segment }) => segment);
 
-const advances = new Map();
-
-/** Only ink can be measured, so a letter is set between two bars to find the room that it takes. */
-function advanceOf(letter, weight) {
-  const key = `${weight} ${letter}`;
-  if (!advances.has(key)) {
-    const measure = (text) =>
-      inkWidthOf(svgOf(label(text, { y: 0, size: SAMPLE_SIZE, weight }), { width: 1, height: 1 }));
-    advances.set(key, (measure(`|${letter}|`) - measure("||")) / SAMPLE_SIZE);
-  }
-  return advances.get(key);
+/** Only ink can be measured, so a line is set between two bars to find the room that it takes. */
+function widestBetweenBars(lines, weight) {
+  const labels = lines.map((line) => label(`|${line}|`, { y: 0, size: SAMPLE_SIZE, weight }));
+  return inkWidthOf(svgOf(labels.join(""), { width: 1, height: 1 })) / SAMPLE_SIZE;
 }
 
+const barsWidth = memoize((weight) => widestBetweenBars([""], weight));
+
+/** The width of the widest line at a size of 1. */
+const measure = (lines, weight) => widestBetweenBars(lines, weight) - barsWidth(weight);
+
+const advancesIn = memoize((weight) => memoize((letter) => measure([letter], weight)));
+
+/** Leaves out kerning, so that each letter is measured only once. */
 export const widthOf = (text, { size, weight }) =>
-  lettersOf(text).reduce((width, letter) => width + size * advanceOf(letter, weight), 0);
+  size * sumBy(lettersOf(text), advancesIn(weight));
 
 function countFitting(letters, { width, size, weight }) {
   let used = 0;
   for (const [index, letter] of letters.entries()) {
-    used += size * advanceOf(letter, weight);
+    used += size * advancesIn(weight)(letter);
     if (used > width) return Math.max(index, 1);
   }
   return letters.length;
@@ -46,16 +48,21 @@ function wrap(paragraph, style) {
   return lines;
 }
 
-function fit(text, { width, height, largest, smallest, weight = WEIGHTS.regular }) {
+function cutShort(text, style) {
+  const letters = lettersOf(text);
+  const fitting = countFitting(letters, { ...style, width: style.width - widthOf("…", style) });
+  return `${letters.slice(0, fitting).join("").trim()}…`;
+}
+
+function fit(text, { width, height, largest, smallest, weight }) {
   for (let size = largest; ; size -= 2) {
-    const lines = text.split("\n").flatMap((paragraph) => wrap(paragraph, { width, size, weight }));
+    const style = { width, size, weight };
+    const lines = text.split("\n").flatMap((paragraph) => wrap(paragraph, style));
     const room = Math.floor(height / (size * LINE_HEIGHT));
     if (lines.length <= room) return { size, lines };
     if (size <= smallest) {
-      const cutLine = `${lettersOf(lines[room - 1])
-        .slice(0, -3)
-        .join("")}…`;
-      return { size, lines: [...lines.slice(0, room - 1), cutLine] };
+      const rest = lines.splice(room - 1).join(" ");
+      return { size, lines: [...lines, cutShort(rest, style)] };
     }
   }
 }
@@ -64,11 +71,14 @@ function fit(text, { width, height, largest, smallest, weight = WEIGHTS.regular 
  * Wraps text at the largest size that fits a box, and cuts it short if even the smallest does not.
  * Gives the drawing and the height that it took.
  */
-export function textBlock(text, { x = 0, y = 0, ...style }) {
-  const { size, lines } = fit(text, style);
+export function textBlock(text, { x = 0, y = 0, weight = WEIGHTS.regular, ...style }) {
+  if (!text) return { height: 0, content: "" };
+  const { size, lines } = fit(text, { ...style, weight });
   const lineHeight = size * LINE_HEIGHT;
+  // Kerning can make a line a little wider than the sum of its letters.
+  const kernedSize = Math.min(size, style.width / measure(lines, weight));
   const labels = lines.map((line, index) =>
-    label(line, { ...style, x, y: y + (index + 0.5) * lineHeight, size }),
+    label(line, { ...style, x, y: y + (index + 0.5) * lineHeight, size: kernedSize, weight }),
   );
   return { height: lines.length * lineHeight, content: labels.join("") };
 }
