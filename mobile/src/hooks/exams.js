@@ -1,7 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { useQuery } from "@tanstack/react-query";
 import { monthSpan } from "../services/calendar.js";
-import { useFeedback } from "./feedback.js";
+import { useAskedRemoval } from "./removal.js";
 import { useSignedIn } from "./runtime.js";
 import { useClassList } from "./school.js";
 import { FLEETING, useList, useRead, useRemove, useWrite } from "./server-data.js";
@@ -50,24 +50,20 @@ export function useMakeUpDraft(sessionId) {
 /** Asks, with the counts, then deletes. Resolves to whether the exam is gone. */
 export function useDeleteExam(exam) {
   const { api } = useSignedIn();
-  const { confirm, showProblem } = useFeedback();
   const { say } = useWording();
   const remove = useRemove("/exams");
 
-  async function askAndDelete() {
+  async function question() {
     const { sessionCount, resultCount } = await api.get(`/exams/${exam.id}/removal`);
-    const isAgreed = await confirm({
+    return {
       title: say("exams.deleteTitle", { title: exam.title }),
       message: say("exams.deleteMessage", {
         sessions: say("exams.sessionCount", { count: sessionCount }),
         results: say("exams.resultCount", { count: resultCount }),
       }),
       action: say("common.delete"),
-      isDestructive: true,
-    });
-    if (isAgreed) await remove.mutateAsync(exam.id);
-    return isAgreed;
+    };
   }
 
-  return () => askAndDelete().catch(showProblem);
+  return useAskedRemoval(question, () => remove.mutateAsync(exam.id));
 }

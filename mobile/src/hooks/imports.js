@@ -1,9 +1,9 @@
+import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { MAX_IMPORT_MEGABYTES } from "@chalkbell/shared/import-limits.js";
 import { useMutation } from "@tanstack/react-query";
 import { mapValues, union } from "es-toolkit";
 import { useState } from "react";
 import { newcomerUsernames } from "../services/import-report.js";
-import { RequestFailure } from "../services/server-link.js";
 import { useFeedback } from "./feedback.js";
 import { usePhone, useSignedIn } from "./runtime.js";
 import { useWrite } from "./server-data.js";
@@ -11,10 +11,8 @@ import { useWrite } from "./server-data.js";
 const MAX_FILE_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
 async function sendFile(api, kind, { file, encoding, classId, subjectId, ...choices }) {
-  if (file.size > MAX_FILE_BYTES) {
-    const details = { megabytes: MAX_IMPORT_MEGABYTES };
-    throw new RequestFailure(413, { code: "too_large", details });
-  }
+  if (file.size > MAX_FILE_BYTES)
+    throw new Refusal("too_large", { megabytes: MAX_IMPORT_MEGABYTES });
   return api.postForm(`/imports/${kind}`, {
     encoding,
     classId,

@@ -1,6 +1,7 @@
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { compact, keyBy, uniqBy } from "es-toolkit";
 import { useMemo } from "react";
+import { dotted } from "../services/dotted.js";
 import { readKey } from "../services/reads.js";
 import { useExamSessions } from "./exams.js";
 import { useFeedback } from "./feedback.js";
@@ -47,7 +48,7 @@ export function useTopicText(exam, key) {
   return ({ subjectId, outcomeId }) => {
     const subject = exam.subjectIds.length !== 1 && subjectId && subjectName(subjectId);
     const outcome = outcomeById[outcomeId];
-    return compact([subject, outcome?.code, outcome?.text]).join(" · ");
+    return dotted(subject, outcome?.code, outcome?.text);
   };
 }
 

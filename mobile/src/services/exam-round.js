@@ -1,4 +1,5 @@
 import { ids, line } from "@chalkbell/shared/schemas/fields.js";
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 export const roundFormSchema = z.object({
@@ -8,8 +9,7 @@ export const roundFormSchema = z.object({
   leftOutTitles: z.array(z.string()),
 });
 
-export const gradesOf = (classes) =>
-  [...new Set(classes.map(({ grade }) => grade))].sort((a, b) => a - b);
+export const gradesOf = (classes) => uniq(classes.map(({ grade }) => grade)).sort((a, b) => a - b);
 
 /**
  * One exam for each chosen subject and grade, such as "Physics 9, term exam 2". Titles that the

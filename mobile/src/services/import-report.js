@@ -1,5 +1,5 @@
-import { foldForSearch, searchWords } from "@chalkbell/shared/text.js";
-import { groupBy, once } from "es-toolkit";
+import { finderFor } from "@chalkbell/shared/text.js";
+import { groupBy } from "es-toolkit";
 
 // Throughout, a `report` is the server's reply to an import, previewed or saved.
 
@@ -39,17 +39,12 @@ export function reportLines({ rows, effects, problems, warnings }) {
   return LINE_ACTIONS.flatMap((action) => byAction[action] ?? []);
 }
 
-/** Gives a function from a search to its lines. Folding 50,000 rows is slow, so it is done once. */
+/** Gives a function from a search to its lines. */
 export function lineFinder(lines) {
-  const foldedTexts = once(() =>
-    lines.map(({ record, notes }) =>
-      foldForSearch(Object.values(record ?? notes[0].details).join(" ")),
-    ),
+  const find = finderFor(lines, ({ record, notes }) =>
+    Object.values(record ?? notes[0].details).join(" "),
   );
-  return (search = "") => {
-    const words = searchWords(search);
-    return lines.filter((_line, at) => words.every((word) => foldedTexts()[at].includes(word)));
-  };
+  return (search = "") => find(search);
 }
 
 export const leftOutCount = ({ problems, counts }) =>

@@ -13,17 +13,27 @@ import { satExam } from "../support/sat-exam.js";
 import { server } from "../support/server.js";
 
 describe("scanning", () => {
-  test("settling a doubt changes the live score and the saved answer", async () => {
+  async function settleDoubt() {
     const { teacher, ada, hrefOf, photoOf, expectSaved } = await satExam({ correct: "AB" });
     const { camera } = await openAs(teacher, hrefOf("scan"));
     camera.inView.push(await photoOf(ada, ["A", "BD"]));
     await tap("Take photo");
     await expectShown("10 / 20");
-
     await tap("Question 2, B");
+    return { ada, expectSaved };
+  }
+
+  test("settling a doubt changes the live score", async () => {
+    await settleDoubt();
 
     await expectShown("20 / 20");
+  });
+
+  test("a doubt is saved as it was settled", async () => {
+    const { ada, expectSaved } = await settleDoubt();
+
     await tap("Save and next");
+
     await expectSaved(ada, { answers: ["A", "B"] });
   });
 

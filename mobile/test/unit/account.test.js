@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { setImmediate } from "node:timers/promises";
 import { startFakeApi } from "@chalkbell/dev/fake-api/index.js";
 import { openTestSchool } from "@chalkbell/dev/support/test-school.js";
 import { DAY_MS } from "@chalkbell/shared/time.js";
@@ -67,6 +68,26 @@ test("photos that an ended licence held up are read once it is renewed", async (
 });
 
 describe("signing out", () => {
+  test("forgets the tokens", async () => {
+    const phone = await phoneOf((await openTestSchool(fake)).teacher);
+
+    await (await startOn(phone)).signOut();
+
+    expect(phone.secureStorage.rows.size).toBe(0);
+  });
+
+  test("keeps no reply that arrives afterwards", async () => {
+    const phone = await phoneOf((await openTestSchool(fake)).teacher);
+    const { signOut, queryClient } = await startOn(phone);
+    const queryFn = vi.fn(() => signOut().then(() => ["Ada Kaya"]));
+
+    await queryClient.query({ queryKey: ["/students"], queryFn }).catch(() => {});
+    await queryFn.mock.results[0].value;
+    await setImmediate();
+
+    expect([...phone.storage.rows.keys()]).toEqual([]);
+  });
+
   test.each(["tokens", "profile"])(
     "is finished at the next start, if the app was killed with only the %s removed",
     async (removed) => {

@@ -38,15 +38,22 @@ describe("the cache", () => {
     return { ...cache, storage, keep, kept };
   }
 
-  test("stays within its budget in bytes, and touches no draft", async () => {
+  test("stays within its budget in bytes", async () => {
     const { storage, keep } = await cacheOn();
-    await storage.setItem("draft.ayse.1", "{}");
 
     for (const number of range(10)) await keep(`/${number}`, LARGE);
 
     expect(sumBy([...storage.rows.values()], (text) => Buffer.byteLength(text))).toBeLessThan(
       CACHE_BUDGET,
     );
+  });
+
+  test("never drops a draft to make room", async () => {
+    const { storage, keep } = await cacheOn();
+    await storage.setItem("draft.ayse.1", "{}");
+
+    for (const number of range(10)) await keep(`/${number}`, LARGE);
+
     expect(storage.rows.has("draft.ayse.1")).toBe(true);
   });
 

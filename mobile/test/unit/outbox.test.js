@@ -125,13 +125,20 @@ describe("a draft on which the server fails every time", () => {
   });
 });
 
-test("a refused draft stays with its reason and holds up no other", async () => {
-  const { save, plan, titles, problems } = await teacherAtWork();
+test("a refused draft stays, with its reason", async () => {
+  const { save, plan, problems } = await teacherAtWork();
 
-  await save({ ...plan, id: randomUUID(), classId: randomUUID() });
-  await save(plan);
+  await save({ ...plan, classId: randomUUID() });
 
   expect(problems()).toEqual(["not_found"]);
+});
+
+test("a refused draft holds up no other", async () => {
+  const { save, plan, titles } = await teacherAtWork();
+  await save({ ...plan, id: randomUUID(), classId: randomUUID() });
+
+  await save(plan);
+
   expect(await titles()).toEqual(["Sets"]);
 });
 
