@@ -1,5 +1,4 @@
 import { addKey } from "@chalkbell/backend/services/marking/keys.service.js";
-import { seatAndSave } from "@chalkbell/backend/services/seating/seating.service.js";
 import { coversClass } from "@chalkbell/shared/papers.js";
 import { answerKeySchema } from "@chalkbell/shared/schemas/marking.js";
 import { CHOICES } from "@chalkbell/shared/scoring.js";
@@ -7,6 +6,7 @@ import { sessionEnd, sessionStatus } from "@chalkbell/shared/sessions.js";
 import { dateIn } from "@chalkbell/shared/time.js";
 import { groupBy, partition, range } from "es-toolkit";
 import { madeUpExaminees, storeResults } from "../support/made-up-results.js";
+import { seatSessions } from "../support/seat-sessions.js";
 
 const ABSENT_SHARE = 0.03;
 const WRITTEN_SUBJECT = "Literature";
@@ -71,7 +71,7 @@ async function addKeys(school, demo) {
   }
   // These were seated before their exams had several papers.
   for (const { id } of await school.store.sessions.all({ seatingStatus: "attention" })) {
-    await seatAndSave(school, id);
+    await seatSessions(school, [id]);
   }
 }
 

@@ -31,7 +31,7 @@ function sessionTable(tables) {
 
   return {
     ...sessions,
-    replaceDuties: (id, duties) => sessions.patch({ id }, { duties }),
+    replaceDuties: (saved) => sessions.patchEach(saved.map(({ id, duties }) => ({ id, duties }))),
     // Bookings only back up the service's clash check against a race, and nothing races here.
     replaceBookings: async () => {},
   };
@@ -72,8 +72,7 @@ function rosterTable(tables) {
             classIds.includes(classId),
           ),
       ),
-    add: async (sessionId, students) =>
-      students.forEach((student) => entries.put({ ...student, sessionId, attendance: null })),
+    add: async (added) => added.forEach((entry) => entries.put({ ...entry, attendance: null })),
     patch: async (sessionId, studentIds, values) =>
       entries.patchWhere(among(sessionId, studentIds), values),
     removeUnlessReferenced: async (sessionId, studentIds) =>

@@ -4,7 +4,7 @@ import { rosterKey } from "./exams.js";
 import { refersTo } from "./tables.js";
 
 const layoutKey = ({ sessionId, roomId }) => `${sessionId} ${roomId}`;
-const inSession = (sessionId) => (row) => row.sessionId === sessionId;
+const inSessions = (sessionIds) => (row) => sessionIds.includes(row.sessionId);
 
 export function seatTable(tables) {
   const layouts = tables.open("seatingLayouts", {
@@ -23,20 +23,18 @@ export function seatTable(tables) {
   });
 
   return {
-    async forSession(sessionId) {
-      const roomOrder = (seat) =>
-        tables.peek("sessions").get(sessionId).roomIds.indexOf(seat.roomId);
-      const held = seats.where(inSession(sessionId)).filter((seat) => roomOrder(seat) >= 0);
-      return sortBy(held, [roomOrder, "row", "col"]).map((seat) => pick(seat, SEAT_FIELDS));
-    },
+    forSessions: async (sessionIds) =>
+      sortBy(seats.where(inSessions(sessionIds)), ["row", "col"]).map((seat) =>
+        pick(seat, SEAT_FIELDS),
+      ),
 
-    layoutsForSession: async (sessionId) =>
-      layouts.where(inSession(sessionId)).map((layout) => pick(layout, LAYOUT_FIELDS)),
+    layoutsForSessions: async (sessionIds) =>
+      layouts.where(inSessions(sessionIds)).map((layout) => pick(layout, LAYOUT_FIELDS)),
 
-    async replacePlan(sessionId, plan) {
-      layouts.removeWhere(inSession(sessionId));
-      plan.layouts.forEach((layout) => layouts.put({ ...layout, sessionId }));
-      plan.seats.forEach((seat) => seats.put({ ...seat, sessionId }));
+    async replacePlans(sessionIds, plans) {
+      layouts.removeWhere(inSessions(sessionIds));
+      plans.layouts.forEach(layouts.put);
+      plans.seats.forEach(seats.put);
     },
   };
 }

@@ -35,4 +35,7 @@ export function sessionWhen(session, timeZone) {
   );
 }
 
-export const sessionsOverlap = (a, b) => a.start < sessionEnd(b) && b.start < sessionEnd(a);
+export function sessionsOverlap(a, b) {
+  const minutesApart = (Date.parse(b.start) - Date.parse(a.start)) / MINUTE_MS;
+  return minutesApart < a.durationMin && -minutesApart < b.durationMin;
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { pick } from "es-toolkit";
+import { pick, uniq } from "es-toolkit";
 import { readCursor, writeCursor } from "./cursor.js";
 
 /*
@@ -32,18 +32,18 @@ export function recordStore(kind, driver) {
     return record;
   }
 
-  /** In the order of `ids`. */
-  async function getByIds(ids) {
-    if (ids.length === 0) return [];
-    const found = new Map((await driver.select({ id: ids })).map((record) => [record.id, record]));
-    if (!ids.every((id) => found.has(id))) throw new Refusal("not_found");
-    return ids.map((id) => found.get(id));
+  /** Reads these records at once, and gives a `getById` and `getByIds` that answer from them. */
+  async function preload(ids) {
+    const records = ids.length > 0 ? await driver.select({ id: uniq(ids) }) : [];
+    const found = new Map(records.map((record) => [record.id, record]));
+    function getById(id) {
+      if (!found.has(id)) throw new Refusal("not_found");
+      return found.get(id);
+    }
+    return { getById, getByIds: (someIds) => someIds.map(getById) };
   }
 
-  async function getById(id) {
-    const [record] = await getByIds([id]);
-    return record;
-  }
+  const getById = async (id) => (await preload([id])).getById(id);
 
   async function insertMany(drafts) {
     const records = drafts.map((draft) =>
@@ -65,7 +65,9 @@ export function recordStore(kind, driver) {
     findFirst,
     findById: (id) => findFirst({ id: [id] }),
     getById,
-    getByIds,
+    /** In the order of `ids`. */
+    getByIds: async (ids) => (await preload(ids)).getByIds(ids),
+    preload,
     all: (filter = {}) => driver.select(filter),
     count: (filter = {}) => driver.count(filter),
 

@@ -6,7 +6,7 @@ test("the database itself refuses a double booking", async () => {
   const first = await addSession();
   const second = await addSession();
 
-  const booking = store.sessions.replaceBookings({ ...second, roomIds: first.roomIds });
+  const booking = store.sessions.replaceBookings([{ ...second, roomIds: first.roomIds }]);
 
   await expect(booking).rejects.toMatchObject({ constraint: "no_double_booking" });
 });

@@ -1,5 +1,5 @@
 import { markingBuilders } from "../../../dev/support/marking-builders.js";
-import { seatAndSave } from "../../src/services/seating/seating.service.js";
+import { seatSessions } from "../../../dev/support/seat-sessions.js";
 import { okBody } from "./backend.js";
 import { schoolWithDevice } from "./boards.js";
 
@@ -21,7 +21,7 @@ export async function furnishedSchool() {
     supervisorIds: [manager.id],
     start: school.at("07:00"),
   });
-  await seatAndSave(school.context, session.id);
+  await seatSessions(school.context, [session.id]);
   const command = await school.send("lock");
 
   const one = {

@@ -3,10 +3,11 @@ import { withVersion } from "@chalkbell/shared/schemas/fields.js";
 import { allow } from "../../middleware/allow.js";
 import { takes } from "../../middleware/takes.js";
 import {
+  addSession,
+  changeSession,
   getSession,
   listSessions,
   removeSession,
-  saveSession,
 } from "../../services/exams/sessions.service.js";
 import { apiRouter } from "../router.js";
 
@@ -26,7 +27,7 @@ router.post(
   allow("sessions.write"),
   takes({ body: sessionSchema }),
   async (req, res) => {
-    res.status(201).json(await saveSession(req.school, req.input.body));
+    res.status(201).json(await addSession(req.school, req.input.body));
   },
 );
 
@@ -39,7 +40,7 @@ router.put(
   allow("sessions.write"),
   takes({ body: withVersion(sessionSchema) }),
   async (req, res) => {
-    res.json(await saveSession(req.school, req.input.body, req.params.id));
+    res.json(await changeSession(req.school, req.params.id, req.input.body));
   },
 );
 

@@ -1,9 +1,10 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { hasStarted } from "@chalkbell/shared/sessions.js";
-import { groupBy, intersectionBy, negate, pick, unionBy } from "es-toolkit";
+import { groupBy, intersectionBy, negate, pick, unionBy, uniq } from "es-toolkit";
+import { idsOf } from "../records.js";
 import { flagSeating } from "../seating/attention.service.js";
 
-const idsOf = (entries) => entries.map((entry) => entry.studentId);
+const studentIdsOf = (entries) => entries.map((entry) => entry.studentId);
 const bySession = (entries) => groupBy(entries, (entry) => entry.sessionId);
 
 function admitting(session) {
@@ -25,7 +26,7 @@ const joining = (kept, members) => unionBy(kept, members, (entry) => entry.stude
 async function markedEntries({ store }, sessions) {
   const results = await store.results.all({
     examId: sessions.map((session) => session.examId),
-    sessionId: sessions.map((session) => session.id),
+    sessionId: idsOf(sessions),
   });
   return results.map((result) => pick(result, ["sessionId", "studentId", "classId"]));
 }
@@ -34,20 +35,20 @@ async function markedEntries({ store }, sessions) {
 async function changeRoster(school, { id: sessionId, studentCount }, { current, wanted }) {
   const { rosters, sessions } = school.store;
   const classBefore = new Map(current.map((entry) => [entry.studentId, entry.classId]));
-  const wantedIds = new Set(idsOf(wanted));
+  const wantedIds = new Set(studentIdsOf(wanted));
 
   const left = current.filter((entry) => !wantedIds.has(entry.studentId));
   const changed = wanted.filter((entry) => classBefore.get(entry.studentId) !== entry.classId);
   if (left.length + changed.length === 0) return;
 
-  if (left.length > 0 && !(await rosters.removeUnlessReferenced(sessionId, idsOf(left)))) {
+  if (left.length > 0 && !(await rosters.removeUnlessReferenced(sessionId, studentIdsOf(left)))) {
     throw new Refusal("session_has_results");
   }
   const joined = changed.filter((entry) => !classBefore.has(entry.studentId));
-  await rosters.add(sessionId, joined);
+  await rosters.add(joined.map((entry) => ({ ...entry, sessionId })));
   const moved = changed.filter((entry) => classBefore.has(entry.studentId));
   for (const [classId, entries] of Object.entries(groupBy(moved, (entry) => entry.classId))) {
-    await rosters.patch(sessionId, idsOf(entries), { classId });
+    await rosters.patch(sessionId, studentIdsOf(entries), { classId });
   }
 
   await sessions.patch(
@@ -57,16 +58,26 @@ async function changeRoster(school, { id: sessionId, studentCount }, { current, 
   await flagSeating(school, { id: sessionId });
 }
 
-/** Brings the roster in line with a session that was just saved. `before` is what it replaced. */
+/** Gives each new session the students who are in its classes now. */
+export async function startRosters(school, sessions) {
+  const members = await presentMembers(school, uniq(sessions.flatMap(({ classIds }) => classIds)));
+  const rosters = sessions.map((session) =>
+    members.filter(admitting(session)).map((member) => ({ ...member, sessionId: session.id })),
+  );
+  await school.store.rosters.add(rosters.flat());
+  await school.store.sessions.patchEach(
+    sessions.map(({ id }, index) => ({ id, studentCount: rosters[index].length })),
+  );
+}
+
+/** Brings the roster in line with a session that was just changed from `before`. */
 export async function fitRoster(school, session, before) {
   const admits = admitting(session);
   const members = (await presentMembers(school, session.classIds)).filter(admits);
-  if (!before) return changeRoster(school, session, { current: [], wanted: members });
-
   const current = await school.store.rosters.forSessions([session.id]);
   const isPostponed = hasStarted(before, school.now()) && !hasStarted(session, school.now());
   if (isPostponed)
-    await school.store.rosters.patch(session.id, idsOf(current), { attendance: null });
+    await school.store.rosters.patch(session.id, studentIdsOf(current), { attendance: null });
 
   // Once it has started, only the edit itself adds or drops students, whoever has changed class.
   const isFixed = hasStarted(before, school.now()) && hasStarted(session, school.now());
@@ -83,8 +94,7 @@ export async function followClasses(school, classIds) {
   if (sessions.length === 0) return;
 
   const members = await presentMembers(school, classIds);
-  const sessionIds = sessions.map((session) => session.id);
-  const rosters = bySession(await store.rosters.inClasses(sessionIds, classIds));
+  const rosters = bySession(await store.rosters.inClasses(idsOf(sessions), classIds));
   const marked = bySession(await markedEntries(school, sessions));
   for (const session of sessions) {
     const current = rosters[session.id] ?? [];

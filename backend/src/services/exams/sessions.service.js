@@ -1,14 +1,13 @@
+import { randomUUID } from "node:crypto";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import { hasEnded, sessionStatus } from "@chalkbell/shared/sessions.js";
-import { difference } from "es-toolkit";
+import { sessionStatus } from "@chalkbell/shared/sessions.js";
 import { startingWithin } from "../date-range.js";
-import { refuseIfStale, writeRecord } from "../records.js";
-import { requireLive } from "../references.js";
+import { refuseIfStale } from "../records.js";
 import { flagSeating, haveRoomsChanged } from "../seating/attention.service.js";
-import { refuseClashes } from "./clashes.service.js";
-import { fitRoster } from "./rosters.service.js";
+import { fitRoster, startRosters } from "./rosters.service.js";
+import { sessionChecker } from "./session-checks.service.js";
 
-const withStatus = (school, session) => ({
+export const withStatus = (school, session) => ({
   ...session,
   status: sessionStatus(session, school.now()),
 });
@@ -29,54 +28,61 @@ export async function listSessions(school, query) {
   return { ...page, items: page.items.map((session) => withStatus(school, session)) };
 }
 
-/** A past or cancelled session may keep what was archived meanwhile, unless it comes back into use. */
-async function refuseArchived({ store, now }, { draft, before }) {
-  const kept = draft.cancelled || hasEnded(draft, now()) ? before : undefined;
-  await requireLive(store.rooms, draft.roomIds, kept?.roomIds);
-  await requireLive(store.classes, draft.classIds, kept?.classIds);
-  await requireLive(store.users, draft.supervisorIds, kept?.supervisorIds);
-  await requireLive(store.users, draft.markerIds, before?.markerIds);
-  await requireLive(store.students, draft.studentIds, before?.studentIds);
+/** The session that this input would store. */
+export const sessionDraft = (input, exam, id = randomUUID()) => ({
+  ...input,
+  id,
+  classIds: input.classIds ?? exam.classIds,
+  cancelled: input.status === "cancelled",
+});
+
+async function checkedDraft(school, input, before) {
+  const exam = await school.store.exams.getById(input.examId);
+  const draft = sessionDraft(input, exam, before?.id);
+  const check = await sessionChecker(school, [draft]);
+  await check({ draft, exam, before });
+  return draft;
 }
 
-async function refuseStrays({ store }, { draft, before, exam }) {
-  const [strayClass] = await store.classes.getByIds(difference(draft.classIds, exam.classIds));
-  if (strayClass) throw new Refusal("class_outside_exam", { name: strayClass.name });
-
-  const named = await store.students.getByIds(
-    difference(draft.studentIds, before?.studentIds ?? []),
-  );
-  const strayStudent = named.find((student) => !draft.classIds.includes(student.classId));
-  if (strayStudent) throw new Refusal("student_outside_classes", { name: strayStudent.fullName });
+/** Stores new sessions that have passed their checks, each with its roster. */
+export async function insertSessions(school, drafts) {
+  const { store } = school;
+  await store.sessions.insertMany(drafts);
+  await store.sessions.replaceBookings(drafts);
+  await store.sessions.replaceDuties(drafts);
+  await startRosters(school, drafts);
+  if (drafts.some((draft) => draft.examMode)) await store.wakeBoards();
 }
 
-/** Schedules a session, or with an `id` changes or cancels one. */
-export const saveSession = (school, input, id) =>
+export const addSession = (school, input) =>
+  school.exclusively(async (school) => {
+    const draft = await checkedDraft(school, input);
+    await insertSessions(school, [draft]);
+    return getSession(school, draft.id);
+  });
+
+async function refuseIfMarked({ store }, { id, examId }) {
+  if ((await store.results.count({ examId, sessionId: id })) > 0) {
+    throw new Refusal("session_has_results");
+  }
+}
+
+/** Changes or cancels a session. */
+export const changeSession = (school, id, input) =>
   school.exclusively(async (school) => {
     const { store } = school;
-    const before = id && (await getSession(school, id));
-    if (before) refuseIfStale(input, before);
-    const exam = await store.exams.getById(input.examId);
-    const changesExam = before && before.examId !== exam.id;
-    if (changesExam && (await store.results.count({ examId: before.examId, sessionId: id })) > 0) {
-      throw new Refusal("session_has_results");
-    }
-    const classIds = input.classIds ?? exam.classIds;
-    const draft = { ...input, classIds, cancelled: input.status === "cancelled" };
+    const before = await getSession(school, id);
+    refuseIfStale(input, before);
+    const draft = await checkedDraft(school, input, before);
+    if (draft.examId !== before.examId) await refuseIfMarked(school, before);
 
-    await refuseArchived(school, { draft, before });
-    await refuseStrays(school, { draft, before, exam });
-    if (!draft.cancelled) await refuseClashes(school, draft, id);
-
-    const session = await writeRecord(store.sessions, id, draft);
-    await store.sessions.replaceBookings(session);
-    await store.sessions.replaceDuties(session.id, draft.duties);
+    const session = await store.sessions.update(id, draft);
+    await store.sessions.replaceBookings([draft]);
+    await store.sessions.replaceDuties([draft]);
     await fitRoster(school, session, before);
-    if (before && (await haveRoomsChanged(school, session, before))) {
-      await flagSeating(school, { id });
-    }
-    if (session.examMode || before?.examMode) await store.wakeBoards();
-    return getSession(school, session.id);
+    if (await haveRoomsChanged(school, session, before)) await flagSeating(school, { id });
+    if (session.examMode || before.examMode) await store.wakeBoards();
+    return getSession(school, id);
   });
 
 export const removeSession = (school, id) =>

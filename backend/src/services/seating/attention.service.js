@@ -16,6 +16,6 @@ export async function haveRoomsChanged({ store, now }, session, before) {
   // A past plan is not flagged when a room's layout changes, so it is checked if it comes back into use.
   const isPostponed = hasEnded(before, now()) && !hasEnded(session, now());
   if (!isPostponed) return false;
-  const layouts = await store.seats.layoutsForSession(session.id);
+  const layouts = await store.seats.layoutsForSessions([session.id]);
   return roomsChangedSince(layouts, await store.rooms.getByIds(session.roomIds));
 }

@@ -14,6 +14,7 @@ export function refuseTooLarge({ rooms, students }) {
   }
 }
 
-/** Whether work on this plan would hold up other requests. */
-export const needsWorker = ({ rooms, students }) =>
-  Math.max(students.length, seatCount(rooms)) > MAX_ON_MAIN_THREAD;
+const sizeOf = ({ rooms, students }) => Math.max(students.length, seatCount(rooms));
+
+/** Whether work on these plans would hold up other requests. */
+export const needsWorker = (plans) => sumBy(plans, sizeOf) > MAX_ON_MAIN_THREAD;

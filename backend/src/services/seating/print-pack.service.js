@@ -14,5 +14,5 @@ export async function printPack(school, sessionId, { section }) {
 
   const supervisors = await store.users.getByIds(session.supervisorIds);
   const task = { institution, session, plan, supervisors, section };
-  return needsWorker(plan) ? workers.planning.run(PACK_DOCUMENT, task) : packDocument(task);
+  return needsWorker([plan]) ? workers.planning.run(PACK_DOCUMENT, task) : packDocument(task);
 }

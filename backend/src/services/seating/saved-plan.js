@@ -1,30 +1,47 @@
 import { paperForClass } from "@chalkbell/shared/papers.js";
-import { attentionReasons, indexById, usableIn } from "@chalkbell/shared/seating.js";
 import { roomCapacity } from "@chalkbell/shared/rooms.js";
+import { attentionReasons, indexById, usableIn } from "@chalkbell/shared/seating.js";
 import { hasEnded } from "@chalkbell/shared/sessions.js";
-import { countBy, keyBy, memoize, pick } from "es-toolkit";
+import { countBy, groupBy, keyBy, memoize, pick } from "es-toolkit";
+import { idsOf } from "../records.js";
 
-async function readSaved({ store }, session) {
-  if (session.seatingStatus === "none") return { layouts: [], seats: [] };
-  return {
-    layouts: await store.seats.layoutsForSession(session.id),
-    seats: await store.seats.forSession(session.id),
-  };
-}
+const bySession = (rows) => groupBy(rows, (row) => row.sessionId);
 
 /** A session that is over keeps its rooms as they were when it was seated. */
-async function readRooms({ store, now }, session, savedLayouts) {
-  const pastLayouts = hasEnded(session, now()) ? keyBy(savedLayouts, ({ roomId }) => roomId) : {};
-  const rooms = await store.rooms.getByIds(session.roomIds);
-  return rooms.map((room) => {
+function roomsAsSat({ now }, session, { rooms, layouts }) {
+  const pastLayouts = hasEnded(session, now()) ? keyBy(layouts, ({ roomId }) => roomId) : {};
+  return rooms.getByIds(session.roomIds).map((room) => {
     const layout = pick(pastLayouts[room.id] ?? room, ["rows", "cols", "blockedSeats"]);
     return { id: room.id, name: room.name, ...layout, capacity: roomCapacity(layout) };
   });
 }
 
-async function readStudents({ store }, session, papers) {
+/** The saved seats in the rooms that the session still has, by its room order, row and column. */
+function inRoomOrder({ roomIds }, rows = []) {
+  const seats = rows.map(({ sessionId, ...seat }) => seat);
+  const byRoom = groupBy(seats, (seat) => seat.roomId);
+  return roomIds.flatMap((roomId) => byRoom[roomId] ?? []);
+}
+
+/** For each session, its `rooms`, and the `layouts` and `seats` that were saved for it. */
+async function readSaved(school, sessions) {
+  const { store } = school;
+  const layoutsOf = bySession(await store.seats.layoutsForSessions(idsOf(sessions)));
+  const seatsOf = bySession(await store.seats.forSessions(idsOf(sessions)));
+  const rooms = await store.rooms.preload(sessions.flatMap((session) => session.roomIds));
+
+  return sessions.map((session) => {
+    const layouts = layoutsOf[session.id] ?? [];
+    return {
+      rooms: roomsAsSat(school, session, { rooms, layouts }),
+      layouts,
+      seats: inRoomOrder(session, seatsOf[session.id]),
+    };
+  });
+}
+
+function studentsOn(roster, papers) {
   const paperIdOf = memoize((classId) => paperForClass(papers, classId)?.id ?? null);
-  const roster = await store.rosters.forSessions([session.id]);
   return roster.map((entry) => ({
     id: entry.studentId,
     fullName: entry.fullName,
@@ -37,21 +54,17 @@ async function readStudents({ store }, session, papers) {
   }));
 }
 
-/** The session's plan, with those of its saved seats that can still be sat in. */
-export async function readPlan(school, session) {
-  const saved = await readSaved(school, session);
-  const papers = await school.store.answerKeys.all({ examId: session.examId });
-  const rooms = await readRooms(school, session, saved.layouts);
-  const students = await readStudents(school, session, papers);
-
-  const isUsable = usableIn(rooms);
-  // Outside a transaction, a student may leave between the reads above.
+function planOf(session, { saved, roster = [], papers = [] }) {
+  const students = studentsOn(roster, papers);
+  const isUsable = usableIn(saved.rooms);
+  // Outside a transaction, a student may leave between the reads of the seats and the roster.
   const enrolled = indexById(students);
   const seats = saved.seats.filter((seat) => isUsable(seat) && enrolled.has(seat.studentId));
-  const plan = { rooms, students, seats };
+  const plan = { rooms: saved.rooms, students, seats };
 
   return {
     ...plan,
+    sessionId: session.id,
     papers: papers.map((paper) => pick(paper, ["id", "name"])),
     version: session.seatingVersion,
     status: session.seatingStatus,
@@ -59,15 +72,33 @@ export async function readPlan(school, session) {
   };
 }
 
+/** Each session's plan, with those of its saved seats that can still be sat in. */
+export async function readPlans(school, sessions) {
+  const { store } = school;
+  const saved = await readSaved(school, sessions);
+  const rosters = bySession(await store.rosters.forSessions(idsOf(sessions)));
+  const papers = await store.answerKeys.all({ examId: sessions.map(({ examId }) => examId) });
+  const papersOf = groupBy(papers, (paper) => paper.examId);
+
+  return sessions.map((session, index) =>
+    planOf(session, {
+      saved: saved[index],
+      roster: rosters[session.id],
+      papers: papersOf[session.examId],
+    }),
+  );
+}
+
+export const readPlan = async (school, session) => (await readPlans(school, [session]))[0];
+
 /** Each student's usable seat, with its `roomName` and its `order` in a walk through the rooms. */
 export async function seatsByStudent(school, session) {
-  const saved = await readSaved(school, session);
-  const rooms = await readRooms(school, session, saved.layouts);
+  const [{ rooms, seats }] = await readSaved(school, [session]);
   const roomsById = indexById(rooms);
-  const seats = saved.seats
+  const usable = seats
     .filter(usableIn(rooms))
     .map((seat, order) => ({ ...seat, order, roomName: roomsById.get(seat.roomId).name }));
-  return keyBy(seats, (seat) => seat.studentId);
+  return keyBy(usable, (seat) => seat.studentId);
 }
 
 function statusOnSaving({ students, seats }) {
@@ -75,18 +106,27 @@ function statusOnSaving({ students, seats }) {
   return seats.length === students.length ? "ready" : "attention";
 }
 
-export async function writePlan({ store }, sessionId, plan) {
-  const seatedCounts = countBy(plan.seats, (seat) => seat.roomId);
-  const layouts = plan.rooms.map(({ id, rows, cols, blockedSeats }) => ({
-    roomId: id,
-    rows,
-    cols,
-    blockedSeats,
-    seatedCount: seatedCounts[id] ?? 0,
+function layoutRows({ sessionId, rooms, seats }) {
+  const seatedCounts = countBy(seats, (seat) => seat.roomId);
+  return rooms.map((room) => ({
+    ...pick(room, ["rows", "cols", "blockedSeats"]),
+    sessionId,
+    roomId: room.id,
+    seatedCount: seatedCounts[room.id] ?? 0,
   }));
-  await store.seats.replacePlan(sessionId, { layouts, seats: plan.seats });
-  await store.sessions.patch(
-    { id: sessionId },
-    { seatingStatus: statusOnSaving(plan), seatingVersion: plan.version + 1 },
-  );
+}
+
+const seatRows = ({ sessionId, seats }) => seats.map((seat) => ({ ...seat, sessionId }));
+
+export async function writePlans({ store }, plans) {
+  const sessions = plans.map((plan) => ({
+    id: plan.sessionId,
+    seatingStatus: statusOnSaving(plan),
+    seatingVersion: plan.version + 1,
+  }));
+  await store.seats.replacePlans(idsOf(sessions), {
+    layouts: plans.flatMap(layoutRows),
+    seats: plans.flatMap(seatRows),
+  });
+  await store.sessions.patchEach(sessions);
 }

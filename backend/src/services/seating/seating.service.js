@@ -1,13 +1,12 @@
 import { countPairs, totalCapacity } from "@chalkbell/shared/seating.js";
-import { pick } from "es-toolkit";
-import autoSeat from "../../auto-seat/auto-seat.js";
+import seatEach from "../../auto-seat/seat-each.js";
 import { getSessionOnDuty } from "../exams/duties.service.js";
 import { refuseIfStale } from "../records.js";
 import { needsWorker, refuseTooLarge } from "./plan-size.js";
-import { readPlan, writePlan } from "./saved-plan.js";
+import { readPlan, writePlans } from "./saved-plan.js";
 import { checkSeats, refuseOverCapacity } from "./seat-checks.js";
 
-const AUTO_SEAT = new URL("../../auto-seat/auto-seat.js", import.meta.url);
+const SEAT_EACH = new URL("../../auto-seat/seat-each.js", import.meta.url);
 
 const withFigures = (plan) => ({
   enrolled: plan.students.length,
@@ -18,12 +17,17 @@ const withFigures = (plan) => ({
 
 const keepingPinned = (plan) => ({ ...plan, seats: plan.seats.filter((seat) => seat.pinned) });
 
-/** The plan with its unseated students seated, and nobody moved. */
-async function filled({ newSeed, workers }, plan) {
-  refuseTooLarge(plan);
-  const task = { ...pick(plan, ["rooms", "students", "seats"]), seed: newSeed() };
-  const seats = needsWorker(plan) ? await workers.planning.run(AUTO_SEAT, task) : autoSeat(task);
-  return { ...plan, seats };
+/** The plans with their unseated students seated, and nobody moved. */
+async function filled({ newSeed, workers }, plans) {
+  plans.forEach(refuseTooLarge);
+  const tasks = plans.map(({ rooms, students, seats }) => ({
+    rooms,
+    students,
+    seats,
+    seed: newSeed(),
+  }));
+  const seats = needsWorker(plans) ? await workers.planning.run(SEAT_EACH, tasks) : seatEach(tasks);
+  return plans.map((plan, index) => ({ ...plan, seats: seats[index] }));
 }
 
 /** The saved plan, or with `seats` the editor's unsaved one. */
@@ -41,13 +45,15 @@ export const getSeating = async (school, sessionId) =>
 /** An unsaved plan in which everyone but the pinned students is seated afresh. */
 export async function proposeSeating(school, sessionId, input) {
   const draft = await readDraft(school, sessionId, input);
-  return withFigures(await filled(school, keepingPinned(draft)));
+  const [plan] = await filled(school, [keepingPinned(draft)]);
+  return withFigures(plan);
 }
 
 /** An unsaved plan in which those without a seat have one, and nobody has moved. */
 export async function proposeSeatingTheRest(school, sessionId, input) {
   const draft = await readDraft(school, sessionId, input);
-  return withFigures(await filled(school, draft));
+  const [plan] = await filled(school, [draft]);
+  return withFigures(plan);
 }
 
 export const saveSeating = (school, sessionId, { version, seats }) =>
@@ -58,14 +64,11 @@ export const saveSeating = (school, sessionId, { version, seats }) =>
     const plan = { ...current, seats };
     refuseOverCapacity(plan);
     await checkSeats(school, plan);
-    await writePlan(school, sessionId, plan);
+    await writePlans(school, [plan]);
     return getSeating(school, sessionId);
   });
 
-/** Auto-seats a session around its pinned seats, and saves the plan. */
-export const seatAndSave = (school, sessionId) =>
-  school.exclusively(async (school) => {
-    const plan = await readPlan(school, await school.store.sessions.getById(sessionId));
-    refuseOverCapacity(plan);
-    await writePlan(school, sessionId, await filled(school, keepingPinned(plan)));
-  });
+/** Auto-seats plans that are within capacity around their pinned seats, and saves them. */
+export async function seatAndSave(school, plans) {
+  await writePlans(school, await filled(school, plans.map(keepingPinned)));
+}

@@ -1,6 +1,11 @@
 import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
 import { LANGUAGES } from "@chalkbell/shared/languages.js";
-import { getSession, saveSession } from "../exams/sessions.service.js";
+import { sessionChecker } from "../exams/session-checks.service.js";
+import { insertSessions, sessionDraft, withStatus } from "../exams/sessions.service.js";
+import { idsOf } from "../records.js";
+import { refuseTooLarge } from "../seating/plan-size.js";
+import { readPlans } from "../seating/saved-plan.js";
+import { refuseOverCapacity } from "../seating/seat-checks.js";
 import { seatAndSave } from "../seating/seating.service.js";
 import { alreadyScheduled, savedSessionFinder } from "./scheduled-classes.js";
 
@@ -14,11 +19,22 @@ function blame(exam, index, { code, details, status }) {
   return Object.assign(new Refusal("week_not_saved", blamed), { status });
 }
 
+/** Runs `check(index)` for each of the week's sessions, which are of these exams. */
+async function checkEach(exams, check) {
+  for (const [index, exam] of exams.entries()) {
+    try {
+      await check(index);
+    } catch (error) {
+      throw error instanceof Refusal ? blame(exam, index, error) : error;
+    }
+  }
+}
+
 /** Two proposals for the same exams need not clash, and saving both would set each exam twice. */
-async function refuseSecondSitting(school, { draft, exam, findSaved }) {
+async function refuseSecondSitting(school, draft, findSaved) {
   if (draft.studentIds.length > 0) return;
-  for (const classId of draft.classIds ?? exam.classIds) {
-    const session = findSaved(exam.id, classId);
+  for (const classId of draft.classIds) {
+    const session = findSaved(draft.examId, classId);
     if (!session) continue;
     const classGroup = await school.store.classes.getById(classId);
     const { code, details } = alreadyScheduled(school, classGroup, session);
@@ -27,31 +43,27 @@ async function refuseSecondSitting(school, { draft, exam, findSaved }) {
 }
 
 /** Schedules and seats every session, or none. */
-export const saveWeek = (school, drafts) =>
+export const saveWeek = (school, inputs) =>
   school.exclusively(async (school) => {
-    const examIds = drafts.map((draft) => draft.examId);
-    const exams = await school.store.exams.getByIds(examIds);
-    const findSaved = await savedSessionFinder(school, examIds);
+    const { store } = school;
+    const exams = await store.exams.getByIds(inputs.map((input) => input.examId));
+    const drafts = inputs.map((input, index) => sessionDraft(input, exams[index]));
 
-    async function forEachExam(work) {
-      const results = [];
-      for (const [index, exam] of exams.entries()) {
-        try {
-          results.push(await work(exam, index));
-        } catch (error) {
-          throw error instanceof Refusal ? blame(exam, index, error) : error;
-        }
-      }
-      return results;
-    }
+    const findSaved = await savedSessionFinder(school, idsOf(exams));
+    const checkSession = await sessionChecker(school, drafts);
+    await checkEach(exams, async (index) => {
+      await refuseSecondSitting(school, drafts[index], findSaved);
+      await checkSession({ draft: drafts[index], exam: exams[index] });
+    });
+    await insertSessions(school, drafts);
 
-    // Seating is the slow part, so it waits until no session can be refused for a clash.
-    const sessions = await forEachExam(async (exam, index) => {
-      await refuseSecondSitting(school, { draft: drafts[index], exam, findSaved });
-      return saveSession(school, drafts[index]);
+    const plans = await readPlans(school, await store.sessions.getByIds(idsOf(drafts)));
+    await checkEach(exams, (index) => {
+      refuseOverCapacity(plans[index]);
+      refuseTooLarge(plans[index]);
     });
-    return forEachExam(async (_exam, index) => {
-      await seatAndSave(school, sessions[index].id);
-      return getSession(school, sessions[index].id);
-    });
+    await seatAndSave(school, plans);
+
+    const sessions = await store.sessions.getByIds(idsOf(drafts));
+    return sessions.map((session) => withStatus(school, session));
   });

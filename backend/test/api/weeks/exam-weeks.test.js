@@ -149,6 +149,28 @@ describe("saving", () => {
     );
   });
 
+  test("each session seats its own students in its own rooms", async () => {
+    const { manager, save, maths, classA, classB, rooms, tomorrow } = await schoolWithExams();
+    const classes = [classA, classB];
+    const drafts = classes.map(({ id }, index) => ({
+      examId: maths.id,
+      classIds: [id],
+      roomIds: [rooms[index].id],
+      start: tomorrow("09:00"),
+      durationMin: 40,
+    }));
+
+    const { sessions } = await okBody(save(drafts));
+
+    for (const [index, { id }] of sessions.entries()) {
+      const { seats } = await okBody(manager.get(`/sessions/${id}/seating`));
+      const inItsRoom = seats.filter((seat) => seat.roomId === rooms[index].id);
+      expect(inItsRoom.map((seat) => seat.studentId).sort()).toEqual(
+        classes[index].studentIds.toSorted(),
+      );
+    }
+  });
+
   test("a clash in the last session saves nothing, and names its exam", async () => {
     const { proposed, save, store } = await schoolWithExams();
     const [first, last] = await proposed();

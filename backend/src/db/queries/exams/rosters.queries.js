@@ -39,12 +39,8 @@ export function rosterQueries({ from, insertRows, deleteUnlessReferenced }) {
         )
         .select("sessionId", "studentId", "classId"),
 
-    /** Takes `{ studentId, classId }` for each. */
-    add: (sessionId, students) =>
-      insertRows(
-        "rosterEntries",
-        students.map((student) => ({ ...student, sessionId })),
-      ),
+    /** Takes `{ sessionId, studentId, classId }` for each. */
+    add: (newEntries) => insertRows("rosterEntries", newEntries),
 
     /** Sets `classId` or `attendance`. */
     patch: async (sessionId, studentIds, values) => entries(sessionId, studentIds).update(values),

@@ -1,5 +1,6 @@
 import { sessionEnd } from "@chalkbell/shared/sessions.js";
 import { recordQueries } from "../../record-driver.js";
+import { columnOf } from "../column-of.js";
 
 const link = (table, member) => ({ table, owner: "sessionId", member });
 
@@ -35,9 +36,7 @@ const filters = {
 };
 
 const computed = {
-  examTitle: `(
-    SELECT title FROM exams WHERE (institution_id, id) = (sessions.institution_id, sessions.exam_id)
-  )`,
+  examTitle: columnOf("exams", "title", { owner: "sessions", key: "exam_id" }),
   duties: `ARRAY(
     SELECT json_build_object('supervisorId', supervisor_id, 'roomId', room_id)
     FROM session_duties JOIN session_supervisors USING (institution_id, session_id, supervisor_id)
@@ -46,27 +45,28 @@ const computed = {
   )`,
 };
 
-export const sessionQueries = (scope) => ({
-  ...recordQueries(scope, SESSION, { filters, computed }),
+const dutyRows = ({ id, duties }) => duties.map((duty) => ({ ...duty, sessionId: id }));
 
-  async replaceDuties(sessionId, duties) {
-    await scope.from("sessionDuties").where({ sessionId }).delete();
-    await scope.insertRows(
-      "sessionDuties",
-      duties.map((duty) => ({ ...duty, sessionId })),
-    );
-  },
+function bookingRows(session) {
+  if (session.cancelled) return [];
+  const during = `[${session.start},${sessionEnd(session)})`;
+  const held = [...session.roomIds, ...session.classIds, ...session.supervisorIds];
+  return held.map((heldId) => ({ sessionId: session.id, heldId, during }));
+}
 
-  /** The database refuses a room, class or supervisor that another session holds at that time. */
-  async replaceBookings(session) {
-    await scope.from("bookings").where({ sessionId: session.id }).delete();
-    if (session.cancelled) return;
+export function sessionQueries(scope) {
+  async function replaceRows(table, sessions, rowsOf) {
+    const sessionIds = sessions.map((session) => session.id);
+    await scope.from(table).whereIn("sessionId", sessionIds).delete();
+    await scope.insertRows(table, sessions.flatMap(rowsOf));
+  }
 
-    const during = `[${session.start},${sessionEnd(session)})`;
-    const held = [...session.roomIds, ...session.classIds, ...session.supervisorIds];
-    await scope.insertRows(
-      "bookings",
-      held.map((heldId) => ({ sessionId: session.id, heldId, during })),
-    );
-  },
-});
+  return {
+    ...recordQueries(scope, SESSION, { filters, computed }),
+
+    replaceDuties: (sessions) => replaceRows("sessionDuties", sessions, dutyRows),
+
+    /** The database refuses a room, class or supervisor that another session holds at that time. */
+    replaceBookings: (sessions) => replaceRows("bookings", sessions, bookingRows),
+  };
+}
