@@ -3,7 +3,9 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { countdown } from "../../src/display/screens/clock.js";
 import { panelsOf } from "../../src/display/screens/index.js";
-import { pixelsOf } from "../../src/display/screens/rasteriser.js";
+import { inkWidthOf, pixelsOf } from "../../src/display/screens/rasteriser.js";
+import { svgOf } from "../../src/display/screens/shapes.js";
+import { textBlock } from "../../src/display/screens/text.js";
 import { overlap, withoutMirrors } from "../../src/display/x11/monitors.js";
 import { EXAM, LOCK, NOTHING, NOW } from "./views.js";
 
@@ -118,9 +120,8 @@ describe("a message", () => {
     expect(words.match(/W/g)).toEqual(text.match(/W/g));
   });
 
-  // The font sets two Ws further apart than their own widths.
-  test.each(["Ş", "W"])("that is one long run of %s stays clear of its card's edge", (letter) => {
-    const card = cardOf(letter.repeat(280));
+  test("with no spaces stays clear of its card's edge", () => {
+    const card = cardOf("Ş".repeat(280));
 
     const pixels = pixelsOf(card);
 
@@ -137,6 +138,14 @@ describe("a message", () => {
 
     expect(pixelsOf(card)).toHaveLength(card.width * card.height * 4);
   });
+});
+
+test("a run of Ws, which the font sets further apart than their widths, stays inside its box", () => {
+  const box = { width: 1580, height: 200 };
+
+  const { content } = textBlock("W".repeat(80), { ...box, largest: 40, smallest: 40 });
+
+  expect(inkWidthOf(svgOf(content, box))).toBeLessThanOrEqual(box.width);
 });
 
 test("of two mirrored monitors, the smaller is drawn on", () => {

@@ -30,6 +30,6 @@ export const inkWidthOf = (svg) =>
   parsed({ svg }, (drawing) => readAndFree(drawing.getBBox(), (box) => box.width));
 
 /** Four bytes a pixel: red, green, blue and alpha. */
-export const pixelsOf = (panel) => rendered(panel, (image) => Buffer.from(image.pixels));
+export const pixelsOf = (panel) => rendered(panel, (image) => Buffer.from(image.pixels.buffer));
 
 export const pngOf = (svg) => rendered({ svg }, (image) => Buffer.from(image.asPng()));

@@ -1,7 +1,6 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { limitAsync } from "es-toolkit";
-import { panelsOf } from "../screens/index.js";
-import { pixelsOf } from "../screens/rasteriser.js";
+import { warmUp } from "../screens/warm-up.js";
 import { createCanvas } from "./canvas.js";
 import { connect } from "./connection.js";
 import { earnsStopgap, holdStopgap } from "./stopgap.js";
@@ -45,12 +44,6 @@ async function outliveAgent() {
   const { coverWindow, agentUptime } = lastJob;
   if (coverWindow && earnsStopgap(agentUptime)) await holdStopgap(address).catch(() => {});
   process.exit();
-}
-
-/** The first drawing compiles the rasteriser, which would otherwise delay the first message. */
-function warmUp() {
-  const monitor = { x: 0, y: 0, width: 640, height: 360 };
-  for (const panel of panelsOf({ message: { text: "Chalkbell" } }, monitor)) pixelsOf(panel);
 }
 
 process.title = "chalkbell-painter";

@@ -6,19 +6,15 @@ const DEPTH = 24;
 const BYTES_PER_PIXEL = 4;
 const ROWS_PER_REQUEST = 128;
 
-/** X wants blue first, where the rasteriser gives red first. */
-function swapRedAndBlue(pixels) {
-  for (let at = 0; at < pixels.length; at += BYTES_PER_PIXEL) {
-    const red = pixels[at];
-    pixels[at] = pixels[at + 2];
-    pixels[at + 2] = red;
-  }
-  return pixels;
-}
+/**
+ * The rasteriser gives RGBA, and X wants BGR and a byte that it ignores. Reversing each pixel and
+ * then moving all along by a byte is several times quicker than a loop.
+ */
+const inOrderOfX = (pixels) => pixels.swap32().copyWithin(0, 1);
 
 async function uploadPicture({ client, screen, ask }, panel) {
   const { width, height } = panel;
-  const pixels = swapRedAndBlue(pixelsOf(panel));
+  const pixels = inOrderOfX(pixelsOf(panel));
   const rowBytes = width * BYTES_PER_PIXEL;
   const pixmap = client.AllocID();
   const context = client.AllocID();
