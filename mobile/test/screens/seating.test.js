@@ -1,7 +1,10 @@
 import { act, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import * as reanimated from "react-native-reanimated";
+import * as seatingView from "../../src/services/seating-view.js";
 import { expectShown, goTo, launch, openAs, screen, tap } from "../support/app.js";
 import { newSchool, server } from "../support/server.js";
+import { ordinaryCallsOf } from "../support/worklets.js";
 
 /** Ada and Berk sit in A101 and Can in A102, which the teacher supervises. Each room is 1x3. */
 async function examSession({ isSeated = true } = {}) {
@@ -71,6 +74,37 @@ describe("the seating plan", () => {
     await act(async () => fireGestureHandler(getByGestureTestId("seat-drag"), fingerAt));
 
     expect(await screen.findByLabelText(/^Row 1, column 2: Ada/)).toBeOnTheScreen();
+  });
+
+  describe("while a seat is dragged", () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    async function dragHandlers() {
+      const { manager, path } = await examSession();
+      await openAs(manager, `${path}/seating`);
+      await expectShown("Berk U.");
+      return getByGestureTestId("seat-drag").handlers;
+    }
+
+    test("no other seat is drawn again", async () => {
+      const { onStart, onUpdate } = await dragHandlers();
+      const nameOnSeat = jest.spyOn(seatingView, "nameOnSeat");
+
+      await act(async () => onStart({ x: 10, y: 10 }));
+      await act(async () => onUpdate({ x: 120, y: 10 }));
+
+      expect(nameOnSeat.mock.calls).toEqual([["Ada Kaya"]]);
+    });
+
+    test("the UI thread calls only worklets", async () => {
+      const useAnimatedStyle = jest.spyOn(reanimated, "useAnimatedStyle");
+
+      const { onStart, onUpdate, onEnd } = await dragHandlers();
+
+      const [[overTarget], [atFinger]] = useAnimatedStyle.mock.calls;
+      const worklets = [onStart, onUpdate, onEnd, overTarget, atFinger];
+      expect(worklets.flatMap((worklet) => ordinaryCallsOf(worklet))).toEqual([]);
+    });
   });
 
   test("Auto-seat leaves a student where they were pinned", async () => {
