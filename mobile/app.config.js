@@ -57,6 +57,7 @@ const config = {
       },
     ],
     "./plugins/with-old-android-camera.cjs",
+    "./plugins/without-material-symbols.cjs",
     ["./plugins/with-pinned-server.cjs", server],
   ],
   extra: { apiUrl: server.apiUrl, apiPins: server.apiPins?.match(/[^,\s]+/g) ?? [] },

@@ -10,11 +10,8 @@ const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--
 
 const FONTS_IN_USE = ["Inter_400Regular", "Inter_600SemiBold", "Inter_700Bold", "Ionicons"];
 
-// Paper always requires the first, and expo-router on Android the second. Neither has a setting for it.
-const FONTS_OF_LIBRARIES = {
-  android: ["MaterialCommunityIcons", "MaterialSymbols_400Regular"],
-  ios: ["MaterialCommunityIcons"],
-};
+// See mobile/plugins/without-material-symbols.cjs.
+const DELETED_BY_GRADLE = { android: ["MaterialSymbols_400Regular"], ios: [] };
 
 let folder;
 
@@ -74,8 +71,8 @@ describe.each(["android", "ios"])("the %s bundle", (platform) => {
     );
   });
 
-  test("holds only the fonts in use, and those that a library insists on", () => {
-    expect(new Set(fonts)).toEqual(new Set([...FONTS_IN_USE, ...FONTS_OF_LIBRARIES[platform]]));
+  test("holds only the fonts in use, besides any that the native build deletes", () => {
+    expect(new Set(fonts)).toEqual(new Set([...FONTS_IN_USE, ...DELETED_BY_GRADLE[platform]]));
   });
 
   test("takes only the parts in use of Paper and date-fns", () => {
