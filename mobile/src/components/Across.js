@@ -1,5 +1,6 @@
 import { Children, createContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "../hooks/text-size.js";
 import { sizes } from "../theme/index.js";
 
 /** Children side by side, centred on one line. */
@@ -26,9 +27,16 @@ export function EqualColumns({ children }) {
   );
 }
 
+/** EqualColumns for whole words and names, which large text would break in half a screen. */
+export function ColumnsOrStack({ children }) {
+  if (useHasLargeText()) return <View style={styles.stack}>{children}</View>;
+  return <EqualColumns>{children}</EqualColumns>;
+}
+
 const styles = StyleSheet.create({
   across: { flexDirection: "row", alignItems: "center" },
   wraps: { flexWrap: "wrap" },
   grow: { flex: 1, minWidth: 0 },
+  stack: { gap: sizes.gap },
   columns: { flexDirection: "row", gap: sizes.gap },
 });

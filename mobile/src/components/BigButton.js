@@ -1,11 +1,12 @@
 import { use } from "react";
 import { StyleSheet } from "react-native";
 import { ActivityIndicator, FAB } from "react-native-paper";
+import { useHasLargeText } from "../hooks/text-size.js";
 import { kinds, palette, sizes } from "../theme/index.js";
 import { InColumnContext } from "./Across.js";
 import { Glyph } from "./Glyph.js";
 import { Tappable } from "./Tappable.js";
-import { Type } from "./Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
 
 const TONES = {
   main: { backgroundColor: palette.brand, borderColor: palette.brand, color: palette.onDark },
@@ -32,17 +33,25 @@ export function BigButton({
   onPress,
 }) {
   const { color, ...surface } = TONES[disabled ? "disabled" : tone];
+  const isInColumn = use(InColumnContext);
+  const hasLargeText = useHasLargeText();
   return (
     <Tappable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
-      style={[styles.button, surface, use(InColumnContext) && styles.fills]}
+      style={[styles.button, surface, isInColumn && styles.fills]}
     >
       {isBusy && <ActivityIndicator size={18} color={color} />}
-      {icon && !isBusy && <Glyph name={icon} size={18} color={color} />}
-      <Type variant="strong" color={color} centered style={styles.label}>
+      {icon && !isBusy && !hasLargeText && <Glyph name={icon} size={18} color={color} />}
+      <Type
+        variant="strong"
+        color={color}
+        {...(isInColumn && { maxFontSizeMultiplier: TIGHT_TEXT_SCALE })}
+        centered
+        style={styles.label}
+      >
         {label}
       </Type>
     </Tappable>

@@ -5,6 +5,7 @@ import {
   KeyboardAvoidingView,
   Platform,
   Pressable,
+  ScrollView,
   StyleSheet,
 } from "react-native";
 import { Portal } from "react-native-paper";
@@ -16,8 +17,8 @@ import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
 import { Across, Grow } from "./Across.js";
 import { Coverable } from "./Coverable.js";
+import { Headline } from "./Headline.js";
 import { GlyphButton } from "./Tappable.js";
-import { Type } from "./Type.js";
 
 /**
  * A bottom sheet, open while mounted. It is drawn in a portal and not a native modal, since iOS
@@ -61,9 +62,7 @@ export function BottomPanel({ title, isTall, onClose, children }) {
           >
             <Across>
               <Grow>
-                <Type variant="title" role="heading" numberOfLines={2}>
-                  {title}
-                </Type>
+                <Headline>{title}</Headline>
               </Grow>
               <GlyphButton icon="close" label={say("common.close")} onPress={onClose} />
             </Across>
@@ -72,6 +71,15 @@ export function BottomPanel({ title, isTall, onClose, children }) {
         </KeyboardAvoidingView>
       </Coverable>
     </Portal>
+  );
+}
+
+/** The part of a BottomPanel that scrolls when the screen is too short for it. */
+export function PanelScroller({ children }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+      {children}
+    </ScrollView>
   );
 }
 
@@ -86,5 +94,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 24,
     backgroundColor: palette.surface,
   },
+  scrolled: { gap: sizes.gap, paddingBottom: 6 },
   tall: { flex: 1 },
 });

@@ -50,7 +50,7 @@ export function ProblemLine({ text }) {
   }, [text]);
 
   return (
-    <Type variant="label" color={kinds.bad.solid} numberOfLines={3}>
+    <Type variant="label" color={kinds.bad.solid}>
       {text}
     </Type>
   );

@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "../hooks/text-size.js";
 import { kinds, palette, sizes } from "../theme/index.js";
 import { Across, Grow } from "./Across.js";
 import { Glyph, KindMark } from "./Glyph.js";
 import { Tappable } from "./Tappable.js";
 import { Type } from "./Type.js";
 
-// Above this, a tag beside a title would leave it too little room for whole words.
-const LARGE_TEXT_SCALE = 1.2;
+const LONGEST_TITLE_BESIDE_A_TAG = 40;
 
 const EDGES = {
   left: (color) => ({ borderLeftWidth: 3, borderLeftColor: color }),
@@ -20,9 +20,20 @@ export function EdgeCard({ kind, edge = "left", onPress, style, ...props }) {
   return <Container onPress={onPress} style={[styles.card, accent, style]} {...props} />;
 }
 
-/** One thing in a list. It ends in `trailing`, or else in a chevron if it opens something. */
-export function RecordCard({ kind, icon, title, subtitle, trailing, onPress, children, ...props }) {
-  const isStacked = useWindowDimensions().fontScale > LARGE_TEXT_SCALE && Boolean(trailing);
+/** One thing in a list. It ends in `trailing`, or else in `endIcon` if a tap does something. */
+export function RecordCard({
+  kind,
+  icon,
+  title,
+  subtitle,
+  trailing,
+  endIcon = "chevron-forward",
+  onPress,
+  children,
+  ...props
+}) {
+  const needsWholeWidth = useHasLargeText() || title?.length > LONGEST_TITLE_BESIDE_A_TAG;
+  const isStacked = needsWholeWidth && Boolean(trailing);
   return (
     <EdgeCard kind={kind} onPress={onPress} {...props}>
       <Across gap={12}>
@@ -38,7 +49,7 @@ export function RecordCard({ kind, icon, title, subtitle, trailing, onPress, chi
         </Grow>
         {!isStacked && (
           <View style={styles.trailing}>
-            {trailing ?? (onPress && <Glyph name="chevron-forward" color={palette.text} />)}
+            {trailing ?? (onPress && <Glyph name={endIcon} color={palette.text} />)}
           </View>
         )}
       </Across>

@@ -1,26 +1,32 @@
 import { useMemo, useState } from "react";
 import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet } from "react-native";
-import { Dialog, Snackbar } from "react-native-paper";
+import { Modal, Snackbar } from "react-native-paper";
 import { FeedbackContext } from "../hooks/feedback.js";
 import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
-import { EqualColumns } from "./Across.js";
+import { ColumnsOrStack } from "./Across.js";
 import { BigButton } from "./BigButton.js";
 import { Coverable } from "./Coverable.js";
-import { Type } from "./Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
 
 const NOTE_MS = 3000;
 
+// Paper's Dialog is this Modal, but names its backdrop to a screen reader in English only.
 function Question({ title, message, action, dismissal, isDestructive, onAnswer }) {
   const { say } = useWording();
   return (
-    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-      <ScrollView role="alertdialog" style={styles.scroll} contentContainerStyle={styles.content}>
-        <Type variant="title" role="heading">
+    <Modal
+      visible
+      overlayAccessibilityLabel={say("common.close")}
+      onDismiss={() => onAnswer(false)}
+      contentContainerStyle={styles.dialog}
+    >
+      <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
+        <Type variant="title" role="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {title}
         </Type>
         {Boolean(message) && <Type color={palette.secondText}>{message}</Type>}
-        <EqualColumns>
+        <ColumnsOrStack>
           <BigButton
             tone="plain"
             label={dismissal ?? say(action ? "common.cancel" : "common.ok")}
@@ -33,9 +39,9 @@ function Question({ title, message, action, dismissal, isDestructive, onAnswer }
               onPress={() => onAnswer(true)}
             />
           )}
-        </EqualColumns>
+        </ColumnsOrStack>
       </ScrollView>
-    </Dialog>
+    </Modal>
   );
 }
 
@@ -75,6 +81,7 @@ export function FeedbackHost({ children }) {
           key={note}
           visible
           duration={NOTE_MS}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           onDismiss={() => setNote(null)}
           wrapperStyle={styles.note}
         >
@@ -87,8 +94,12 @@ export function FeedbackHost({ children }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "85%", marginHorizontal: 20, borderRadius: 20 },
-  scroll: { marginTop: 0 },
+  dialog: {
+    maxHeight: "85%",
+    marginHorizontal: 20,
+    borderRadius: 20,
+    backgroundColor: palette.surface,
+  },
   content: { gap: sizes.gutter, padding: 20 },
   // Clear of the tab bar and of a footer's buttons, and never in the way of a tap.
   note: { bottom: 76, pointerEvents: "none" },

@@ -4,6 +4,7 @@ import { palette, sizes } from "../theme/index.js";
 import { AccountButton } from "./account/AccountButton.js";
 import { ConnectionStrip } from "./ConnectionStrip.js";
 import { TopBar } from "./TopBar.js";
+import { TextScaleContext, TIGHT_TEXT_SCALE } from "./Type.js";
 
 /**
  * The frame of every screen: `{ kind, icon, title, subtitle, action }` make its header, and
@@ -23,7 +24,9 @@ export function Page({ isTab = false, footer, floating, children, ...header }) {
           {floating}
         </View>
         <ConnectionStrip />
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <TextScaleContext value={TIGHT_TEXT_SCALE}>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </TextScaleContext>
       </KeyboardAvoidingView>
     </View>
   );

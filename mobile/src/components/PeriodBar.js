@@ -3,7 +3,7 @@ import { useWording } from "../hooks/wording.js";
 import { weekSpan } from "../services/calendar.js";
 import { Across, Grow } from "./Across.js";
 import { GlyphButton } from "./Tappable.js";
-import { Type } from "./Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
 
 /** A period's name between arrows. `unit` is "week" or "month", and `onStep` gets -1 or 1. */
 export function PeriodBar({ label, unit, onStep }) {
@@ -16,7 +16,7 @@ export function PeriodBar({ label, unit, onStep }) {
         onPress={() => onStep(-1)}
       />
       <Grow>
-        <Type variant="cardTitle" role="heading" centered>
+        <Type variant="cardTitle" role="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} centered>
           {label}
         </Type>
       </Grow>

@@ -5,7 +5,7 @@ import { kinds, palette, sizes } from "../theme/index.js";
 import { ChoicePanel } from "./ChoicePanel.js";
 import { Glyph } from "./Glyph.js";
 import { Tappable } from "./Tappable.js";
-import { Type } from "./Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
 
 /** A row of pills that scrolls sideways, out to the edges of a Scroller or CardList. */
 export function PillStrip({ ref, children }) {
@@ -30,8 +30,7 @@ export function TapPill({ label, icon, isOn = false, ...props }) {
       <Type
         variant="label"
         color={color}
-        numberOfLines={1}
-        ellipsizeMode="middle"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={styles.label}
       >
         {label}
@@ -72,7 +71,7 @@ export function ChoicePill({ label, choices, value, onChange, isRequired }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
-  row: { gap: 8, paddingHorizontal: sizes.gutter },
+  row: { alignItems: "center", gap: 8, paddingHorizontal: sizes.gutter },
   pill: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,
@@ -82,6 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 4,
     paddingHorizontal: 12,
+    paddingVertical: 3,
     borderWidth: 1,
     borderColor: palette.hairline,
     borderRadius: sizes.controlRadius,

@@ -5,13 +5,17 @@ import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
 import { Across, Grow } from "./Across.js";
 import { KindMark } from "./Glyph.js";
+import { Headline, isLongHeadline } from "./Headline.js";
 import { GlyphButton } from "./Tappable.js";
-import { Type } from "./Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
+
+const LONG_SUBTITLE = 48;
 
 export function TopBar({ kind, icon, title, subtitle, action, hasBack }) {
   const { say } = useWording();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
+  const isWordy = isLongHeadline(title) || subtitle?.length > LONG_SUBTITLE;
 
   return (
     <Across
@@ -19,13 +23,11 @@ export function TopBar({ kind, icon, title, subtitle, action, hasBack }) {
       style={[styles.bar, { paddingTop: top + 10, paddingLeft: hasBack ? 4 : sizes.gutter }]}
     >
       {hasBack && <GlyphButton icon="arrow-back" label={say("common.back")} onPress={goBack} />}
-      <KindMark kind={kind} icon={icon} />
+      {!(isWordy && hasBack) && <KindMark kind={kind} icon={icon} />}
       <Grow style={styles.words}>
-        <Type variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.25}>
-          {title}
-        </Type>
+        <Headline>{title}</Headline>
         {Boolean(subtitle) && (
-          <Type variant="second" numberOfLines={2} maxFontSizeMultiplier={1.25}>
+          <Type variant="second" maxFontSizeMultiplier={isWordy ? 1.1 : TIGHT_TEXT_SCALE}>
             {subtitle}
           </Type>
         )}

@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSignOut } from "../../hooks/account.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 import { MenuLine } from "../MenuLine.js";
 import { BacklogTag } from "../offline/BacklogTag.js";
 import { Tappable } from "../Tappable.js";
@@ -30,26 +30,28 @@ function AccountPanel({ onClose }) {
 
   return (
     <BottomPanel title={user.displayName} onClose={onClose}>
-      <Type variant="second">{`${say(`common.roles.${user.role}`)} · ${institution.name}`}</Type>
-      <LanguageChoice />
-      <ScrollView>
-        <MenuLine
-          icon="key-outline"
-          label={say("account.changePassword")}
-          onPress={closing(() => router.push("/account/password"))}
-        />
-        <MenuLine
-          icon="cloud-upload-outline"
-          label={say("offline.unsentChanges")}
-          trailing={<BacklogTag />}
-          onPress={closing(() => router.push("/unsent"))}
-        />
-        <MenuLine
-          icon="log-out-outline"
-          label={say("account.signOut")}
-          onPress={closing(signOut)}
-        />
-      </ScrollView>
+      <PanelScroller>
+        <Type variant="second">{`${say(`common.roles.${user.role}`)} · ${institution.name}`}</Type>
+        <LanguageChoice />
+        <View>
+          <MenuLine
+            icon="key-outline"
+            label={say("account.changePassword")}
+            onPress={closing(() => router.push("/account/password"))}
+          />
+          <MenuLine
+            icon="cloud-upload-outline"
+            label={say("offline.unsentChanges")}
+            trailing={<BacklogTag />}
+            onPress={closing(() => router.push("/unsent"))}
+          />
+          <MenuLine
+            icon="log-out-outline"
+            label={say("account.signOut")}
+            onPress={closing(signOut)}
+          />
+        </View>
+      </PanelScroller>
     </BottomPanel>
   );
 }

@@ -1,11 +1,9 @@
-import { ScrollView, StyleSheet } from "react-native";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useSharePdf } from "../../hooks/sharing.js";
 import { useWording } from "../../hooks/wording.js";
-import { sizes } from "../../theme/index.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 import { EdgeCard, DetailLine } from "../Cards.js";
 import { Type } from "../Type.js";
 import { CopyButton } from "./CopyButton.js";
@@ -32,16 +30,18 @@ export function TemporaryPassword({ account, onClose }) {
 
   return (
     <BottomPanel title={displayName} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <PanelScroller>
         <EdgeCard kind="staff">
           {lines.map(({ icon, label, value }) => (
             <DetailLine key={icon} icon={icon} label={label}>
-              <Type variant="title">{value}</Type>
+              <Type variant="title" maxFontSizeMultiplier={1.1}>
+                {value}
+              </Type>
             </DetailLine>
           ))}
         </EdgeCard>
         <Type variant="second">{say("admin.password.shownOnce")}</Type>
-      </ScrollView>
+      </PanelScroller>
       <EqualColumns>
         <CopyButton
           label={say("admin.password.copy")}
@@ -59,5 +59,3 @@ export function TemporaryPassword({ account, onClose }) {
     </BottomPanel>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: sizes.gap } });

@@ -2,10 +2,11 @@ import { MONDAY_FIRST } from "@chalkbell/shared/time.js";
 import { useRouter } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useNames } from "../../hooks/school.js";
+import { useHasLargeText } from "../../hooks/text-size.js";
 import { useWording } from "../../hooks/wording.js";
 import { kinds, palette } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
-import { EdgeCard } from "../Cards.js";
+import { EdgeCard, RecordCard } from "../Cards.js";
 import { Glyph } from "../Glyph.js";
 import { CardList } from "../Scroller.js";
 import { GroupHeading, Type } from "../Type.js";
@@ -15,8 +16,14 @@ const { kind } = RECORD_LOOKS.lessons;
 
 function TimedLesson({ lesson, title, subtitle }) {
   const router = useRouter();
+  const card = { kind, onPress: () => router.push(`/manage/lessons/${lesson.id}`) };
+
+  if (useHasLargeText()) {
+    const hours = `${lesson.startTime}–${lesson.endTime}`;
+    return <RecordCard {...card} title={`${hours}\n${title}`} subtitle={subtitle} />;
+  }
   return (
-    <EdgeCard kind={kind} onPress={() => router.push(`/manage/lessons/${lesson.id}`)}>
+    <EdgeCard {...card}>
       <Across gap={14}>
         <View style={styles.times}>
           <Type variant="cardTitle" color={kinds[kind].figure} style={styles.digits}>

@@ -1,13 +1,13 @@
-import { Platform, ScrollView, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useNearMoment } from "../../hooks/devices-wording.js";
 import { boardLabel, useDeviceRecord } from "../../hooks/devices.js";
 import { usePhone } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
-import { palette, sizes } from "../../theme/index.js";
+import { palette } from "../../theme/index.js";
 import { Across, EqualColumns } from "../Across.js";
 import { CopyButton } from "../admin/CopyButton.js";
 import { BigButton } from "../BigButton.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 import { Callout } from "../Callout.js";
 import { EdgeCard } from "../Cards.js";
 import { StatusTag } from "../StatusTag.js";
@@ -38,7 +38,7 @@ export function PairingPanel({ device, onClose }) {
   const command = pairingCommand(device.pairingCode, phone);
 
   const instructions = (
-    <ScrollView contentContainerStyle={styles.content}>
+    <PanelScroller>
       <BigCode code={device.pairingCode} caption={boardLabel(device)} />
       <Type variant="second">
         {say("devices.pairing.terms", { when: nearMoment(device.pairingExpiresAt) })}
@@ -52,7 +52,7 @@ export function PairingPanel({ device, onClose }) {
       <Across>
         <StatusTag kind="warning" icon="hourglass" label={say("devices.pairing.waiting")} />
       </Across>
-    </ScrollView>
+    </PanelScroller>
   );
 
   return (
@@ -71,7 +71,6 @@ export function PairingPanel({ device, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: sizes.gap },
   // A pin is copied by eye, and Inter draws "I" and "l" alike.
   command: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }), fontSize: 12 },
 });

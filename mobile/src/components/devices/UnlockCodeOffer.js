@@ -4,7 +4,7 @@ import { boardLabel, useIssueUnlockCode } from "../../hooks/devices.js";
 import { useFeedback } from "../../hooks/feedback.js";
 import { useWording } from "../../hooks/wording.js";
 import { BigButton } from "../BigButton.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 import { Callout } from "../Callout.js";
 import { Type } from "../Type.js";
 import { BigCode } from "./BigCode.js";
@@ -37,11 +37,11 @@ export function UnlockCodeOffer({ device }) {
           {isReachable(device) ? (
             <Callout kind="good" title={explain({ code: "device_online" })} />
           ) : (
-            <>
+            <PanelScroller>
               <BigCode code={spacedCode(issue.data.code)} caption={boardLabel(device)} />
               <Type>{say("devices.codes.howTo")}</Type>
               <Type variant="second">{say("devices.codes.terms")}</Type>
-            </>
+            </PanelScroller>
           )}
           <BigButton label={say("common.done")} onPress={issue.reset} />
         </BottomPanel>

@@ -1,8 +1,9 @@
 import { useController, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { dutyRoomId, filledDuties } from "../../services/duties.js";
-import { Across, Grow } from "../Across.js";
+import { Across } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { EdgeCard } from "../Cards.js";
 import { ChoicePill } from "../Pills.js";
@@ -36,20 +37,21 @@ export function DutyFields() {
         />
       )}
       {supervisorIds.map((id) => (
-        <Across key={id}>
-          <Grow>
-            <Type>{staffName(id)}</Type>
-          </Grow>
-          <Grow>
-            <ChoicePill
-              label={say("common.room")}
-              choices={roomIds.map((value) => ({ value, label: roomName(value) }))}
-              value={dutyRoomId({ duties }, { id })}
-              onChange={(roomId) => post(id, roomId)}
-            />
-          </Grow>
+        <Across key={id} wraps style={styles.duty}>
+          <Type style={styles.name}>{staffName(id)}</Type>
+          <ChoicePill
+            label={say("common.room")}
+            choices={roomIds.map((value) => ({ value, label: roomName(value) }))}
+            value={dutyRoomId({ duties }, { id })}
+            onChange={(roomId) => post(id, roomId)}
+          />
         </Across>
       ))}
     </EdgeCard>
   );
 }
+
+const styles = StyleSheet.create({
+  duty: { justifyContent: "space-between", rowGap: 4 },
+  name: { flexShrink: 1 },
+});

@@ -5,7 +5,7 @@ import { useWording } from "../../hooks/wording.js";
 import { Across, EqualColumns, Grow } from "../Across.js";
 import { EdgeCard } from "../Cards.js";
 import { KindMark } from "../Glyph.js";
-import { GroupHeading, Type } from "../Type.js";
+import { GroupHeading, TIGHT_TEXT_SCALE, Type } from "../Type.js";
 
 const LOOKS = {
   key: { kind: "exams", icon: "key" },
@@ -44,7 +44,7 @@ export function StepTiles({ heading, links }) {
               <Across gap={8}>
                 <KindMark kind={LOOKS[step].kind} icon={LOOKS[step].icon} size={32} />
                 <Grow>
-                  <Type variant="strong" maxFontSizeMultiplier={1.25}>
+                  <Type variant="strong" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
                     {say(`exams.steps.${step}`)}
                   </Type>
                 </Grow>

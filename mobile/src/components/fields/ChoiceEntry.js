@@ -2,27 +2,26 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useWording } from "../../hooks/wording.js";
 import { ChoicePanel } from "../ChoicePanel.js";
+import { listOfNames } from "../name-list.js";
 import { Segments } from "../Segments.js";
 import { Labelled, PickerBox } from "./Labelled.js";
+
+const MOST_LETTERS_SHOWN = 80;
 
 /** A choice outside a form. See ChoicePanel for `choices`, `note` and `empty`. */
 export function ChoiceBox({ label, choices, value, onChange, note, empty, placeholder, ...box }) {
   const { say } = useWording();
   const [isOpen, setOpen] = useState(false);
   const chosen = new Set([value].flat());
-  const text = choices
-    .filter((choice) => chosen.has(choice.value))
-    .map((choice) => choice.label)
-    .join(", ");
+  const labels = choices.filter((choice) => chosen.has(choice.value)).map((choice) => choice.label);
 
   return (
     <>
       <PickerBox
         label={label}
-        text={text}
+        text={listOfNames(labels, say, MOST_LETTERS_SHOWN)}
         placeholder={placeholder ?? say("common.choose")}
         icon="chevron-down"
-        count={chosen.size > 3 ? chosen.size : undefined}
         onPress={() => setOpen(true)}
         {...box}
       />

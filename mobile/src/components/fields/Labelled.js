@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { Grow } from "../Across.js";
 import { Glyph } from "../Glyph.js";
-import { StatusTag } from "../StatusTag.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 
@@ -23,17 +22,7 @@ export function Labelled({ label, error, hint, children }) {
 }
 
 /** Looks like a text field, and opens a picker. */
-export function PickerBox({
-  label,
-  text,
-  placeholder,
-  icon,
-  count,
-  error,
-  hint,
-  disabled,
-  onPress,
-}) {
+export function PickerBox({ label, text, placeholder, icon, error, hint, disabled, onPress }) {
   return (
     <Labelled label={label} error={error} hint={hint}>
       <Tappable
@@ -43,11 +32,8 @@ export function PickerBox({
         style={[styles.box, Boolean(error) && styles.wrong, disabled && styles.disabled]}
       >
         <Grow>
-          <Type numberOfLines={3} color={text ? palette.text : palette.faintText}>
-            {text || placeholder}
-          </Type>
+          <Type color={text ? palette.text : palette.faintText}>{text || placeholder}</Type>
         </Grow>
-        {count && <StatusTag kind="brand" label={count} />}
         {!disabled && <Glyph name={icon} />}
       </Tappable>
     </Labelled>
@@ -62,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
     paddingHorizontal: 14,
-    paddingVertical: 8,
+    paddingVertical: 6,
     borderWidth: 1,
     borderColor: palette.outline,
     borderRadius: sizes.controlRadius,

@@ -4,19 +4,11 @@ import { EqualColumns } from "../Across.js";
 import { RECORD_LOOKS } from "../admin/record-looks.js";
 import { Callout } from "../Callout.js";
 import { FigureTile, RecordCard } from "../Cards.js";
+import { listOfNames } from "../name-list.js";
 import { Type } from "../Type.js";
 import { ACTION_LOOKS } from "./import-looks.js";
 
-const MOST_NAMES_SHOWN = 40;
-
-function useNameList() {
-  const { say } = useWording();
-  return (all) => {
-    const names = all.slice(0, MOST_NAMES_SHOWN).join(", ");
-    const more = all.length - MOST_NAMES_SHOWN;
-    return more > 0 ? say("imports.andMore", { names, more }) : names;
-  };
-}
+const MOST_LETTERS_SHOWN = 800;
 
 export function CountTiles({ report: { applied, counts } }) {
   const { say } = useWording();
@@ -40,7 +32,6 @@ export function CountTiles({ report: { applied, counts } }) {
 /** The parts of the file that saving would leave out. */
 export function FileNotices({ report: { problems, skippedSheets, unknownTeachers = [] } }) {
   const { say } = useWording();
-  const listOf = useNameList();
 
   return (
     <>
@@ -55,14 +46,16 @@ export function FileNotices({ report: { problems, skippedSheets, unknownTeachers
         <Callout
           kind="warning"
           title={say("imports.unknownTeachers", { count: unknownTeachers.length })}
-          message={say("imports.unknownTeachersAdvice", { names: listOf(unknownTeachers) })}
+          message={say("imports.unknownTeachersAdvice", {
+            names: listOfNames(unknownTeachers, say, MOST_LETTERS_SHOWN),
+          })}
         />
       )}
       {skippedSheets.length > 0 && (
         <Callout
           kind="neutral"
           title={say("imports.skippedSheets", { count: skippedSheets.length })}
-          message={listOf(skippedSheets)}
+          message={listOfNames(skippedSheets, say, MOST_LETTERS_SHOWN)}
         />
       )}
     </>
@@ -72,7 +65,6 @@ export function FileNotices({ report: { problems, skippedSheets, unknownTeachers
 /** The classes, subjects and rooms that the file names and the school lacked. */
 export function NewRecords({ report: { newClasses, newSubjects, newRooms } }) {
   const { say } = useWording();
-  const listOf = useNameList();
 
   return Object.entries({ classes: newClasses, subjects: newSubjects, rooms: newRooms })
     .filter(([, names]) => names.length > 0)
@@ -81,7 +73,7 @@ export function NewRecords({ report: { newClasses, newSubjects, newRooms } }) {
         key={records}
         {...RECORD_LOOKS[records]}
         title={say(`imports.new.${records}`, { count: names.length })}
-        subtitle={listOf(names)}
+        subtitle={listOfNames(names, say, MOST_LETTERS_SHOWN)}
       >
         {records === "rooms" && (
           <Type variant="label">{say("imports.new.roomLayout", NEW_ROOM_LAYOUT)}</Type>

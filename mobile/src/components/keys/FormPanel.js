@@ -1,11 +1,9 @@
 import { FormProvider } from "react-hook-form";
-import { ScrollView, StyleSheet } from "react-native";
 import { useDiscardQuestion } from "../../hooks/leaving.js";
 import { useWording } from "../../hooks/wording.js";
-import { sizes } from "../../theme/index.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 
 /** A form in a bottom sheet. `onDone` gets its values, and `beside` is a second button. */
 export function FormPanel({ title, form, doneLabel, beside, onDone, onClose, children }) {
@@ -20,9 +18,7 @@ export function FormPanel({ title, form, doneLabel, beside, onDone, onClose, chi
   return (
     <BottomPanel title={title} onClose={close}>
       <FormProvider {...form}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-          {children}
-        </ScrollView>
+        <PanelScroller>{children}</PanelScroller>
       </FormProvider>
       <EqualColumns>
         {beside}
@@ -35,5 +31,3 @@ export function FormPanel({ title, form, doneLabel, beside, onDone, onClose, chi
     </BottomPanel>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: sizes.gap, paddingBottom: 6 } });

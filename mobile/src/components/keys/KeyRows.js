@@ -46,7 +46,7 @@ function NumberAndTag({ question }) {
 function Caption({ children }) {
   if (!children) return null;
   return (
-    <Type variant="second" numberOfLines={1} style={styles.caption}>
+    <Type variant="second" style={styles.caption}>
       {children}
     </Type>
   );

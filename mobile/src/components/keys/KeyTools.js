@@ -6,7 +6,7 @@ import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { EdgeCard } from "../Cards.js";
 import { Glyph } from "../Glyph.js";
-import { Type } from "../Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
 
 const ICONS = { paste: "clipboard-outline", range: "options-outline", count: "list-outline" };
@@ -16,7 +16,12 @@ function Tool({ name, onOpen }) {
   return (
     <EdgeCard onPress={() => onOpen(name)} style={styles.tool}>
       <Glyph name={ICONS[name]} color={palette.brand} />
-      <Type variant="label" color={palette.brandText} maxFontSizeMultiplier={1.25} centered>
+      <Type
+        variant="label"
+        color={palette.brandText}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        centered
+      >
         {say(`keys.${name}.title`)}
       </Type>
     </EdgeCard>

@@ -16,7 +16,7 @@ export function KeyTotal({ questions }) {
 
   return (
     <View accessible>
-      <Type variant="title" color={palette.brandText} maxFontSizeMultiplier={1.25}>
+      <Type variant="title" color={palette.brandText}>
         {say("keys.total", { count: total, points: number(total, 2) })}
       </Type>
       <Type variant="second">{dotted(...counts)}</Type>

@@ -1,8 +1,9 @@
+import { StyleSheet } from "react-native";
 import { useFilterChoices } from "../../hooks/reports-choices.js";
 import { useReportFilters } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
-import { Across, Grow } from "../Across.js";
+import { Across } from "../Across.js";
 import { ChoicePill, TapPill } from "../Pills.js";
 import { Type } from "../Type.js";
 import { DateRangePill, useRangeLabel } from "./DateRangePill.js";
@@ -64,13 +65,16 @@ export function FilterSummary() {
 
   if (!summary) return null;
   return (
-    <Across>
-      <Grow>
-        <Type variant="label" numberOfLines={3}>
-          {summary}
-        </Type>
-      </Grow>
+    <Across wraps style={styles.summary}>
+      <Type variant="label" style={styles.words}>
+        {summary}
+      </Type>
       <TapPill label={say("reports.clearFilters")} icon="close" onPress={clearFilters} />
     </Across>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: "space-between" },
+  words: { flexShrink: 1 },
+});

@@ -5,6 +5,7 @@ import { dotted } from "../../services/dotted.js";
 import { sizes } from "../../theme/index.js";
 import { Across } from "../Across.js";
 import { EdgeCard } from "../Cards.js";
+import { openingWords } from "../outcome-text.js";
 import { StatusTag } from "../StatusTag.js";
 import { Tappable } from "../Tappable.js";
 import { MAX_TEXT_SCALE, Type } from "../Type.js";
@@ -27,9 +28,7 @@ export function GapCard({ gap, threshold, filters }) {
     <EdgeCard kind="bad">
       <Across wraps>
         <Tappable style={[styles.words, { minWidth }]} onPress={() => openGap(gap, filters)}>
-          <Type variant="cardTitle" numberOfLines={3}>
-            {outcome.text}
-          </Type>
+          <Type variant="cardTitle">{openingWords(outcome.text)}</Type>
           <Type variant="second">
             {dotted(!filters.classId && className, outcome.code, success(gap.success, threshold))}
           </Type>

@@ -4,6 +4,7 @@ import { useWording } from "../../hooks/wording.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
 import { Glyph } from "../Glyph.js";
+import { openingWords } from "../outcome-text.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 
@@ -29,12 +30,8 @@ export function SuccessBar({ label, detail, value, figure, threshold, onPress })
     >
       <Across gap={4} style={styles.words}>
         <Grow>
-          <Type
-            variant={detail ? "label" : "second"}
-            color={palette.text}
-            numberOfLines={onPress ? 3 : undefined}
-          >
-            {label}
+          <Type variant={detail ? "label" : "second"} color={palette.text}>
+            {onPress ? openingWords(label) : label}
           </Type>
           {Boolean(detail) && <Type variant="second">{detail}</Type>}
         </Grow>

@@ -1,4 +1,5 @@
 import { useScoreText } from "../../hooks/results.js";
+import { useHasLargeText } from "../../hooks/text-size.js";
 import { useWording } from "../../hooks/wording.js";
 import { palette } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
@@ -29,13 +30,14 @@ export function ScoreOutOf({ score, outOf, variant = "figure" }) {
 /** Whose sheet this is, and its score so far. */
 export function ExamineeCard({ student, score, outOf }) {
   const { say } = useWording();
+  const hasLargeText = useHasLargeText();
   const { fullName, className, number } = student;
   return (
     <EdgeCard kind="students" edge="top">
       <Across>
-        <KindMark kind="students" icon="person" />
+        {!hasLargeText && <KindMark kind="students" icon="person" />}
         <Grow>
-          <Type variant="cardTitle" numberOfLines={3} {...PINNED_TEXT}>
+          <Type variant="cardTitle" {...PINNED_TEXT}>
             {fullName}
           </Type>
           <Type variant="second" {...PINNED_TEXT}>

@@ -1,11 +1,9 @@
 import { isTotalOnly } from "@chalkbell/shared/scoring.js";
-import { ScrollView, StyleSheet } from "react-native";
 import { useResultHistory } from "../../hooks/results.js";
 import { useWording } from "../../hooks/wording.js";
 import { changedAnswers } from "../../services/answer-entries.js";
-import { sizes } from "../../theme/index.js";
 import { Across } from "../Across.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 import { RecordCard } from "../Cards.js";
 import { Loaded } from "../Loaded.js";
 import { StatusTag } from "../StatusTag.js";
@@ -60,7 +58,7 @@ export function HistoryPanel({ student, onClose }) {
     <BottomPanel title={say("results.history")} onClose={onClose}>
       <Loaded reads={[read]}>
         {(earlier) => (
-          <ScrollView contentContainerStyle={styles.values}>
+          <PanelScroller>
             {[student.result, ...earlier].map((value, index) => (
               <PastValue
                 key={value.id}
@@ -71,11 +69,9 @@ export function HistoryPanel({ student, onClose }) {
               />
             ))}
             {earlier.length === 0 && <Type variant="second">{say("results.neverChanged")}</Type>}
-          </ScrollView>
+          </PanelScroller>
         )}
       </Loaded>
     </BottomPanel>
   );
 }
-
-const styles = StyleSheet.create({ values: { gap: sizes.gap, paddingBottom: sizes.gap } });

@@ -7,7 +7,7 @@ import { palette, sizes } from "../../theme/index.js";
 import { Across } from "../Across.js";
 import { Labelled } from "../fields/Labelled.js";
 import { Tappable } from "../Tappable.js";
-import { Type } from "../Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "../Type.js";
 
 export function DaysEntry({ name, label }) {
   const { weekday } = useWording();
@@ -30,7 +30,7 @@ export function DaysEntry({ name, label }) {
               <Type
                 variant="label"
                 color={isOn ? palette.onDark : palette.secondText}
-                maxFontSizeMultiplier={1.25}
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               >
                 {weekday(day, "abbreviated")}
               </Type>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { useRuleRuns, useRuleSwitch } from "../../hooks/rules.js";
 import { useServerAnswers } from "../../hooks/runtime.js";
+import { useHasLargeText } from "../../hooks/text-size.js";
 import { useWording } from "../../hooks/wording.js";
 import { sizes } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";
@@ -18,6 +19,7 @@ function RuleSummary({ rule, isCurrent }) {
   const wording = useWording();
   const { say } = wording;
   const runs = useRuleRuns(rule);
+  const hasLargeText = useHasLargeText();
   const waitingCount = rule.waitingDeviceIds.length;
   const action = say(`devices.commands.${rule.action}`);
   const boards = say("devices.boardCount", { count: rule.deviceIds.length });
@@ -25,7 +27,12 @@ function RuleSummary({ rule, isCurrent }) {
   return (
     <>
       <Across gap={12} style={styles.besideSwitch}>
-        <KindMark kind={rule.enabled ? "rules" : "neutral"} icon={ACTION_LOOKS[rule.action].icon} />
+        {!hasLargeText && (
+          <KindMark
+            kind={rule.enabled ? "rules" : "neutral"}
+            icon={ACTION_LOOKS[rule.action].icon}
+          />
+        )}
         <Grow>
           <Type variant="cardTitle">{rule.name}</Type>
           <Type variant="second">{`${action} · ${rule.time} · ${dayWords(rule.days, wording)}`}</Type>

@@ -10,9 +10,6 @@ import { GlyphButton } from "../Tappable.js";
 import { Type } from "../Type.js";
 import { NOTE_ICONS } from "./PlanRoom.js";
 
-// The footer does not scroll, and must leave room for the seat that is tapped next.
-const FOOTER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.25 };
-
 function nextStepFor({ student, place }) {
   if (!student) return "seating.tapStudent";
   return place ? "seating.tapToSwap" : "seating.tapToPlace";
@@ -33,10 +30,8 @@ export function ChosenSeat({ rooms, choice }) {
     <>
       <Across gap={4}>
         <Grow accessible aria-live="polite">
-          <Type variant="cardTitle" {...FOOTER_TEXT}>
-            {student?.fullName ?? say("seating.emptySeat")}
-          </Type>
-          <Type variant="second" {...FOOTER_TEXT}>
+          <Type variant="cardTitle">{student?.fullName ?? say("seating.emptySeat")}</Type>
+          <Type variant="second">
             {dotted(student && say("exams.classAndNumber", student), where)}
           </Type>
         </Grow>
@@ -57,7 +52,7 @@ export function ChosenSeat({ rooms, choice }) {
       {mayWrite && (
         <Across>
           <Grow>
-            <Type variant="label" color={palette.brandText} {...FOOTER_TEXT} numberOfLines={3}>
+            <Type variant="label" color={palette.brandText}>
               {say(nextStepFor(choice))}
             </Type>
           </Grow>

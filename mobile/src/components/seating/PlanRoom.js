@@ -8,9 +8,9 @@ import {
   BlockedSeat,
   FreeSeat,
   LEAVES_HOLDS_ALONE,
-  SEAT_SIZE,
   SeatFace,
   TakenSeat,
+  useSeatSize,
 } from "./Seat.js";
 
 export const NOTE_ICONS = {
@@ -23,6 +23,7 @@ export const NOTE_ICONS = {
 export function PlanRoom({ plan, room, choice, focus }) {
   const { say } = useWording();
   const mayWrite = useMay("seating.write");
+  const seatSize = useSeatSize();
   const classKinds = useMemo(() => kindsByClass(plan.students), [plan.students]);
   const sitterAt = useMemo(() => sittersIn(plan, room.id), [plan, room.id]);
   const tooFarBack = useMemo(() => studentsTooFarBack(plan), [plan]);
@@ -71,7 +72,7 @@ export function PlanRoom({ plan, room, choice, focus }) {
   return (
     <RoomGrid
       room={room}
-      seatSize={SEAT_SIZE}
+      seatSize={seatSize}
       renderSeat={renderSeat}
       focus={focus}
       dragging={mayWrite ? dragging : undefined}

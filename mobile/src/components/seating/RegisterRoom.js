@@ -4,11 +4,12 @@ import { useWording } from "../../hooks/wording.js";
 import { sittersIn } from "../../services/seating-view.js";
 import { ATTENDANCE_LOOKS } from "./AttendanceTag.js";
 import { RoomGrid } from "./RoomGrid.js";
-import { BlockedSeat, FreeSeat, SEAT_SIZE, TakenSeat } from "./Seat.js";
+import { BlockedSeat, FreeSeat, TakenSeat, useSeatSize } from "./Seat.js";
 
 /** One room's seats, coloured by attendance. `register` is from useRegisterDraft. */
 export function RegisterRoom({ plan, room, register, focus }) {
   const { say } = useWording();
+  const seatSize = useSeatSize();
   const sitterAt = useMemo(() => sittersIn(plan, room.id), [plan, room.id]);
 
   function renderSeat(seat) {
@@ -31,5 +32,5 @@ export function RegisterRoom({ plan, room, register, focus }) {
     );
   }
 
-  return <RoomGrid room={room} seatSize={SEAT_SIZE} renderSeat={renderSeat} focus={focus} />;
+  return <RoomGrid room={room} seatSize={seatSize} renderSeat={renderSeat} focus={focus} />;
 }

@@ -1,18 +1,25 @@
 import { noop } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "../../hooks/text-size.js";
 import { useWording } from "../../hooks/wording.js";
-import { nameOnSeat } from "../../services/seating-view.js";
 import { kinds, palette } from "../../theme/index.js";
 import { Glyph } from "../Glyph.js";
 import { Tappable } from "../Tappable.js";
-import { Type } from "../Type.js";
+import { TIGHT_TEXT_SCALE, Type } from "../Type.js";
+import { classOnSeat, nameLinesOnSeat } from "./seat-words.js";
 
-export const SEAT_SIZE = 62;
 export const SEAT_RADIUS = 10;
 export const HOLD_MS = 250;
 
-// A seat cannot grow with the text. The whole name is a tap away, and in the spoken label.
-const SEAT_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2, centered: true };
+// A seat cannot widen for its words. The whole name is a tap away, and in the spoken label.
+const SEAT_TEXT = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: TIGHT_TEXT_SCALE,
+  centered: true,
+};
+
+export const useSeatSize = () => (useHasLargeText() ? 86 : 64);
 
 /** For a seat under SeatDragging: a hold belongs to the drag, and must not also end as a press. */
 export const LEAVES_HOLDS_ALONE = { delayLongPress: HOLD_MS, onLongPress: noop };
@@ -30,11 +37,13 @@ export function SeatFace({ student, kind, icons = [], isChosen }) {
         ))}
       </View>
       <Type variant="label" color={figure} {...SEAT_TEXT}>
-        {student.className}
+        {classOnSeat(student.className)}
       </Type>
-      <Type variant="small" color={palette.text} {...SEAT_TEXT} numberOfLines={2}>
-        {nameOnSeat(student.fullName)}
-      </Type>
+      {nameLinesOnSeat(student.fullName).map((line) => (
+        <Type key={line} variant="small" color={palette.text} {...SEAT_TEXT}>
+          {line}
+        </Type>
+      ))}
     </View>
   );
 }
@@ -81,7 +90,7 @@ const box = { flex: 1, borderRadius: SEAT_RADIUS };
 
 const styles = StyleSheet.create({
   whole: { flex: 1 },
-  fill: { flex: 1, justifyContent: "center", paddingTop: 4, paddingHorizontal: 1 },
+  fill: { flex: 1, justifyContent: "center", paddingTop: 6, paddingHorizontal: 2 },
   backing: { position: "absolute", inset: 0, borderWidth: 1, borderRadius: SEAT_RADIUS },
   icons: { position: "absolute", top: 2, right: 3, flexDirection: "row", gap: 1 },
   free: { ...box, borderWidth: 1, borderStyle: "dashed", borderColor: palette.outline },

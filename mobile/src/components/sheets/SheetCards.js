@@ -33,6 +33,11 @@ export function BatchCard({ batch, grouping, isOwnRoom, sharing }) {
     say("keys.sheets.count", { count: batch.sheetCount }),
     order && say(order),
   ];
+  const state = {
+    needsKey: batch.needsKey,
+    isMaking: sharing.isMaking(batch),
+    isMade: sharing.isMade(batch),
+  };
 
   return (
     <RecordCard
@@ -42,13 +47,8 @@ export function BatchCard({ batch, grouping, isOwnRoom, sharing }) {
       accessibilityHint={say("keys.sheets.shareHint")}
       disabled={batch.needsKey || sharing.isBusy}
       onPress={() => sharing.share(batch)}
-      trailing={
-        <ShareState
-          needsKey={batch.needsKey}
-          isMaking={sharing.isMaking(batch)}
-          isMade={sharing.isMade(batch)}
-        />
-      }
+      endIcon="share-outline"
+      trailing={Object.values(state).some(Boolean) ? <ShareState {...state} /> : undefined}
     />
   );
 }

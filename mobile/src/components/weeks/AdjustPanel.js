@@ -1,14 +1,12 @@
 import { dateIn, instantAt, timeIn } from "@chalkbell/shared/time.js";
 import { without } from "es-toolkit";
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { useMoveExam } from "../../hooks/exam-weeks.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
-import { sizes } from "../../theme/index.js";
-import { EqualColumns } from "../Across.js";
+import { ColumnsOrStack } from "../Across.js";
 import { BigButton } from "../BigButton.js";
-import { BottomPanel } from "../BottomPanel.js";
+import { BottomPanel, PanelScroller } from "../BottomPanel.js";
 import { WriteProblem } from "../Callout.js";
 import { MomentBox } from "../fields/MomentEntry.js";
 import { Type } from "../Type.js";
@@ -35,11 +33,11 @@ export function AdjustPanel({ week, session, onChange, onClose }) {
 
   return (
     <BottomPanel title={session.examTitle} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EqualColumns>
+      <PanelScroller>
+        <ColumnsOrStack>
           <MomentBox mode="date" label={say("common.date")} value={date} onChange={setDate} />
           <MomentBox mode="time" label={say("exams.start")} value={time} onChange={setTime} />
-        </EqualColumns>
+        </ColumnsOrStack>
         {start === session.start ? (
           <ProposedDuties week={week} session={session} onChange={replace} />
         ) : (
@@ -60,9 +58,7 @@ export function AdjustPanel({ week, session, onChange, onClose }) {
           label={say("weeks.leaveOut")}
           onPress={() => onChange({ ...week, sessions: without(week.sessions, session) })}
         />
-      </ScrollView>
+      </PanelScroller>
     </BottomPanel>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: sizes.gap } });

@@ -4,7 +4,7 @@ import { useObstacleFinder } from "../../hooks/session-editor.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
 import { dutyCounter, withDutyChanged } from "../../services/exam-week.js";
-import { EqualColumns } from "../Across.js";
+import { Across } from "../Across.js";
 import { SeatsForStudents } from "../exams/SeatsAgainstStudents.js";
 import { ChoicePill } from "../Pills.js";
 import { GroupHeading } from "../Type.js";
@@ -41,7 +41,7 @@ export function ProposedDuties({ week, session, onChange }) {
         students={session.studentCount}
       />
       {session.duties.map(({ roomId, supervisorId }, index) => (
-        <EqualColumns key={index}>
+        <Across key={index} wraps gap={4}>
           <ChoicePill
             isRequired
             label={say("common.room")}
@@ -56,7 +56,7 @@ export function ProposedDuties({ week, session, onChange }) {
             value={supervisorId}
             onChange={(id) => onChange(withDutyChanged(session, index, { supervisorId: id }))}
           />
-        </EqualColumns>
+        </Across>
       ))}
     </>
   );
