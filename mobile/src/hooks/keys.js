@@ -39,16 +39,20 @@ export function useKeyOutcomes({ outcomes }) {
   return useMemo(() => uniqBy([...(live ?? []), ...outcomes], ({ id }) => id), [live, outcomes]);
 }
 
-/** A function from a question to its outcome in words, and its subject if the exam has several. */
+/**
+ * A function from a question to its outcome, and its subject if the exam has several. In a run of
+ * questions on one outcome, the first has its text and the others only its code.
+ */
 export function useTopicText(exam, key) {
   const subjectName = useNames("/subjects");
   const outcomes = useKeyOutcomes(key);
   const outcomeById = useMemo(() => keyBy(outcomes, ({ id }) => id), [outcomes]);
 
-  return ({ subjectId, outcomeId }) => {
+  return ({ no, subjectId, outcomeId }) => {
     const subject = exam.subjectIds.length !== 1 && subjectId && subjectName(subjectId);
     const outcome = outcomeById[outcomeId];
-    return dotted(subject, outcome?.code, outcome?.text);
+    const previous = key.questions.find((question) => question.no === no - 1);
+    return dotted(subject, outcome?.code, previous?.outcomeId !== outcomeId && outcome?.text);
   };
 }
 

@@ -39,6 +39,9 @@ export function wordingFor(language, timeZone) {
     /** 0 is Sunday. `width` is "wide", "abbreviated" or "narrow". */
     weekday: (day, width = "wide") => locale.localize.day(day, { width }),
 
+    /** A time zone's name: "America/New York". */
+    zone: (name) => name.replaceAll("_", " "),
+
     // These three take an instant: "09:00", "Thu 7 Jan, 09:00" and "5 minutes ago".
     time: (instant) => timeIn(instant, timeZone),
     moment: (instant) => `${shortDay(dateIn(instant, timeZone))}, ${timeIn(instant, timeZone)}`,

@@ -12,11 +12,9 @@ import { useSchemaForm } from "../../../src/hooks/forms.js";
 import { useSignedIn } from "../../../src/hooks/runtime.js";
 import { useWording } from "../../../src/hooks/wording.js";
 
-const zoneLabel = (zone) => zone.replaceAll("_", " ");
-
 export default function InstitutionScreen() {
   const { institution } = useSignedIn();
-  const { say, date } = useWording();
+  const { say, date, zone } = useWording();
   const zones = useTimeZoneList();
   const form = useSchemaForm(institutionSchema, institution);
   const save = useSaveInstitution();
@@ -34,8 +32,8 @@ export default function InstitutionScreen() {
         name="timeZone"
         label={say("admin.institution.timeZone")}
         hint={say("admin.institution.timeZoneHint")}
-        placeholder={zoneLabel(institution.timeZone)}
-        choices={(zones.data ?? []).map((zone) => ({ value: zone, label: zoneLabel(zone) }))}
+        placeholder={zone(institution.timeZone)}
+        choices={(zones.data ?? []).map((name) => ({ value: name, label: zone(name) }))}
         empty={<NoChoicesYet read={zones} />}
       />
       <SegmentsEntry

@@ -83,7 +83,7 @@ export function FailedLocks({ devices }) {
 
 export function ClockWarnings({ device: { warnings, clockSkewSeconds, timeZone } }) {
   const { institution } = useSignedIn();
-  const { say, language } = useWording();
+  const { say, zone, language } = useWording();
   const gap = formatDistanceStrict(clockSkewSeconds * 1000, 0, { locale: DATE_LOCALES[language] });
 
   return (
@@ -98,8 +98,8 @@ export function ClockWarnings({ device: { warnings, clockSkewSeconds, timeZone }
       {warnings.includes("zone") && (
         <Callout
           kind="warning"
-          title={say("devices.clock.zone", { timeZone })}
-          message={say("devices.clock.zoneHint", { timeZone: institution.timeZone })}
+          title={say("devices.clock.zone", { timeZone: zone(timeZone) })}
+          message={say("devices.clock.zoneHint", { timeZone: zone(institution.timeZone) })}
         />
       )}
     </>
