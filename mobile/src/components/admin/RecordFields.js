@@ -1,7 +1,7 @@
 import { USER_ROLES } from "@chalkbell/shared/roles.js";
 import { useWatch } from "react-hook-form";
 import { useWording } from "../../hooks/wording.js";
-import { EqualColumns } from "../Across.js";
+import { ColumnsOrStack } from "../Across.js";
 import { SegmentsEntry } from "../fields/ChoiceEntry.js";
 import { SwitchEntry } from "../fields/SwitchEntry.js";
 import { NumberEntry, TextEntry } from "../fields/TextEntry.js";
@@ -56,10 +56,10 @@ export function ClassFields() {
   const { say } = useWording();
   return (
     <>
-      <EqualColumns>
+      <ColumnsOrStack>
         <TextEntry name="name" label={say("admin.name")} {...CODE} />
         <NumberEntry name="grade" label={say("admin.classes.grade")} />
-      </EqualColumns>
+      </ColumnsOrStack>
       <RecordChoice
         name="teacherIds"
         records="users"

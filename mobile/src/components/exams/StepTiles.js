@@ -1,6 +1,7 @@
 import { chunk } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { StyleSheet } from "react-native";
+import { useHasLargeText } from "../../hooks/text-size.js";
 import { useWording } from "../../hooks/wording.js";
 import { Across, EqualColumns, Grow } from "../Across.js";
 import { EdgeCard } from "../Cards.js";
@@ -23,6 +24,7 @@ const LOOKS = {
 export function StepTiles({ heading, links }) {
   const { say } = useWording();
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const steps = Object.keys(links).filter((step) => links[step]);
 
   // The tabs are already open below this screen, so they are gone back to and not opened again.
@@ -42,7 +44,9 @@ export function StepTiles({ heading, links }) {
               style={styles.tile}
             >
               <Across gap={8}>
-                <KindMark kind={LOOKS[step].kind} icon={LOOKS[step].icon} size={32} />
+                {!hasLargeText && (
+                  <KindMark kind={LOOKS[step].kind} icon={LOOKS[step].icon} size={32} />
+                )}
                 <Grow>
                   <Type variant="strong" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
                     {say(`exams.steps.${step}`)}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { RecordList } from "../../../../src/components/admin/RecordList.js";
+import { openingWords } from "../../../../src/components/outcome-text.js";
 import { ChoicePill } from "../../../../src/components/Pills.js";
 import { asChoices, useSubjectList } from "../../../../src/hooks/school.js";
 import { useWording } from "../../../../src/hooks/wording.js";
@@ -23,7 +24,7 @@ export default function OutcomeListScreen() {
           onChange={setSubjectId}
         />
       }
-      describe={({ code, text }) => ({ title: code, subtitle: text })}
+      describe={({ code, text }) => ({ title: code, subtitle: openingWords(text) })}
     />
   );
 }
