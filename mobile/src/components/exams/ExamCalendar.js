@@ -14,6 +14,7 @@ import { CardList } from "../Scroller.js";
 import { GroupHeading } from "../Type.js";
 import { Vacancy } from "../Vacancy.js";
 import { WeekTools } from "../weeks/WeekTools.js";
+import { MarkingDue } from "./MarkingDue.js";
 import { MonthGrid } from "./MonthGrid.js";
 import { OwnDuties } from "./OwnDuties.js";
 import { SessionCard } from "./SessionCard.js";
@@ -76,6 +77,7 @@ export function ExamCalendar({ view, date, onDateChange, onSchedule, header }) {
         <>
           {header}
           <OwnDuties />
+          <MarkingDue />
           {period}
           {view === "week" && tools}
         </>

@@ -6,7 +6,6 @@ import { useSignedIn } from "../../hooks/runtime.js";
 import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { dutyRoomId, pressingDuties } from "../../services/duties.js";
-import { Across } from "../Across.js";
 import { RecordCard } from "../Cards.js";
 import { GroupHeading } from "../Type.js";
 import { SessionStatusTag } from "./SessionTags.js";
@@ -35,12 +34,9 @@ export function OwnDuties() {
           kind="brand"
           title={session.examTitle}
           subtitle={`${moment(session.start)} · ${place(session)}`}
+          trailing={<SessionStatusTag status={sessionStatus(session, now)} />}
           onPress={() => router.push(`/sessions/${session.id}`)}
-        >
-          <Across>
-            <SessionStatusTag status={sessionStatus(session, now)} />
-          </Across>
-        </RecordCard>
+        />
       ))}
     </>
   );
