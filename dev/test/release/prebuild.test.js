@@ -9,7 +9,8 @@ let project;
 
 const written = (file) => readFile(path.join(project, file), "utf8");
 const withoutSpaces = (xml) => xml.replace(/\s+/g, "");
-const prebuild = (cwd, env) => runExpo(["prebuild", "--no-install"], { cwd, env });
+const prebuild = (cwd, env, flags = []) =>
+  runExpo(["prebuild", "--no-install", ...flags], { cwd, env });
 
 /** Prebuild rewrites package.json, so it gets a copy, from which node_modules is still in reach. */
 async function copyOfApp() {
@@ -75,6 +76,14 @@ test("storage is asked for only where the camera needs it, up to Android 9", asy
   expect(tags.find((tag) => tag.includes("WRITE_EXTERNAL_STORAGE"))).toContain(
     'maxSdkVersion="28"',
   );
+});
+
+test("Android's build has one task to drop Material Symbols, also when written again", async () => {
+  await prebuild(project, RELEASE, ["--no-clean", "--platform", "android"]);
+
+  const gradle = await written("android/app/build.gradle");
+
+  expect(gradle.match(/materialsymbols.*delete\(\)/g)).toHaveLength(1);
 });
 
 test("iOS pins both keys for the server's host", async () => {

@@ -11,12 +11,6 @@ import { groupBy, uniqBy } from "es-toolkit";
 // Amber, green and red are left out, since they mean something.
 const CLASS_KINDS = ["brand", "devices", "plans", "messages", "admin", "reports"];
 
-/** "Ada Nur Kaya" is "Ada K." */
-export function nameOnSeat(fullName) {
-  const [first, ...others] = fullName.split(" ");
-  return others.length === 0 ? first : `${first} ${[...others.at(-1)][0]}.`;
-}
-
 export const seatOf = ({ seats }, studentId) => seats.find((seat) => seat.studentId === studentId);
 
 const classesOf = (students) =>

@@ -1,8 +1,9 @@
 import { act, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import * as reanimated from "react-native-reanimated";
-import * as seatingView from "../../src/services/seating-view.js";
+import * as seatWords from "../../src/components/seating/seat-words.js";
 import { expectShown, goTo, launch, openAs, screen, tap } from "../support/app.js";
+import { clearanceOf } from "../support/native-events.js";
 import { newSchool, server } from "../support/server.js";
 import { ordinaryCallsOf } from "../support/worklets.js";
 
@@ -68,9 +69,9 @@ describe("the seating plan", () => {
   test("a dragged student lands on the seat under the finger", async () => {
     const { manager, path } = await examSession();
     await openAs(manager, `${path}/seating`);
-    await expectShown("Ada K.");
+    const left = clearanceOf(await screen.findByLabelText(EMPTY_SEAT), "left");
 
-    const fingerAt = [10, 10, 120, 120].map((x) => ({ x, y: 10 }));
+    const fingerAt = [0, 0, left, left].map((x) => ({ x: x + 10, y: 10 }));
     await act(async () => fireGestureHandler(getByGestureTestId("seat-drag"), fingerAt));
 
     expect(await screen.findByLabelText(/^Row 1, column 2: Ada/)).toBeOnTheScreen();
@@ -88,12 +89,12 @@ describe("the seating plan", () => {
 
     test("no other seat is drawn again", async () => {
       const { onStart, onUpdate } = await dragHandlers();
-      const nameOnSeat = jest.spyOn(seatingView, "nameOnSeat");
+      const drawName = jest.spyOn(seatWords, "nameLinesOnSeat");
 
       await act(async () => onStart({ x: 10, y: 10 }));
       await act(async () => onUpdate({ x: 120, y: 10 }));
 
-      expect(nameOnSeat.mock.calls).toEqual([["Ada Kaya"]]);
+      expect(drawName.mock.calls).toEqual([["Ada Kaya"]]);
     });
 
     test("the UI thread calls only worklets", async () => {

@@ -12,7 +12,7 @@ import {
   withPinSwitched,
   withDraftSeats,
 } from "../../src/services/seating-edits.js";
-import { nameOnSeat, registerGroups, roomsToCheck } from "../../src/services/seating-view.js";
+import { registerGroups, roomsToCheck } from "../../src/services/seating-view.js";
 
 const SPACE = { width: 310, height: 300 };
 const hall = measureRoom({ rows: 30, cols: 30 }, SPACE, 62);
@@ -85,13 +85,6 @@ describe("editing a plan", () => {
 });
 
 describe("showing a plan", () => {
-  test.each([
-    ["Ayşe Nur Işık", "Ayşe I."],
-    ["Ayşe", "Ayşe"],
-  ])("%s is %s on a seat", (fullName, shown) => {
-    expect(nameOnSeat(fullName)).toBe(shown);
-  });
-
   test("a room of mixed neighbours needs no look", () => {
     expect(roomsToCheck(plan)).toEqual([]);
   });
