@@ -5,8 +5,8 @@ import { useWording } from "../hooks/wording.js";
 import { kinds } from "../theme/index.js";
 import { BigButton } from "./BigButton.js";
 import { ProblemLine, WriteProblem } from "./Callout.js";
+import { FormScroller } from "./fields/FormScroller.js";
 import { Page } from "./Page.js";
-import { Scroller } from "./Scroller.js";
 import { GlyphButton } from "./Tappable.js";
 
 /**
@@ -78,7 +78,7 @@ export function EditorPage({
   return (
     <FormProvider {...form}>
       <Page action={bin} footer={footer} {...header}>
-        <Scroller canRefresh={false}>{children}</Scroller>
+        <FormScroller>{children}</FormScroller>
       </Page>
     </FormProvider>
   );

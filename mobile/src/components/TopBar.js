@@ -10,12 +10,14 @@ import { GlyphButton } from "./Tappable.js";
 import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
 
 const LONG_SUBTITLE = 48;
+const LONGEST_TITLE_BETWEEN_ICONS = 22;
 
 export function TopBar({ kind, icon, title, subtitle, action, hasBack }) {
   const { say } = useWording();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   const isWordy = isLongHeadline(title) || subtitle?.length > LONG_SUBTITLE;
+  const isCrowded = isWordy || (Boolean(action) && title.length > LONGEST_TITLE_BETWEEN_ICONS);
 
   return (
     <Across
@@ -23,7 +25,7 @@ export function TopBar({ kind, icon, title, subtitle, action, hasBack }) {
       style={[styles.bar, { paddingTop: top + 10, paddingLeft: hasBack ? 4 : sizes.gutter }]}
     >
       {hasBack && <GlyphButton icon="arrow-back" label={say("common.back")} onPress={goBack} />}
-      {!(isWordy && hasBack) && <KindMark kind={kind} icon={icon} />}
+      {!(isCrowded && hasBack) && <KindMark kind={kind} icon={icon} />}
       <Grow style={styles.words}>
         <Headline>{title}</Headline>
         {Boolean(subtitle) && (

@@ -51,6 +51,7 @@ export function ChoiceEntry({ name, onChange, warning, ...props }) {
 
   return (
     <ChoiceBox
+      ref={field.ref}
       value={field.value}
       onChange={choose}
       error={fieldState.error?.message ?? warning}

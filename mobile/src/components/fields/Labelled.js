@@ -1,3 +1,4 @@
+import { createContext, use, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { Grow } from "../Across.js";
@@ -5,10 +6,20 @@ import { Glyph } from "../Glyph.js";
 import { Tappable } from "../Tappable.js";
 import { Type } from "../Type.js";
 
-/** A label above a control, and its error or hint below. */
-export function Labelled({ label, error, hint, children }) {
+/** A function that scrolls the form to one of its views. */
+export const ScrollToViewContext = createContext(() => {});
+
+/**
+ * A label above a control, and its error or hint below. A form focuses its first wrong field, so
+ * one with no text input hands its `ref` in here, and is scrolled to.
+ */
+export function Labelled({ ref, label, error, hint, children }) {
+  const view = useRef(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView(view.current) }), [scrollToView]);
+
   return (
-    <View style={styles.field}>
+    <View ref={view} collapsable={false} style={styles.field}>
       <Type variant="label">{label}</Type>
       {children}
       {Boolean(error) && (
@@ -22,9 +33,10 @@ export function Labelled({ label, error, hint, children }) {
 }
 
 /** Looks like a text field, and opens a picker. */
-export function PickerBox({ label, text, placeholder, icon, error, hint, disabled, onPress }) {
+export function PickerBox({ text, placeholder, icon, disabled, onPress, ...labelling }) {
+  const { label, error } = labelling;
   return (
-    <Labelled label={label} error={error} hint={hint}>
+    <Labelled {...labelling}>
       <Tappable
         aria-label={`${label}: ${text || placeholder}`}
         disabled={disabled}

@@ -45,6 +45,7 @@ export function MomentEntry({ name, ...props }) {
   const { field, fieldState } = useController({ name });
   return (
     <MomentBox
+      ref={field.ref}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

@@ -14,7 +14,7 @@ export function DaysEntry({ name, label }) {
   const { field, fieldState } = useController({ name });
 
   return (
-    <Labelled label={label} error={fieldState.error?.message}>
+    <Labelled ref={field.ref} label={label} error={fieldState.error?.message}>
       <Across gap={3}>
         {MONDAY_FIRST.map((day) => {
           const isOn = field.value.includes(day);

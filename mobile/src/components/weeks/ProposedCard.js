@@ -5,7 +5,10 @@ import { useNames } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";
 import { Across } from "../Across.js";
 import { RecordCard } from "../Cards.js";
+import { listOfNames } from "../name-list.js";
 import { StatusTag } from "../StatusTag.js";
+
+const MOST_LETTERS_SHOWN = 120;
 
 export function ProposedCard({ session, onPress }) {
   const { timeZone } = useSignedIn().institution;
@@ -17,13 +20,15 @@ export function ProposedCard({ session, onPress }) {
     ...intersection(session.roomIds, session.roomIdsWithLesson).map(roomName),
     ...intersection(session.supervisorIds, session.supervisorIdsWithLesson).map(staffName),
   ];
+  const listed = (names) => listOfNames(names, say, MOST_LETTERS_SHOWN);
+  const rooms = listed(session.roomIds.map(roomName));
   const students = say("common.studentCount", { count: session.studentCount });
 
   return (
     <RecordCard
       kind="exams"
       title={session.examTitle}
-      subtitle={`${sessionHours(session, timeZone)} · ${students}\n${session.roomIds.map(roomName).join(", ")}`}
+      subtitle={`${sessionHours(session, timeZone)} · ${students}\n${rooms}`}
       onPress={onPress}
     >
       {fromLessons.length > 0 && (
@@ -31,7 +36,7 @@ export function ProposedCard({ session, onPress }) {
           <StatusTag
             kind="warning"
             icon="warning"
-            label={say("weeks.fromLessons", { names: fromLessons.join(", ") })}
+            label={say("weeks.fromLessons", { names: listed(fromLessons) })}
           />
         </Across>
       )}

@@ -23,7 +23,7 @@ function StartTimesEntry() {
   }
 
   return (
-    <Labelled label={say("weeks.times")} error={fieldState.error?.message}>
+    <Labelled ref={field.ref} label={say("weeks.times")} error={fieldState.error?.message}>
       <Across wraps gap={8}>
         {field.value.map((time) => (
           <TapPill
