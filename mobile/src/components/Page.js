@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, sizes } from "../theme/index.js";
 import { AccountButton } from "./account/AccountButton.js";
 import { ConnectionStrip } from "./ConnectionStrip.js";
-import { TopBar } from "./TopBar.js";
+import { TitleBand } from "./TitleBand.js";
 import { TextScaleContext, TIGHT_TEXT_SCALE } from "./Type.js";
 
 /**
@@ -16,7 +16,7 @@ export function Page({ isTab = false, footer, floating, children, ...header }) {
 
   return (
     <View style={[styles.page, Boolean(footer) && styles.white, { paddingBottom: bottom }]}>
-      <TopBar hasBack={!isTab} action={isTab && <AccountButton />} {...header} />
+      <TitleBand hasBack={!isTab} action={isTab && <AccountButton />} {...header} />
       {/* Android draws edge to edge, so there too the keyboard no longer resizes the window. */}
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <View style={styles.page}>

@@ -12,7 +12,7 @@ import { Type } from "../Type.js";
 
 const DECISIONS = ["same", "different"];
 
-function ConflictCard({ conflict, decision, onDecide }) {
+function SameStudentCard({ conflict, decision, onDecide }) {
   const { say } = useWording();
   const { place } = useRowWording("students");
   const { number, current, incoming } = conflict;
@@ -61,7 +61,7 @@ function ConflictPanel({ conflicts, earlier, onClose }) {
         keyExtractor={(conflict) => conflict.studentId}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
-          <ConflictCard
+          <SameStudentCard
             conflict={item}
             decision={decisions[item.studentId]}
             onDecide={(decision) => decide([item], decision)}

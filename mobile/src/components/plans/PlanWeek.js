@@ -30,7 +30,7 @@ function useScrollingTo(index) {
   return { ref, onScrollToIndexFailed };
 }
 
-function PlanCard({ plan }) {
+function PlannedLesson({ plan }) {
   const router = useRouter();
   return (
     <RecordCard
@@ -71,7 +71,7 @@ export function PlanWeek({ read, plans, savedId, header, onCreate }) {
       // Drafts show without the server's list, and below them that the rest is missing.
       ListFooterComponent={<Loaded reads={[read]}>{() => plans.length === 0 && empty}</Loaded>}
       renderItem={(row) =>
-        row.heading ? <GroupHeading>{row.heading}</GroupHeading> : <PlanCard plan={row} />
+        row.heading ? <GroupHeading>{row.heading}</GroupHeading> : <PlannedLesson plan={row} />
       }
     />
   );

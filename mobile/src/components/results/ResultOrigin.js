@@ -5,7 +5,7 @@ import { Callout } from "../Callout.js";
 import { RecordCard } from "../Cards.js";
 import { DraftTag } from "../DraftTag.js";
 import { StatusTag } from "../StatusTag.js";
-import { HistoryPanel } from "./HistoryPanel.js";
+import { ResultVersions } from "./ResultVersions.js";
 
 /** Where a student's result stands: unsent, or saved by whom and when, which opens its history. */
 export function ResultOrigin({ student }) {
@@ -40,7 +40,7 @@ export function ResultOrigin({ student }) {
           message={student.mayMark && say("results.keyChangedAdvice")}
         />
       )}
-      {showsHistory && <HistoryPanel student={student} onClose={() => setShowsHistory(false)} />}
+      {showsHistory && <ResultVersions student={student} onClose={() => setShowsHistory(false)} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";
 import { Callout } from "../Callout.js";
-import { StudentPanel } from "./StudentPanel.js";
+import { SitterSearch } from "./SitterSearch.js";
 
 function OverCapacity({ sessionId, plan }) {
   const { say, explain } = useWording();
@@ -56,7 +56,7 @@ function SeatingTheRest({ draft, onPick }) {
         />
       </EqualColumns>
       {isPicking && (
-        <StudentPanel
+        <SitterSearch
           title={say("seating.withoutSeat")}
           plan={draft.plan}
           students={unseatedStudents(draft.plan)}

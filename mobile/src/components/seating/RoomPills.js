@@ -6,7 +6,7 @@ import { Across, Grow } from "../Across.js";
 import { ChoicePanel } from "../ChoicePanel.js";
 import { PillStrip, TapPill } from "../Pills.js";
 import { GlyphButton } from "../Tappable.js";
-import { StudentPanel } from "./StudentPanel.js";
+import { SitterSearch } from "./SitterSearch.js";
 
 // Enough of the pill before stays in view to show that there is one.
 const LEAD_IN = 48;
@@ -74,7 +74,7 @@ export function RoomPills({ pills, value, onChange, plan, onFind }) {
         <GlyphButton icon="search" label={say("seating.find")} onPress={() => setFinding(true)} />
       </Across>
       {isFinding && (
-        <StudentPanel
+        <SitterSearch
           title={say("seating.find")}
           plan={plan}
           onPick={onFind}

@@ -51,7 +51,7 @@ function PastValue({ value, before, outOf, isCurrent }) {
 }
 
 /** Every value that a student's result has had, newest first, each with what it changed. */
-export function HistoryPanel({ student, onClose }) {
+export function ResultVersions({ student, onClose }) {
   const { say } = useWording();
   const read = useResultHistory(student.result);
   return (

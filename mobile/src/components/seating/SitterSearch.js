@@ -4,7 +4,7 @@ import { useWording } from "../../hooks/wording.js";
 import { ChoicePanel } from "../ChoicePanel.js";
 
 /** Picks one of the plan's `students`, by name, class or number. Each is shown with their seat. */
-export function StudentPanel({ title, plan, students = plan.students, onPick, onClose }) {
+export function SitterSearch({ title, plan, students = plan.students, onPick, onClose }) {
   const { say } = useWording();
   const rooms = indexById(plan.rooms);
   const seats = keyBy(plan.seats, (seat) => seat.studentId);

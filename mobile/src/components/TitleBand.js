@@ -12,7 +12,7 @@ import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
 const LONG_SUBTITLE = 48;
 const LONGEST_TITLE_BETWEEN_ICONS = 22;
 
-export function TopBar({ kind, icon, title, subtitle, action, hasBack }) {
+export function TitleBand({ kind, icon, title, subtitle, action, hasBack }) {
   const { say } = useWording();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
