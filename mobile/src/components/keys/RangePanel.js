@@ -2,7 +2,7 @@ import { useSchemaForm } from "../../hooks/forms.js";
 import { useWording } from "../../hooks/wording.js";
 import { UNCHANGED, withRange } from "../../services/key-edits.js";
 import { rangeFormSchema } from "../../services/key-forms.js";
-import { EqualColumns } from "../Across.js";
+import { ColumnsOrStack, EqualColumns } from "../Across.js";
 import { SegmentsEntry } from "../fields/ChoiceEntry.js";
 import { NumberEntry } from "../fields/TextEntry.js";
 import { FormPanel } from "./FormPanel.js";
@@ -40,7 +40,7 @@ export function RangePanel({ exam, draft, onClose }) {
         <NumberEntry name="from" label={say("keys.range.from")} />
         <NumberEntry name="to" label={say("keys.range.to")} />
       </EqualColumns>
-      <EqualColumns>
+      <ColumnsOrStack>
         <NumberEntry
           name="points"
           label={say("keys.points")}
@@ -52,7 +52,7 @@ export function RangePanel({ exam, draft, onClose }) {
           label={say("keys.range.pointsFor")}
           choices={["each", "total"].map((value) => ({ value, label: say(`keys.range.${value}`) }))}
         />
-      </EqualColumns>
+      </ColumnsOrStack>
       <TopicEntries exam={exam} answerKey={draft.key} isOptional />
       {resultCount === 0 && <KindEntry isOptional />}
     </FormPanel>
