@@ -3,6 +3,7 @@ import { whyUnplaced } from "./causes.js";
 import { shareDuties } from "./duties.js";
 import { lessonsAround } from "./lessons.js";
 import { preferOwnRooms } from "./own-rooms.js";
+import { repackRooms } from "./repack.js";
 import { seatsIn } from "./room-sets.js";
 import { fillGaps, searchSlots } from "./slot-search.js";
 import { spreadExams, withEvenDays } from "./spread.js";
@@ -37,15 +38,16 @@ function asSession(exam, { lessons, roomOrder }) {
  *   classes        `{ id, name, size }`
  *   rooms          `{ id, capacity }`, in the order that sessions list them
  *   lessons        the weekly timetable
- *   supervisorIds, maxPerDay, seed, and the slot search's timeLimitMs
+ *   supervisorIds, maxPerDay, seed, and the timeLimitMs that its three searches share
  */
 export default function planWeek(request) {
   const week = openWeek(request);
-  const search = { random: seededRandom(request.seed), timeLimitMs: request.timeLimitMs / 2 };
+  const search = { random: seededRandom(request.seed), timeLimitMs: request.timeLimitMs / 3 };
   searchSlots(withEvenDays(week), search);
   // Whatever is left over may use the manager's whole daily limit.
   searchSlots(week, search);
   fillGaps(week);
+  repackRooms(week, search);
   spreadExams(week);
   preferOwnRooms(week, lessonsAround(week, request.lessons));
   // Those moves can open a gap, and an exam is only called unplaced if it really has none.

@@ -1,4 +1,4 @@
-import { fewestRooms } from "./room-sets.js";
+import { fewestRooms, snugRooms } from "./room-sets.js";
 
 // What no proposal may break. An exam that is asked about must itself be without a booking.
 
@@ -42,6 +42,10 @@ export function staffedBooking(slot, rooms, supervisors) {
 /** A booking that takes as little as it can of what is `free`, or null. */
 export const leanBooking = (exam, slot, free) =>
   staffedBooking(slot, fewestRooms(free.rooms, exam.size), free.supervisors);
+
+/** Where a lean booking exists, one with few spare seats that differs from call to call. */
+export const variedBooking = (exam, slot, free, random) =>
+  staffedBooking(slot, snugRooms(free, exam.size, random), random.shuffled(free.supervisors));
 
 /** A booking in this slot that disturbs no other sitting, or null. */
 export function findBooking(week, exam, slot) {

@@ -1,6 +1,5 @@
 import { makeWay } from "./make-way.js";
-import { snugRooms } from "./room-sets.js";
-import { findBooking, freeDuring, leanBooking, staffedBooking } from "./rules.js";
+import { findBooking, freeDuring, leanBooking, variedBooking } from "./rules.js";
 import { rememberBookings } from "./week.js";
 
 const hardestFirst = (a, b) => b.neighbours.length - a.neighbours.length || b.size - a.size;
@@ -16,9 +15,6 @@ function cheapestWay(week, exam, { examPrice, random }) {
   }
   return best;
 }
-
-const variedBooking = (exam, slot, free, random) =>
-  staffedBooking(slot, snugRooms(free, exam.size, random), random.shuffled(free.supervisors));
 
 /**
  * Books as many of the week's exams as it can.

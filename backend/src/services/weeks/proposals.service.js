@@ -10,7 +10,7 @@ import { alreadyScheduled, savedSessionFinder } from "./scheduled-classes.js";
 const PLANNER = new URL("../../planner/plan-week.js", import.meta.url);
 
 /** Only a week that is hard or impossible to fit uses all of this. */
-const searchTimeMs = (examCount) => Math.max(300, examCount * 7);
+const searchTimeMs = (examCount) => Math.max(450, examCount * 10);
 
 /** Each chosen exam with its title, its chosen classes, and those of them still to be planned. */
 async function readChoices(school, choices, classes) {

@@ -46,3 +46,12 @@ test("duties differ by at most one when no session is saved yet", () => {
     expect(dutyGap(week.supervisorIds, sessions)).toBeLessThanOrEqual(1);
   });
 });
+
+test("a week that fills every room of mixed sizes at every start is planned in full", () => {
+  const packed = { dayCount: 2, times: ["09:00", "13:00"], durations: [40], roomCount: 7 };
+  const makeWeek = (seed) => tightWeek(seed, { ...packed, spareSeats: 3 });
+
+  forSeededWeeks(8, makeWeek, (week, { sessions, unplaced }) => {
+    expect([...unplaced, ...brokenPromises(week, sessions)]).toEqual([]);
+  });
+});
