@@ -82,7 +82,10 @@ export const sendCommand = (school, deviceId, { type, payload }) =>
 export const sendBatch = (school, { id = randomUUID(), type, payload, ...targets }) =>
   inBoardsTurn(school, async (school) => {
     const sent = await school.store.commands.inBatch(id);
-    const isRepeat = sent.some((command) => command.issuedBy === school.user.id);
+    const isAnothers = sent.some((command) => command.issuedBy !== school.user.id);
+    if (isAnothers) throw new Refusal("not_permitted");
+
+    const isRepeat = sent.length > 0;
     if (!isRepeat) {
       const devices = await getControlledDevices(school, targets);
       await queueFor(school, devices, { batchId: id, type, payload });

@@ -233,12 +233,12 @@ test("a teacher's batch to another room is not permitted, even if it has no boar
   expect(await teacher.post("/command-batches", batch)).toBeRefused(403, "not_permitted");
 });
 
-test("a teacher may not repeat a manager's batch", async () => {
-  const { manager, teacher, device } = await schoolWithDevice();
-  const batch = { id: randomUUID(), type: "lock", deviceIds: [device.id] };
-  await okBody(manager.post("/command-batches", batch));
+test.each(["teacher", "admin"])("the %s may not add to a manager's batch", async (role) => {
+  const school = await schoolWithDevice();
+  const batch = { id: randomUUID(), type: "lock", deviceIds: [school.device.id] };
+  await okBody(school.manager.post("/command-batches", batch));
 
-  expect(await teacher.post("/command-batches", batch)).toBeRefused(403, "not_permitted");
+  expect(await school[role].post("/command-batches", batch)).toBeRefused(403, "not_permitted");
 });
 
 test("a waiting poll is answered when the server stops", async () => {
