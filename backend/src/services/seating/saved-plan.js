@@ -26,8 +26,9 @@ function inRoomOrder({ roomIds }, rows = []) {
 /** For each session, its `rooms`, and the `layouts` and `seats` that were saved for it. */
 async function readSaved(school, sessions) {
   const { store } = school;
-  const layoutsOf = bySession(await store.seats.layoutsForSessions(idsOf(sessions)));
-  const seatsOf = bySession(await store.seats.forSessions(idsOf(sessions)));
+  const seatedIds = idsOf(sessions.filter((session) => session.seatingStatus !== "none"));
+  const layoutsOf = bySession(await store.seats.layoutsForSessions(seatedIds));
+  const seatsOf = bySession(await store.seats.forSessions(seatedIds));
   const rooms = await store.rooms.preload(sessions.flatMap((session) => session.roomIds));
 
   return sessions.map((session) => {

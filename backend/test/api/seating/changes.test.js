@@ -108,6 +108,16 @@ test("a past plan reads the same after its room is shrunk and archived", async (
   expect(await school.read()).toEqual(school.plan);
 });
 
+test("a past plan that is emptied takes its rooms as they are now", async () => {
+  const school = await seatedSession();
+  clock.advance({ days: 2 });
+  await changeRoom(school, { rows: 9 });
+
+  const emptied = await okBody(school.save({ ...school.plan, seats: [] }));
+
+  expect(emptied.rooms[0].rows).toBe(9);
+});
+
 test("a past session moved to a coming day needs attention if its room has changed", async () => {
   const school = await seatedSession();
   clock.advance({ days: 2 });
