@@ -44,6 +44,10 @@ export function accountTables(tables) {
     users: memoryRecords(tables, USER),
     passwords: {
       findForUser: async (userId) => passwords.find(userId),
+      allTemporary: async () =>
+        passwords
+          .where((password) => password.temporaryUntil)
+          .map(({ userId, temporaryUntil }) => ({ userId, temporaryUntil })),
       replace: async (rows) => rows.forEach(passwords.put),
     },
     signIns: {

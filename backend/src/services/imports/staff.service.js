@@ -27,11 +27,8 @@ function roleAfter({ row, user, statesRole, isCertain }, remainingAdmin) {
 }
 
 async function withTemporaryPasswords({ store, user: actor }, users) {
-  const waiting = [];
-  for (const user of users.filter(({ id, active }) => active && id !== actor.id)) {
-    if ((await store.passwords.findForUser(user.id))?.temporaryUntil) waiting.push(user);
-  }
-  return waiting;
+  const waitingIds = new Set((await store.passwords.allTemporary()).map(({ userId }) => userId));
+  return users.filter(({ id, active }) => active && id !== actor.id && waitingIds.has(id));
 }
 
 async function planStaff(school, entries, { renewPasswords, renewUsernames }) {

@@ -5,17 +5,17 @@ import { compareNames } from "@chalkbell/shared/text.js";
 import { difference, groupBy, keyBy, pick, uniqBy } from "es-toolkit";
 import { idsOf } from "../records.js";
 import { ownClassIds } from "../school/classes.service.js";
-import { seatsByStudent } from "../seating/saved-plan.js";
+import { seatsInWalkOrder } from "../seating/saved-plan.js";
 import { getExamAccess } from "./access.service.js";
 import { likeliestEntry } from "./candidates.service.js";
 import { showKeys } from "./key-reading.service.js";
 import { shownScore, visibleAnswers } from "./result-reading.service.js";
 
 const STUDENT_FIELDS = ["studentId", "fullName", "number", "classId", "className"];
+const SEAT_FIELDS = ["roomId", "roomName", "row", "col"];
 const RESULT_FIELDS = ["id", "version", "source", "needsReview", "enteredByName", "updatedAt"];
 
 const studentIdOf = (record) => record.studentId;
-const placeKey = (sessionId, studentId) => `${sessionId} ${studentId}`;
 
 /** The students of those of the exam's classes that have no session. */
 async function unscheduledStudents({ store }, { exam, sessions }) {
@@ -32,27 +32,16 @@ async function unscheduledStudents({ store }, { exam, sessions }) {
   }));
 }
 
-/** Each saved seat by session and student, with its turn in a walk through the rooms. */
-async function savedPlaces(school, sessions) {
-  const places = new Map();
-  for (const session of sessions) {
-    for (const saved of Object.values(await seatsByStudent(school, session))) {
-      const seat = pick(saved, ["roomId", "roomName", "row", "col"]);
-      places.set(placeKey(session.id, saved.studentId), { seat, turn: places.size });
-    }
-  }
-  return places;
-}
-
 /** Everyone who sits the exam, once each: the seated in seat order, then the rest by class and name. */
 async function examinees(school, access, sessionId) {
   const { exam, sessions } = access;
   const results = await school.store.results.all({ examId: exam.id });
   const roster = await school.store.rosters.forSessions(idsOf(sessions));
   const unscheduled = await unscheduledStudents(school, access);
-  const places = await savedPlaces(school, sessions);
+  const seats = await seatsInWalkOrder(school, sessions);
   const resultOf = keyBy(results, studentIdOf);
   const entriesOf = groupBy(roster, studentIdOf);
+  const seatsOf = groupBy(seats, studentIdOf);
 
   return uniqBy([...results, ...roster, ...unscheduled], studentIdOf)
     .map((student) => {
@@ -60,8 +49,8 @@ async function examinees(school, access, sessionId) {
       const entry = sessionId
         ? entries.find((candidate) => candidate.sessionId === sessionId)
         : likeliestEntry(entries, sessions, school.now());
-      const place = places.get(placeKey(entry?.sessionId, student.studentId));
-      const { seat, turn } = place ?? { seat: null, turn: places.size };
+      const seat = seatsOf[student.studentId]?.find((own) => own.sessionId === entry?.sessionId);
+      const turn = seat?.order ?? seats.length;
       return { ...student, entries, entry, seat, turn, result: resultOf[student.studentId] };
     })
     .filter(({ entry }) => entry || !sessionId)
@@ -94,7 +83,7 @@ function lineFor(examinee, { access, papers, ownIds }) {
     paperId: paper?.id ?? null,
     outOf: paper ? totalPoints(paper.questions) : null,
     sessionId: entry?.sessionId ?? null,
-    seat,
+    seat: seat ? pick(seat, SEAT_FIELDS) : null,
     status: statusOf(result, entry),
     mayMark,
     result: result

@@ -2,7 +2,7 @@ import { paperForClass } from "@chalkbell/shared/papers.js";
 import { roomCapacity } from "@chalkbell/shared/rooms.js";
 import { attentionReasons, indexById, usableIn } from "@chalkbell/shared/seating.js";
 import { hasEnded } from "@chalkbell/shared/sessions.js";
-import { countBy, groupBy, keyBy, memoize, pick } from "es-toolkit";
+import { groupBy, keyBy, memoize, pick } from "es-toolkit";
 import { idsOf } from "../records.js";
 
 const bySession = (rows) => groupBy(rows, (row) => row.sessionId);
@@ -92,42 +92,17 @@ export async function readPlans(school, sessions) {
 
 export const readPlan = async (school, session) => (await readPlans(school, [session]))[0];
 
-/** Each student's usable seat, with its `roomName` and its `order` in a walk through the rooms. */
-export async function seatsByStudent(school, session) {
-  const [{ rooms, seats }] = await readSaved(school, [session]);
-  const roomsById = indexById(rooms);
-  const usable = seats
-    .filter(usableIn(rooms))
-    .map((seat, order) => ({ ...seat, order, roomName: roomsById.get(seat.roomId).name }));
-  return keyBy(usable, (seat) => seat.studentId);
-}
-
-function statusOnSaving({ students, seats }) {
-  if (seats.length === 0) return "none";
-  return seats.length === students.length ? "ready" : "attention";
-}
-
-function layoutRows({ sessionId, rooms, seats }) {
-  const seatedCounts = countBy(seats, (seat) => seat.roomId);
-  return rooms.map((room) => ({
-    ...pick(room, ["rows", "cols", "blockedSeats"]),
-    sessionId,
-    roomId: room.id,
-    seatedCount: seatedCounts[room.id] ?? 0,
-  }));
-}
-
-const seatRows = ({ sessionId, seats }) => seats.map((seat) => ({ ...seat, sessionId }));
-
-export async function writePlans({ store }, plans) {
-  const sessions = plans.map((plan) => ({
-    id: plan.sessionId,
-    seatingStatus: statusOnSaving(plan),
-    seatingVersion: plan.version + 1,
-  }));
-  await store.seats.replacePlans(idsOf(sessions), {
-    layouts: plans.flatMap(layoutRows),
-    seats: plans.flatMap(seatRows),
-  });
-  await store.sessions.patchEach(sessions);
+/** The sessions' usable seats, each with its `roomName` and its `order` in a walk through the rooms. */
+export async function seatsInWalkOrder(school, sessions) {
+  const saved = await readSaved(school, sessions);
+  return saved
+    .flatMap(({ rooms, seats }, index) => {
+      const roomsById = indexById(rooms);
+      return seats.filter(usableIn(rooms)).map((seat) => ({
+        ...seat,
+        sessionId: sessions[index].id,
+        roomName: roomsById.get(seat.roomId).name,
+      }));
+    })
+    .map((seat, order) => ({ ...seat, order }));
 }

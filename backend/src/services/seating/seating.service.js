@@ -3,7 +3,8 @@ import seatEach from "../../auto-seat/seat-each.js";
 import { getSessionOnDuty } from "../exams/duties.service.js";
 import { refuseIfStale } from "../records.js";
 import { needsWorker, refuseTooLarge } from "./plan-size.js";
-import { readPlan, writePlans } from "./saved-plan.js";
+import { writePlans } from "./plan-writing.js";
+import { readPlan } from "./saved-plan.js";
 import { checkSeats, refuseOverCapacity } from "./seat-checks.js";
 
 const SEAT_EACH = new URL("../../auto-seat/seat-each.js", import.meta.url);

@@ -1,11 +1,11 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { paperForClass } from "@chalkbell/shared/papers.js";
 import { compareNames } from "@chalkbell/shared/text.js";
-import { chunk, groupBy, sortBy } from "es-toolkit";
+import { chunk, groupBy, keyBy, sortBy } from "es-toolkit";
 import { answerSheetsDocument } from "../../print/answer-sheets/document.js";
 import { wordInstant } from "../../print/when.js";
 import { getSessionOnDuty } from "../exams/duties.service.js";
-import { seatsByStudent } from "../seating/saved-plan.js";
+import { seatsInWalkOrder } from "../seating/saved-plan.js";
 import { issueSheets, layoutOfSheet } from "./codes.service.js";
 
 const PAGES_PER_PART = 60;
@@ -13,7 +13,7 @@ const PAGES_PER_PART = 60;
 /** A class's pages are in name order. Any others are in seat order, with the unseated last. */
 async function planPages(school, session, { roomId, classId }) {
   const roster = await school.store.rosters.forSessions([session.id]);
-  const seats = await seatsByStudent(school, session);
+  const seats = keyBy(await seatsInWalkOrder(school, [session]), (seat) => seat.studentId);
   const papers = await school.store.answerKeys.all({ examId: session.examId });
 
   const pages = roster

@@ -1,5 +1,5 @@
 import { roomIdsWatchedBy } from "@chalkbell/shared/sessions.js";
-import { difference, groupBy, uniq } from "es-toolkit";
+import { difference, groupBy } from "es-toolkit";
 import { classTimetablePages } from "../../print/weeks/class-timetable.js";
 import { dutyRosterPages } from "../../print/weeks/duty-roster.js";
 import { startingWithin } from "../date-range.js";
@@ -11,9 +11,8 @@ async function readRange({ store, institution }, range, filter) {
     cancelled: false,
     ...startingWithin(range, institution.timeZone),
   });
-  const rooms = await store.rooms.getByIds(uniq(sessions.flatMap((session) => session.roomIds)));
-  const names = new Map(rooms.map((room) => [room.id, room.name]));
-  return { sessions, nameRooms: (roomIds) => roomIds.map((id) => names.get(id)) };
+  const rooms = await store.rooms.preload(sessions.flatMap((session) => session.roomIds));
+  return { sessions, nameRooms: (roomIds) => rooms.getByIds(roomIds).map((room) => room.name) };
 }
 
 export async function printClassTimetable(school, { classId, ...range }) {
