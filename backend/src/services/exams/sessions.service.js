@@ -68,7 +68,7 @@ async function refuseIfMarked({ store }, { id, examId }) {
 }
 
 /** Changes or cancels a session. */
-export const changeSession = (school, id, input) =>
+export const changeSession = (school, input, id) =>
   school.exclusively(async (school) => {
     const { store } = school;
     const before = await getSession(school, id);
