@@ -1,5 +1,6 @@
 import { Refusal, wordError } from "@chalkbell/shared/errors/index.js";
 import { LANGUAGES } from "@chalkbell/shared/languages.js";
+import { chunk } from "es-toolkit";
 import { sessionChecker } from "../exams/session-checks.service.js";
 import { insertSessions, sessionDraft, withStatus } from "../exams/sessions.service.js";
 import { idsOf } from "../records.js";
@@ -9,8 +10,11 @@ import { refuseOverCapacity } from "../seating/seat-checks.js";
 import { seatAndSave } from "../seating/seating.service.js";
 import { alreadyScheduled, savedSessionFinder } from "./scheduled-classes.js";
 
+// A whole week's rosters and seats at once would fill the memory and hold up other requests.
+const SESSIONS_AT_ONCE = 20;
+
 /** The refusal of one session as the refusal of its week, with the status that it had. */
-function blame(exam, index, { code, details, status }) {
+function blame({ index, exam }, { code, details, status }) {
   const cause = { code, details };
   const reason = Object.fromEntries(
     LANGUAGES.map((language) => [language, wordError(cause, language)]),
@@ -19,13 +23,13 @@ function blame(exam, index, { code, details, status }) {
   return Object.assign(new Refusal("week_not_saved", blamed), { status });
 }
 
-/** Runs `check(index)` for each of the week's sessions, which are of these exams. */
-async function checkEach(exams, check) {
-  for (const [index, exam] of exams.entries()) {
+/** An entry is one of the week's sessions: its `draft`, its `exam` and its `index` in the request. */
+async function checkEach(entries, check) {
+  for (const entry of entries) {
     try {
-      await check(index);
+      await check(entry);
     } catch (error) {
-      throw error instanceof Refusal ? blame(exam, index, error) : error;
+      throw error instanceof Refusal ? blame(entry, error) : error;
     }
   }
 }
@@ -42,27 +46,40 @@ async function refuseSecondSitting(school, draft, findSaved) {
   }
 }
 
+const draftsOf = (entries) => entries.map((entry) => entry.draft);
+
+async function insertAndSeat(school, entries) {
+  const drafts = draftsOf(entries);
+  await insertSessions(school, drafts);
+
+  const plans = await readPlans(school, await school.store.sessions.getByIds(idsOf(drafts)));
+  await checkEach(entries, ({ draft }) => {
+    const plan = plans.find(({ sessionId }) => sessionId === draft.id);
+    refuseOverCapacity(plan);
+    refuseTooLarge(plan);
+  });
+  await seatAndSave(school, plans);
+}
+
 /** Schedules and seats every session, or none. */
 export const saveWeek = (school, inputs) =>
   school.exclusively(async (school) => {
     const { store } = school;
     const exams = await store.exams.getByIds(inputs.map((input) => input.examId));
-    const drafts = inputs.map((input, index) => sessionDraft(input, exams[index]));
+    const entries = exams.map((exam, index) => ({
+      index,
+      exam,
+      draft: sessionDraft(inputs[index], exam),
+    }));
+    const drafts = draftsOf(entries);
 
     const findSaved = await savedSessionFinder(school, idsOf(exams));
     const checkSession = await sessionChecker(school, drafts);
-    await checkEach(exams, async (index) => {
-      await refuseSecondSitting(school, drafts[index], findSaved);
-      await checkSession({ draft: drafts[index], exam: exams[index] });
+    await checkEach(entries, async (entry) => {
+      await refuseSecondSitting(school, entry.draft, findSaved);
+      await checkSession(entry);
     });
-    await insertSessions(school, drafts);
-
-    const plans = await readPlans(school, await store.sessions.getByIds(idsOf(drafts)));
-    await checkEach(exams, (index) => {
-      refuseOverCapacity(plans[index]);
-      refuseTooLarge(plans[index]);
-    });
-    await seatAndSave(school, plans);
+    for (const some of chunk(entries, SESSIONS_AT_ONCE)) await insertAndSeat(school, some);
 
     const sessions = await store.sessions.getByIds(idsOf(drafts));
     return sessions.map((session) => withStatus(school, session));
