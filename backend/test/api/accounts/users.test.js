@@ -56,10 +56,16 @@ test("a teacher sees only the names of colleagues", async () => {
 
 test("the licence holds to the end of its last day in the school's zone", async () => {
   const { admin, at } = await newSchool({ licenceExpires: "2027-01-07" });
-  clock.set(at("23:59"));
-  expect((await admin.get("/rooms")).status).toBe(200);
 
-  clock.advance({ minutes: 1 });
+  clock.set(at("23:59"));
+
+  expect((await admin.get("/rooms")).status).toBe(200);
+});
+
+test("the licence ends at midnight in the school's zone", async () => {
+  const { admin, at } = await newSchool({ licenceExpires: "2027-01-07" });
+
+  clock.set(at("00:00", { inDays: 1 }));
 
   expect(await admin.get("/rooms")).toBeRefused(403, "licence_inactive");
 });

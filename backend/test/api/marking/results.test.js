@@ -111,9 +111,14 @@ test("the history keeps replaced and removed values, with who changed them", asy
   ]);
 });
 
-test("a supervisor saves results only once their session starts", async () => {
-  const { supervisor, draft, session } = await schoolWithKey({ inDays: 1 });
+test("a supervisor cannot save results before their session starts", async () => {
+  const { supervisor, draft } = await schoolWithKey({ inDays: 1 });
+
   expect(await supervisor.post("/results", draft("ABCD"))).toBeRefused(403, "not_permitted");
+});
+
+test("a supervisor saves results from the start of their session", async () => {
+  const { supervisor, draft, session } = await schoolWithKey({ inDays: 1 });
 
   clock.set(session.start);
 
@@ -160,11 +165,17 @@ test.each([
   expect(await attempt(marker, result)).toBeRefused(403, "not_permitted");
 });
 
-test("a class's teacher reads its results but cannot write them", async () => {
-  const { teacher, draft, mark } = await schoolWithKey();
+test("a class's teacher reads its results", async () => {
+  const { teacher, mark } = await schoolWithKey();
   const [result] = await mark("ABCD");
 
   expect(await itemsOf(teacher.get("/results"))).toEqual([result]);
+});
+
+test("a class's teacher cannot write its results", async () => {
+  const { teacher, draft, mark } = await schoolWithKey();
+  const [result] = await mark("ABCD");
+
   expect(await teacher.post("/results", draft("A---"))).toBeRefused(403, "not_permitted");
   expect(await teacher.delete(pathOf(result))).toBeRefused(403, "not_permitted");
 });

@@ -48,16 +48,25 @@ test("no sheet is printed for a seat that was blocked after seating", async () =
   expect(studentIdsIn(await exam.printed({ roomId: room.id }))).toEqual([studentIds[1]]);
 });
 
-test("a class's sheets are for its own students and its own paper", async () => {
+async function sheetsOfSecondClass() {
   const { addClass, addSession, addKey, manager } = await schoolWithExam();
   const [ninth, tenth] = [await addClass({ students: 1 }), await addClass({ students: 1 })];
   const { id, examId } = await addSession({ classIds: [ninth.id, tenth.id] });
   await addKey({ examId, name: "Grade 9", classIds: [ninth.id] });
   await addKey({ examId, name: "Grade 10", classIds: [tenth.id], correct: "AB" });
-
   const { text } = await manager.get(`/sessions/${id}/print/answer-sheets`, { classId: tenth.id });
+  return { text, tenth };
+}
+
+test("a class's sheets are for its own students", async () => {
+  const { text, tenth } = await sheetsOfSecondClass();
 
   expect(studentIdsIn(text)).toEqual(tenth.studentIds);
+});
+
+test("a class's sheets are of its own paper", async () => {
+  const { text } = await sheetsOfSecondClass();
+
   expect(text).toContain("Grade 10");
   expect(text.match(/data-choice=/g)).toHaveLength(10);
 });
