@@ -1,18 +1,11 @@
 import { once, setMaxListeners } from "node:events";
 import { IncomingMessage, ServerResponse } from "node:http";
+import { startSweeping } from "./sweep.js";
 
 const DRAIN_MS = 20_000;
-const SWEEP_MS = 60 * 60 * 1000;
 
 // Longer than a proxy's or a phone's, so that neither sends on a connection that is closing.
 const KEEP_ALIVE_MS = 75_000;
-
-export async function clearExpired({ database, now }) {
-  await database.signIns.removeExpired(now());
-  await database.authorizationCodes.removeExpired(now());
-  await database.agents.clearExpiredCodes(now());
-  await database.rateCounts.removeExpired(now());
-}
 
 /**
  * Server options under which requests and replies are born with the app's prototypes. Express would
@@ -35,12 +28,10 @@ export async function serve(createServer, address, parts, createHandler) {
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server.listen(address), "listening");
 
-  const sweep = () => clearExpired(parts).catch((error) => parts.log.error(error.stack));
-  await sweep();
-  const sweeper = setInterval(sweep, SWEEP_MS);
+  const stopSweeping = await startSweeping(parts);
 
   async function stop() {
-    clearInterval(sweeper);
+    stopSweeping();
     stopping.abort();
     const closeIdle = setInterval(() => server.closeIdleConnections(), 20);
     const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_MS);

@@ -1,5 +1,5 @@
 import { expect, test, vi } from "vitest";
-import { clearExpired } from "../../src/serve.js";
+import { clearExpired } from "../../src/sweep.js";
 import { backend, clock, newSchool, okBody } from "../support/backend.js";
 import { schoolWithDevice } from "../support/boards.js";
 import {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { date, id, ids, line, listQuery, refusedAs, search, timestamp } from "./fields.js";
 
-const MAX_CHOICES = 1000;
+export const MAX_CHOICES = 1000;
 export const MAX_SESSION_STUDENTS = 20_000;
 
 export const durationMin = z.int().min(10).max(300);

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { MAX_QUESTIONS } from "../papers.js";
 import { CHOICES, isWritten, toPoints, toUnits } from "../scoring.js";
 import { tidyLine } from "../text.js";
+import { MAX_CHOICES } from "./exams.js";
 import { id, ids, listQuery, refusedAs } from "./fields.js";
 
 export const MAX_QUESTION_POINTS = 1000;
@@ -43,7 +44,7 @@ export const questionSchema = z
 export const answerKeySchema = z.object({
   examId: id,
   name: z.string().overwrite(tidyLine).max(60).default(""),
-  classIds: ids(1000).default([]),
+  classIds: ids(MAX_CHOICES).default([]),
   questions: z.array(questionSchema).min(1).max(MAX_QUESTIONS),
 });
 

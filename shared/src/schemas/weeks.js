@@ -1,11 +1,10 @@
 import { z } from "zod";
 import { DAY_MS } from "../time.js";
-import { durationMin, sessionSchema } from "./exams.js";
+import { durationMin, MAX_CHOICES, sessionSchema } from "./exams.js";
 import { date, id, ids, refusedAs, timestamp } from "./fields.js";
 
 export const MAX_WEEK_EXAMS = 500;
 export const DEFAULT_MAX_PER_DAY = 2;
-const MAX_CHOICES = 1000;
 const MAX_PRINTED_DAYS = 100;
 
 const listsEachOnce = (exams) => new Set(exams.map((exam) => exam.examId)).size === exams.length;

@@ -2,7 +2,7 @@ import { payloadFor } from "@chalkbell/shared/boards/commands.js";
 import { nextRunOf } from "@chalkbell/shared/boards/rule-times.js";
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { MAX_RULES } from "@chalkbell/shared/schemas/boards.js";
-import { writeRecord } from "../records.js";
+import { idsOf, writeRecord } from "../records.js";
 
 const heldRules = (device) => device.lastReport?.rules ?? [];
 
@@ -16,7 +16,7 @@ function isWaitingFor(rule, device) {
 const describeRule = ({ now, institution }, devices, rule) => ({
   ...rule,
   nextRun: nextRunOf(rule, now(), institution.timeZone),
-  waitingDeviceIds: devices.filter((device) => isWaitingFor(rule, device)).map(({ id }) => id),
+  waitingDeviceIds: idsOf(devices.filter((device) => isWaitingFor(rule, device))),
 });
 
 export async function getRule(school, id) {
@@ -28,13 +28,13 @@ export async function listRules(school, { deviceId, ...query }) {
   const { store } = school;
   const page = await store.rules.page({ ...query, deviceIds: deviceId });
   const devices = await store.devices.all();
-  const ruleIds = new Set((await store.rules.all()).map(({ id }) => id));
+  const ruleIds = new Set(idsOf(await store.rules.all()));
   return {
     ...page,
     items: page.items.map((rule) => describeRule(school, devices, rule)),
-    deviceIdsWithDeletedRules: devices
-      .filter((device) => heldRules(device).some(({ id }) => !ruleIds.has(id)))
-      .map(({ id }) => id),
+    deviceIdsWithDeletedRules: idsOf(
+      devices.filter((device) => heldRules(device).some(({ id }) => !ruleIds.has(id))),
+    ),
   };
 }
 

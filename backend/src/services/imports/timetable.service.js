@@ -1,6 +1,7 @@
 import { NEW_ROOM_LAYOUT } from "@chalkbell/shared/schemas/imports.js";
 import { pick, uniq } from "es-toolkit";
 import { leadingNumber } from "../../import/names.js";
+import { idsOf } from "../records.js";
 import { addTeachersToClasses } from "../school/lessons.service.js";
 import { effectOn, namedRecords, pendingWrites, previewOrSave } from "./changes.js";
 import { matchLessons, timesOf, withClashWarnings } from "./lesson-matching.js";
@@ -65,7 +66,7 @@ async function planTimetable(school, entries, replace) {
       missing: missing.map((lesson) => ({ id: lesson.id, ...asRow(lesson) })),
     },
     async write() {
-      if (replaces) await store.lessons.removeAll({ id: missing.map((lesson) => lesson.id) });
+      if (replaces) await store.lessons.removeAll({ id: idsOf(missing) });
       for (const records of [classes, subjects, rooms, writes]) await records.write();
       await addTeachersToClasses(school, taught);
     },

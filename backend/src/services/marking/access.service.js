@@ -3,6 +3,7 @@ import { coversClass } from "@chalkbell/shared/papers.js";
 import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { hasEnded, hasStarted, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
 import { groupBy, uniq } from "es-toolkit";
+import { idsOf } from "../records.js";
 
 /** What the user may do in one exam. `sessions` are those of its sessions that are not cancelled. */
 export function rightsIn({ user, now }, sessions) {
@@ -10,7 +11,7 @@ export function rightsIn({ user, now }, sessions) {
   const isMarker = (session) => session.markerIds.includes(user.id);
   const onDuty = sessions.filter((session) => supervisesOrMarks(user, session));
   const marking = onDuty.filter((session) => isMarker(session) || hasStarted(session, now()));
-  const markingSessionIds = marking.map((session) => session.id);
+  const markingSessionIds = idsOf(marking);
   const mayEditKeys = oversees || sessions.some(isMarker);
   const isOver = sessions.every((session) => hasEnded(session, now()));
 
@@ -18,7 +19,7 @@ export function rightsIn({ user, now }, sessions) {
   const seesCorrect = (paper) => mayEditKeys || marking.some(isSatIn(paper));
 
   return {
-    dutySessionIds: onDuty.map((session) => session.id),
+    dutySessionIds: idsOf(onDuty),
     markingSessionIds,
     mayEditKeys,
     mayMarkSomeone: oversees || marking.length > 0,

@@ -1,41 +1,16 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
-import {
-  answerFits,
-  answerTo,
-  isTotalOnly,
-  isWritten,
-  scoreOf,
-  totalPoints,
-} from "@chalkbell/shared/scoring.js";
+import { isTotalOnly } from "@chalkbell/shared/scoring.js";
 import { omit, pick } from "es-toolkit";
 import { followClasses } from "../exams/rosters.service.js";
 import { hasTakenEffect, holdsContent, withDigest } from "../repeated-writes.js";
 import { getMarkingAccess } from "./access.service.js";
 import { getCandidate } from "./candidates.service.js";
+import { checkedScore } from "./result-checks.js";
 import { showResult } from "./result-reading.service.js";
 import { retally } from "./tallies.service.js";
 
 const contentOf = (draft) =>
   pick(draft, isTotalOnly(draft) ? ["answers", "source", "score"] : ["answers", "source"]);
-
-function checkedScore({ questions }, content) {
-  if (isTotalOnly(content)) {
-    const points = totalPoints(questions);
-    if (content.score > points) throw new Refusal("score_too_high", { points });
-    return content.score;
-  }
-
-  const { answers } = content;
-  if (answers.length !== questions.length) {
-    throw new Refusal("answer_count_wrong", { count: questions.length });
-  }
-  const misfit = questions.find((question) => !answerFits(question, answerTo(question, answers)));
-  if (misfit) {
-    const code = isWritten(misfit) ? "mark_invalid" : "choice_invalid";
-    throw new Refusal(code, pick(misfit, ["no", "points"]));
-  }
-  return scoreOf(questions, answers);
-}
 
 const storedValues = ({ user, now }, { paper, current }, write) => ({
   ...withDigest(write, current),

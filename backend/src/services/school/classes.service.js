@@ -1,4 +1,4 @@
-import { pageOf, requireFreeName, writeRecord } from "../records.js";
+import { idsOf, pageOf, requireFreeName, writeRecord } from "../records.js";
 import { requireLive } from "../references.js";
 import {
   deleteOrArchive,
@@ -11,10 +11,8 @@ export const listClasses = ({ store }, { teacherId, ...query }) =>
   pageOf(store.classes, { ...query, teacherIds: teacherId });
 
 /** The ids of the classes that the acting user teaches. */
-export async function ownClassIds({ store, user }) {
-  const classes = await store.classes.all({ teacherIds: user.id });
-  return classes.map((classGroup) => classGroup.id);
-}
+export const ownClassIds = async ({ store, user }) =>
+  idsOf(await store.classes.all({ teacherIds: user.id }));
 
 export const saveClass = (school, draft, id) =>
   school.exclusively(async ({ store }) => {
