@@ -1,6 +1,6 @@
 import { dateIn } from "@chalkbell/shared/time.js";
+import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 import { useSignedIn } from "./runtime.js";
 
 /** The present moment, renewed on a timer and when the app comes back from the background. */
@@ -10,10 +10,10 @@ export function useNow(everyMs = 15_000) {
   useEffect(() => {
     const tick = () => setNow(new Date());
     const timer = setInterval(tick, everyMs);
-    const foreground = AppState.addEventListener("change", tick);
+    const stopListening = focusManager.subscribe(tick);
     return () => {
       clearInterval(timer);
-      foreground.remove();
+      stopListening();
     };
   }, [everyMs]);
 

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useFeedback } from "./feedback.js";
@@ -14,12 +13,6 @@ export const useDrafts = (path) =>
     useSignedIn().outbox.drafts,
     useShallow((drafts) => drafts.filter((draft) => draft.path === path)),
   );
-
-/** `mutate({ record, about })` succeeds once the draft is on disk, with or without a network. */
-export function useSaveDraft(path) {
-  const { outbox } = useSignedIn();
-  return useMutation({ mutationFn: ({ record, about }) => outbox.put({ path, record, about }) });
-}
 
 /** What a user can do about a draft. Whatever drops their work asks first. */
 export function useDraftChoices(draft) {

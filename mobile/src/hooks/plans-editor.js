@@ -1,4 +1,3 @@
-import { overseesSchool } from "@chalkbell/shared/roles.js";
 import { planSchema } from "@chalkbell/shared/schemas/plans.js";
 import { useMutation } from "@tanstack/react-query";
 import { isEqual, unionBy } from "es-toolkit";
@@ -6,8 +5,9 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { planRecord } from "../services/plan-rules.js";
 import { useSchemaForm } from "./forms.js";
+import { useReportClasses } from "./reports.js";
 import { useSignedIn } from "./runtime.js";
-import { useClassList, useNames, useOutcomeList } from "./school.js";
+import { useNames, useOutcomeList } from "./school.js";
 import { useRead } from "./server-data.js";
 
 /** Half-typed plans, as form values by their editor's route. */
@@ -78,9 +78,8 @@ export function useDraftPlans(original, plansFrom) {
 
 /** A class's learning gaps, worst first. None for a class whose reports the user may not see. */
 export function useClassGaps(classId) {
-  const { user } = useSignedIn();
-  const chosen = useClassList().data?.find(({ id }) => id === classId);
-  const enabled = Boolean(chosen) && (overseesSchool(user) || chosen.teacherIds.includes(user.id));
+  const { data: reportable = [] } = useReportClasses();
+  const enabled = reportable.some(({ id }) => id === classId);
   const { data } = useRead("/reports", { classId }, { enabled });
   return (enabled && data?.gaps) || [];
 }

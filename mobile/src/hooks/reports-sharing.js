@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { useShareFile, useSharePdf, XLSX } from "./sharing.js";
 import { useWording } from "./wording.js";
 
@@ -8,7 +9,7 @@ export function useExamSharing({ examId, title }) {
   const file = useShareFile();
 
   const nameOf = (document, classGroup) =>
-    [title, classGroup?.name, say(`reports.documents.${document}`)].filter(Boolean).join(" ");
+    compact([title, classGroup?.name, say(`reports.documents.${document}`)]).join(" ");
 
   const printed = (document) => (classGroup) =>
     pdf.mutate({

@@ -5,6 +5,7 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { dotted } from "../services/dotted.js";
 import { shownSuccess } from "../services/report-figures.js";
 import { useDrafts } from "./drafts.js";
+import { useScoreText } from "./results.js";
 import { useMay, useSignedIn } from "./runtime.js";
 import { useList, useRead } from "./server-data.js";
 import { useWording } from "./wording.js";
@@ -75,7 +76,7 @@ export function useFigureWords() {
       figure === null ? NO_FIGURE : word(figure, ...rest);
 
   return {
-    score: orDash((points) => number(points, 2)),
+    score: useScoreText(),
     average: orDash((mean, unit) => (unit === "points" ? number(mean) : percent(mean, 1))),
     success: orDash((success, threshold) => percent(shownSuccess(success, threshold), 2)),
     missing: ({ absentCount, awaitingCount }) =>

@@ -3,7 +3,7 @@ import { isEqual } from "es-toolkit";
 import { useCallback } from "react";
 import { markingFor, scoreOn, standingResult } from "../services/marking-list.js";
 import { useNow } from "./clock.js";
-import { useDrafts, useSaveDraft } from "./drafts.js";
+import { useDrafts } from "./drafts.js";
 import { useSupervisedSessions } from "./exams.js";
 import { useFeedback } from "./feedback.js";
 import { useAskedRemoval } from "./removal.js";
@@ -40,11 +40,11 @@ const differs = (a, b) => !isEqual(a.answers, b.answers) || (isTotalOnly(a) && a
  * resolves to whether the new one is in the outbox.
  */
 export function useSaveResult({ examId, sessionId, examTitle }) {
+  const { outbox } = useSignedIn();
   const { newId, haptics } = usePhone();
   const { confirm } = useFeedback();
   const { say } = useWording();
   const scoreText = useScoreText();
-  const saveDraft = useSaveDraft("/results");
 
   const userAgrees = ({ fullName }, earlier, score) =>
     confirm({
@@ -66,7 +66,8 @@ export function useSaveResult({ examId, sessionId, examTitle }) {
     }
 
     const { id = newId(), version } = earlier ?? {};
-    await saveDraft.mutateAsync({
+    await outbox.put({
+      path: "/results",
       record: { ...content, id, examId, studentId, ...(version && { version }) },
       about: { fullName, examTitle, sessionId, score, outOf: totalPoints(paper.questions) },
     });

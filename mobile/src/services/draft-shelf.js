@@ -1,6 +1,5 @@
-import { Mutex, sortBy } from "es-toolkit";
-import { createStore } from "zustand";
-import { rowsUnder, storedJson } from "./stored-json.js";
+import { openStoredQueue } from "./stored-queue.js";
+import { createTurns } from "./turns.js";
 
 // A draft outlives updates of the app, so a new format must still open the earlier ones.
 const DRAFT_FORMAT = 1;
@@ -15,39 +14,25 @@ const DRAFT_FORMAT = 1;
  *   problem   `{ code, details }` once refused. `details.current` is the server's newer record.
  */
 
-const inOrder = (drafts) => sortBy(drafts, ["sequence"]);
-
 /** One user's drafts on disk. `drafts` is a store that holds them as an array, oldest first. */
 export async function openDraftShelf(storage, userId) {
-  const prefix = `draft.${userId}.`;
-  const rows = await rowsUnder(storage, prefix);
-  const drafts = createStore(() => inOrder(rows.map(([, text]) => JSON.parse(text))));
-  const writing = new Mutex();
+  const queue = await openStoredQueue(storage, `draft.${userId}.`, (draft) => draft.record.id);
+  const inTurn = createTurns();
 
-  const find = (id) => drafts.getState().find(({ record }) => record.id === id);
+  return {
+    drafts: queue.items,
+    find: queue.find,
+    blank: () => ({ format: DRAFT_FORMAT, sequence: queue.lastPlace(), sent: null }),
 
-  /** Replaces a draft with `next(draft)`, or removes it if that is undefined: on disk first. */
-  async function change(id, next) {
-    await writing.acquire();
-    try {
-      const draft = next(find(id));
-      const row = storedJson(storage, prefix + id);
-      await (draft ? row.write(draft) : row.remove());
-      const others = drafts.getState().filter(({ record }) => record.id !== id);
-      drafts.setState(draft ? inOrder([...others, draft]) : others, true);
-      return draft;
-    } finally {
-      writing.release();
-    }
-  }
-
-  const blank = () => ({
-    format: DRAFT_FORMAT,
-    sequence: (drafts.getState().at(-1)?.sequence ?? 0) + 1,
-    sent: null,
-  });
-
-  return { drafts, find, change, blank };
+    /** Replaces a draft with `next(draft)`, or removes it if that is undefined: on disk first. */
+    change: (id, next) =>
+      inTurn(async () => {
+        const draft = next(queue.find(id));
+        await queue.write(id, draft);
+        queue.show(id, draft);
+        return draft;
+      }),
+  };
 }
 
 /** The server's record that a refused draft is in conflict with, if any. */

@@ -1,7 +1,7 @@
-import { Mutex } from "es-toolkit";
 import { createDraftSender } from "./draft-sender.js";
 import { openDraftShelf, prevailingRecord, rivalOf } from "./draft-shelf.js";
 import { trackOwnVersions } from "./own-versions.js";
+import { createTurns } from "./turns.js";
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
@@ -16,7 +16,7 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
   const shelf = await openDraftShelf(storage, userId);
   const { drafts, find, change, blank } = shelf;
   const ownVersions = trackOwnVersions();
-  const sending = new Mutex();
+  const inTurn = createTurns();
   let retryMs = FIRST_RETRY_MS;
   let retryTimer;
   let isClosed = false;
@@ -36,8 +36,7 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
   }
 
   /** Sends the waiting drafts in order. After a failure that may pass, it tries again later. */
-  async function sync() {
-    await sending.acquire();
+  async function sendWaiting() {
     clearTimeout(retryTimer);
     let hasAnswers = false;
     try {
@@ -49,9 +48,10 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
     } catch {
       retryLater();
     }
-    sending.release();
     if (hasAnswers) onRoundOver();
   }
+
+  const sync = () => inTurn(sendWaiting);
 
   /** Resolves once the draft is on disk. It replaces any earlier draft of the same record. */
   async function put({ path, record, about }) {
@@ -67,6 +67,16 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
 
   const discard = (id) => change(id, () => undefined);
 
+  /** Deletes a record with its draft. That needs the server, unless it never left the phone. */
+  async function erase(path, id) {
+    if (!isOnlyOnPhone(find(id))) {
+      await api.delete(`${path}/${id}`).catch((failure) => {
+        if (failure.code !== "not_found") throw failure;
+      });
+    }
+    await discard(id);
+  }
+
   return {
     drafts,
     sync,
@@ -80,21 +90,8 @@ export async function openOutbox({ storage, userId, api, isOnline, onServerCopy,
       if (record.id !== draft.record.id) await discard(draft.record.id);
     },
 
-    /** Deletes a record with its draft. That needs the server, unless it never left the phone. */
-    async erase(path, id) {
-      // A draft in flight could otherwise bring the record back.
-      await sending.acquire();
-      try {
-        if (!isOnlyOnPhone(find(id))) {
-          await api.delete(`${path}/${id}`).catch((failure) => {
-            if (failure.code !== "not_found") throw failure;
-          });
-        }
-        await discard(id);
-      } finally {
-        sending.release();
-      }
-    },
+    // A draft in flight could otherwise bring the record back.
+    erase: (path, id) => inTurn(() => erase(path, id)),
 
     close() {
       isClosed = true;

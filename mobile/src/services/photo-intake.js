@@ -1,11 +1,11 @@
-import { Mutex } from "es-toolkit";
 import { storedJson } from "./stored-json.js";
+import { createTurns } from "./turns.js";
 
 /** Brings one user's shots from the camera or library to `keep(shot, target)`, also across a kill. */
 export function createPhotoIntake({ storage, camera }, userId, keep) {
   // On disk from before the camera opens until its shots are kept, so that they find their exam.
   const openTarget = storedJson(storage, `photo-intake.${userId}`);
-  const busy = new Mutex();
+  const inTurn = createTurns();
 
   async function keepAll(shots, target) {
     let lostCount = 0;
@@ -13,34 +13,31 @@ export function createPhotoIntake({ storage, camera }, userId, keep) {
     return { keptCount: shots.length - lostCount, lostCount };
   }
 
-  return {
-    /**
-     * `open` is the camera's `take` or `pick`. Gives `{ keptCount, lostCount }`, or null if the
-     * camera is denied. A shot that cannot be opened or stored does not stop the rest.
-     */
-    async capture(open, target) {
-      await busy.acquire();
-      try {
-        await openTarget.write(target);
-        const shots = await open();
-        return shots && (await keepAll(shots, target));
-      } finally {
-        await openTarget.remove().finally(() => busy.release());
-      }
-    },
+  /**
+   * `open` is the camera's `take` or `pick`. Gives `{ keptCount, lostCount }`, or null if the
+   * camera is denied. A shot that cannot be opened or stored does not stop the rest.
+   */
+  async function capture(open, target) {
+    await openTarget.write(target);
+    try {
+      const shots = await open();
+      return shots && (await keepAll(shots, target));
+    } finally {
+      await openTarget.remove();
+    }
+  }
 
-    /** Keeps the shots of a capture that the app did not live to finish. */
-    async recover() {
-      await busy.acquire();
-      try {
-        const target = await openTarget.read();
-        if (!target) return;
-        // Removed first, in case it was one of these shots that brought the app down.
-        await openTarget.remove();
-        await keepAll(await camera.recover(), target);
-      } finally {
-        busy.release();
-      }
-    },
+  /** Keeps the shots of a capture that the app did not live to finish. */
+  async function recover() {
+    const target = await openTarget.read();
+    if (!target) return;
+    // Removed first, in case it was one of these shots that brought the app down.
+    await openTarget.remove();
+    await keepAll(await camera.recover(), target);
+  }
+
+  return {
+    capture: (open, target) => inTurn(() => capture(open, target)),
+    recover: () => inTurn(recover),
   };
 }

@@ -1,8 +1,8 @@
-import { Mutex } from "es-toolkit";
 import { trackFailureRuns } from "./failure-runs.js";
 import { createPhotoIntake } from "./photo-intake.js";
 import { openPhotoShelf } from "./photo-shelf.js";
 import { stageOf } from "./photo-stages.js";
+import { createTurns } from "./turns.js";
 
 // These say nothing about the photo, and would stop every other one too.
 const HOLD_UPS = ["unreachable", "not_signed_in", "licence_inactive"];
@@ -13,7 +13,7 @@ const isUnread = (photo) => stageOf(photo) === "unread";
 export async function openPhotoQueue({ phone, api, userId, isOnline }) {
   const { photos, keep, update, discard, lastPlace } = await openPhotoShelf(phone, userId);
   const failureRuns = trackFailureRuns();
-  const uploading = new Mutex();
+  const inTurn = createTurns();
   let isClosed = false;
 
   async function read({ id, target }) {
@@ -32,8 +32,7 @@ export async function openPhotoQueue({ phone, api, userId, isOnline }) {
 
   const nextToRead = () => !isClosed && isOnline() && photos.getState().find(isUnread);
 
-  async function readAll() {
-    await uploading.acquire();
+  async function readUnread() {
     for (let photo = nextToRead(); photo; photo = nextToRead()) {
       const outcome = await read(photo);
       const code = outcome.problem?.code;
@@ -42,12 +41,13 @@ export async function openPhotoQueue({ phone, api, userId, isOnline }) {
       if (HOLD_UPS.includes(code)) break;
       await update(photo.id, outcome);
     }
-    uploading.release();
   }
+
+  const readAll = () => inTurn(readUnread);
 
   const intake = createPhotoIntake(phone, userId, async (shot, target) => {
     await keep(shot, target);
-    if (!uploading.isLocked) readAll();
+    readAll();
   });
   // A shot that cannot be recovered is taken again, since its student stays unmarked.
   const recovery = intake.recover().catch(() => {});

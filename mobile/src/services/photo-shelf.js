@@ -1,6 +1,4 @@
-import { sortBy } from "es-toolkit";
-import { createStore } from "zustand";
-import { rowsUnder, storedJson } from "./stored-json.js";
+import { openStoredQueue } from "./stored-queue.js";
 
 // A photo outlives updates of the app, so a new format must still open the earlier ones.
 const PHOTO_FORMAT = 1;
@@ -14,45 +12,33 @@ const PHOTO_FORMAT = 1;
  *   problem   `{ code, details }` once refused
  */
 
-const inOrder = (photos) => sortBy(photos, ["sequence"]);
-
 /** One user's photos on disk. `photos` is a store that holds them as an array, in their order. */
 export async function openPhotoShelf({ storage, camera, newId }, userId) {
-  const prefix = `photo.${userId}.`;
-  const rowOf = (id) => storedJson(storage, prefix + id);
-  const rows = await rowsUnder(storage, prefix);
-  const photos = createStore(() => inOrder(rows.map(([, text]) => JSON.parse(text))));
-
-  const others = (id) => photos.getState().filter((photo) => photo.id !== id);
-  const show = (photo) => photos.setState(inOrder([...others(photo.id), photo]), true);
-  const lastPlace = () => (photos.getState().at(-1)?.sequence ?? 0) + 1;
+  const queue = await openStoredQueue(storage, `photo.${userId}.`, (photo) => photo.id);
 
   return {
-    photos,
-    lastPlace,
+    photos: queue.items,
+    lastPlace: queue.lastPlace,
 
     async keep(shot, target) {
       const id = newId();
       await camera.keep(shot, id);
-      const photo = { format: PHOTO_FORMAT, id, target, sequence: lastPlace() };
-      await rowOf(id).write(photo);
-      show(photo);
+      const photo = { format: PHOTO_FORMAT, id, target, sequence: queue.lastPlace() };
+      await queue.write(id, photo);
+      queue.show(id, photo);
     },
 
     async update(id, changes) {
-      const earlier = photos.getState().find((photo) => photo.id === id);
-      if (!earlier) return;
-      const photo = { ...earlier, ...changes };
-      show(photo);
+      if (!queue.find(id)) return;
+      const photo = { ...queue.find(id), ...changes };
+      queue.show(id, photo);
       // On a full disk the row stays as it was, and the photo is read again after a restart.
-      await rowOf(id)
-        .write(photo)
-        .catch(() => {});
+      await queue.write(id, photo).catch(() => {});
     },
 
     async discard(id) {
-      photos.setState(others(id), true);
-      await rowOf(id).remove();
+      queue.show(id, undefined);
+      await queue.write(id, undefined);
       camera.forget(id);
     },
   };
