@@ -40,6 +40,7 @@ export function standInCamera(serverUrl) {
     take: async () => [await photographDemoSheet(serverUrl)],
     pick: chooseFiles,
     recover: async () => [],
+    reset: async () => {},
     async keep(shot, id) {
       await (await folder).put(pathOf(id), new Response(shot));
       addresses.set(id, URL.createObjectURL(shot));

@@ -34,6 +34,7 @@ export function createPhotoIntake({ storage, camera }, userId, keep) {
     // Removed first, in case it was one of these shots that brought the app down.
     await openTarget.remove();
     await keepAll(await camera.recover(), target);
+    await camera.reset();
   }
 
   return {

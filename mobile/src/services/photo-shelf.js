@@ -24,7 +24,11 @@ export async function openPhotoShelf({ storage, camera, newId }, userId) {
       const id = newId();
       await camera.keep(shot, id);
       const photo = { format: PHOTO_FORMAT, id, target, sequence: queue.lastPlace() };
-      await queue.write(id, photo);
+      await queue.write(id, photo).catch((failure) => {
+        // With no row, nothing would ever show or delete the file.
+        camera.forget(id);
+        throw failure;
+      });
       queue.show(id, photo);
     },
 

@@ -14,6 +14,7 @@ export function standInCamera() {
     take: async () => (camera.isDenied ? null : camera.inView.splice(0, 1)),
     pick: async () => camera.library.splice(0),
     recover: async () => camera.orphaned.splice(0),
+    reset: async () => {},
     keep: async (shot, id) => void camera.kept.set(id, shot),
     uriOf: (id) => `file:///sheet-photos/${id}.jpg`,
     formPart: async (id) => new Blob([camera.kept.get(id)], { type: "image/jpeg" }),

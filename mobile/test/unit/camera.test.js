@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
+import { reloadAppAsync } from "expo";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
-import { beforeEach, describe, expect, test, vi } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { camera } from "../../src/services/phone/camera.js";
-import { files } from "../support/memory-files.js";
+import { File, files } from "../support/memory-files.js";
 
 vi.mock("expo-file-system", () => import("../support/memory-files.js"));
+vi.mock("expo", () => ({ reloadAppAsync: vi.fn() }));
 vi.mock("expo-linking", () => ({}));
 vi.mock("expo-image-picker", () => ({
   launchCameraAsync: vi.fn(async () => ({ canceled: true, assets: null })),
@@ -26,7 +28,10 @@ vi.mock("expo-image-manipulator", () => {
 
 const SHOT = "cache/ImagePicker/shot.jpg";
 
-beforeEach(() => files.clear());
+beforeEach(() => {
+  files.clear();
+  vi.clearAllMocks();
+});
 
 describe("the camera counts as denied", () => {
   test.each([true, false])("when it is refused, with canAskAgain %s", async (canAskAgain) => {
@@ -52,6 +57,41 @@ test("a kept shot leaves nothing in the cache", async () => {
   await camera.keep(SHOT, "first");
 
   expect([...files]).toEqual([["documents/sheet-photos/first.jpg", "small"]]);
+});
+
+test("a shot that cannot be stored is not deleted", async () => {
+  files.set(SHOT, "whole");
+  vi.spyOn(File.prototype, "move").mockRejectedValueOnce(new Error("Disk full"));
+
+  await camera.keep(SHOT, "first").catch(() => {});
+
+  expect(await camera.recover()).toEqual([SHOT]);
+});
+
+describe("resetting the camera", () => {
+  test("reloads the app if the picker never answered", async () => {
+    launchCameraAsync.mockReturnValueOnce(
+      new Promise((answer) => onTestFinished(() => answer({ canceled: true }))),
+    );
+    camera.take();
+    await vi.waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+
+    await camera.reset();
+
+    expect(reloadAppAsync).toHaveBeenCalled();
+  });
+
+  test.each([
+    ["answered", async () => ({ canceled: true })],
+    ["failed", () => Promise.reject(new Error("No camera"))],
+  ])("leaves the app running if the picker %s", async (_outcome, launch) => {
+    launchCameraAsync.mockImplementationOnce(launch);
+    await camera.take().catch(() => {});
+
+    await camera.reset();
+
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+  });
 });
 
 describe("after the app was killed behind the camera", () => {

@@ -69,18 +69,33 @@ test("a photo that is read again does not displace the sheet being checked", asy
   expect(shots).toEqual(["being checked", "read again"]);
 });
 
-test("a shot that the phone cannot open is counted, and the rest are kept", async () => {
+describe("a shot that the phone cannot open", () => {
+  async function pickedBeforeAnother() {
+    const phone = newPhone();
+    vi.spyOn(phone.camera, "keep").mockRejectedValueOnce(new Error("Damaged"));
+    const queue = await open(phone, reader);
+    return { queue, outcome: await queue.capture(picking(["damaged", "sharp"]), target) };
+  }
+
+  test("is counted", async () => {
+    expect((await pickedBeforeAnother()).outcome).toEqual({ keptCount: 1, lostCount: 1 });
+  });
+
+  test("does not stop the rest", async () => {
+    expect(await stagesAfterSync((await pickedBeforeAnother()).queue)).toEqual(["read"]);
+  });
+});
+
+test("a photo whose row does not fit on the disk leaves no file behind", async () => {
   const phone = newPhone();
-  const { keep } = phone.camera;
-  phone.camera.keep = (shot, id) =>
-    shot === "damaged" ? Promise.reject(new Error()) : keep(shot, id);
   const queue = await open(phone, reader);
 
-  expect(await queue.capture(picking(["damaged", "sharp"]), target)).toEqual({
-    keptCount: 1,
-    lostCount: 1,
-  });
-  expect(await stagesAfterSync(queue)).toEqual(["read"]);
+  await queue.capture(async () => {
+    vi.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("Disk full"));
+    return ["sharp"];
+  }, target);
+
+  expect(phone.camera.kept.size).toBe(0);
 });
 
 test("photos taken offline are read at their owner's next sign-in", async () => {
@@ -128,6 +143,15 @@ describe("a shot taken while the app was killed", () => {
     expect(queue.photos.getState()).toMatchObject([
       { reading: { url: "/exams/physics/scans", shot: "sharp" } },
     ]);
+  });
+
+  test("is kept before the camera is reset, which may reload the app", async () => {
+    const phone = await killedBehindCamera();
+    const reset = vi.spyOn(phone.camera, "reset").mockReturnValueOnce(new Promise(() => {}));
+    await open(phone, offline);
+    await vi.waitFor(() => expect(reset).toHaveBeenCalled());
+
+    expect(await stagesAfterSync(await open(phone, reader))).toEqual(["read"]);
   });
 
   test("does not go to another account, whose own scanning had ended", async () => {

@@ -1,4 +1,5 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
+import { reloadAppAsync } from "expo";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
@@ -17,10 +18,13 @@ const fileOf = (id) => new File(photoFolder(), `${id}.jpg`);
 
 const pickerFolder = () => new Directory(Paths.cache, "ImagePicker");
 
+let isAwaitingPicker = false;
+
 async function shotsFrom(launch, options) {
   // Whatever `recover` finds there must be from this opening, and not from someone else's.
   if (pickerFolder().exists) pickerFolder().delete();
-  const { assets } = await launch(options);
+  isAwaitingPicker = true;
+  const { assets } = await launch(options).finally(() => (isAwaitingPicker = false));
   return assets?.map((asset) => asset.uri) ?? [];
 }
 
@@ -64,12 +68,20 @@ export const camera = {
     return left.filter((file) => file.size > 0).map((file) => file.uri);
   },
 
+  /**
+   * Call it after `recover`. If Android destroyed only the activity, the picker still awaits its
+   * answer, and reports every later opening as cancelled. Only a reload makes a new picker.
+   */
+  async reset() {
+    if (isAwaitingPicker) await reloadAppAsync();
+  },
+
   /** Moves a shot out of the cache, which the system purges. */
   async keep(shot, id) {
     const jpeg = await asSmallJpeg(shot);
-    new File(shot).delete();
     photoFolder().create({ idempotent: true });
     await jpeg.move(fileOf(id));
+    new File(shot).delete();
   },
 
   uriOf: (id) => fileOf(id).uri,
