@@ -4,6 +4,7 @@ import { createStore } from "zustand";
 import { createApiClient, withBearer } from "../services/api-client.js";
 import { wipeCache } from "../services/cache-storage.js";
 import { storedJson } from "../services/stored-json.js";
+import { createTurns } from "../services/turns.js";
 import { openWorkspace } from "../services/workspace.js";
 
 /** Who is signed in. `profile` is `{ user, institution }`, and is null with `workspace` when nobody is. */
@@ -11,6 +12,8 @@ export function createAccountStore({ phone, server }) {
   const store = createStore(() => ({ isLoaded: false, profile: null, workspace: null }));
   const storedTokens = storedJson(phone.secureStorage, "tokens");
   const storedProfile = storedJson(phone.storage, "profile");
+  // The redirect from the sign-in page can itself start the app, so entering waits for resuming.
+  const inTurn = createTurns();
 
   // A late reply to an earlier sign-in must not touch the present one.
   const isCurrent = (api) => store.getState().workspace?.api === api;
@@ -67,7 +70,7 @@ export function createAccountStore({ phone, server }) {
 
     start() {
       // A keychain that cannot be read must lead to sign-in, not to an endless splash screen.
-      resume().catch(leave);
+      inTurn(() => resume().catch(leave));
       const stops = [
         server.onReconnect(catchUp),
         focusManager.subscribe((isInFront) => isInFront && catchUp()),
@@ -82,9 +85,11 @@ export function createAccountStore({ phone, server }) {
 
     async enter(tokens) {
       const profile = await server.send(withBearer({ url: "/me" }, tokens));
-      await storedTokens.write(tokens);
-      await storedProfile.write(profile);
-      await open(tokens, profile);
+      await inTurn(async () => {
+        await storedTokens.write(tokens);
+        await storedProfile.write(profile);
+        await open(tokens, profile);
+      });
     },
 
     async signOut() {

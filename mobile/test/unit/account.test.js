@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { setImmediate } from "node:timers/promises";
+import { startSignIn } from "@chalkbell/backend/auth/sign-ins.js";
 import { startFakeApi } from "@chalkbell/dev/fake-api/index.js";
 import { openTestSchool } from "@chalkbell/dev/support/test-school.js";
 import { DAY_MS } from "@chalkbell/shared/time.js";
@@ -65,6 +66,28 @@ test("photos that an ended licence held up are read once it is renewed", async (
   await reloadProfile();
 
   await eventually(() => photoQueue.photos.getState().map(stageOf)).not.toEqual(["unread"]);
+});
+
+test("a sign-in that ends while the app is still starting is not undone", async () => {
+  const { teacher } = await openTestSchool(fake);
+  const phone = { ...(await phoneOf(teacher)), secureStorage: memoryStorage() };
+  let answerKeychain;
+  vi.spyOn(phone.secureStorage, "getItem").mockReturnValueOnce(
+    new Promise((resolve) => (answerKeychain = resolve)),
+  );
+  const server = createServerLink({ serverUrl: fake.url, http: nodeHttp });
+  const send = vi.spyOn(server, "send");
+  const account = createAccountStore({ phone, server });
+  onTestFinished(account.start());
+  const entering = account.enter(await startSignIn(fake.parts, teacher));
+  await send.mock.results[0].value;
+  await setImmediate();
+
+  answerKeychain(null);
+
+  await entering;
+  await setImmediate();
+  expect(account.store.getState().profile).toMatchObject({ user: { id: teacher.id } });
 });
 
 describe("signing out", () => {
