@@ -1,7 +1,9 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet } from "react-native";
 import { Modal, Snackbar } from "react-native-paper";
+import { useStore } from "zustand";
 import { FeedbackContext } from "../hooks/feedback.js";
+import { useRuntime } from "../hooks/runtime.js";
 import { useWording } from "../hooks/wording.js";
 import { palette, sizes } from "../theme/index.js";
 import { ColumnsOrStack } from "./Across.js";
@@ -50,6 +52,16 @@ export function FeedbackHost({ children }) {
   const { say, explain } = useWording();
   const [question, setQuestion] = useState(null);
   const [note, setNote] = useState(null);
+  const userId = useStore(useRuntime().account.store, ({ profile }) => profile?.user.id);
+
+  // Whoever awaits a question that goes unanswered would otherwise stay busy for ever.
+  useEffect(() => () => question?.resolve(false), [question]);
+
+  // Either may name a student, and the server can end a sign-in at any moment.
+  useEffect(() => {
+    setQuestion(null);
+    setNote(null);
+  }, [userId]);
 
   const feedback = useMemo(() => {
     function confirm(asked) {
