@@ -16,6 +16,7 @@ test.each([
   ["10/İ", "10/İ"],
   ["9A Fen", "9A Fen"],
   ["9A Bilişim Teknolojileri", "9A BT"],
+  ["Hazırlık-B", "H-B"],
   ["Anadolu Meslek 11 Elektrik", "AM 11 E"],
 ])("the class %s is %s on a seat", (className, shown) => {
   expect(classOnSeat(className)).toBe(shown);

@@ -2,6 +2,9 @@ const LETTERS_ON_A_LINE = 8;
 
 const initialOf = (word) => word.match(/\p{L}/u)?.[0] ?? "";
 
+// "Hazırlık-A" is "H-A", so that it still differs from "Hazırlık-B".
+const initialsOf = (word) => word.replace(/(\p{L})\p{L}*/gu, "$1");
+
 /** "Ada Nur Kaya" is the one line "Ada K.". A longer first name has a line to itself. */
 export function nameLinesOnSeat(fullName) {
   const [first, ...others] = fullName.split(" ");
@@ -18,7 +21,7 @@ export function classOnSeat(className) {
   if (className.length <= LETTERS_ON_A_LINE) return className;
   return className
     .split(" ")
-    .map((word) => (/\d/.test(word) ? ` ${word} ` : initialOf(word)))
+    .map((word) => (/\d/.test(word) ? ` ${word} ` : initialsOf(word)))
     .join("")
     .trim();
 }
