@@ -47,6 +47,7 @@ export function BoardControls({ device }) {
       <Setback device={device} remote={remote} />
       <EqualColumns>
         <ControlButton
+          disabled={!device.paired}
           icon="lock-closed-outline"
           label={say("devices.actions.lock")}
           tone={toneWhen("online")}
@@ -54,6 +55,7 @@ export function BoardControls({ device }) {
           onPress={remote.lock}
         />
         <ControlButton
+          disabled={!device.paired}
           icon="lock-open-outline"
           label={say("devices.actions.unlock")}
           tone={toneWhen("locked")}
@@ -63,12 +65,14 @@ export function BoardControls({ device }) {
       </EqualColumns>
       <EqualColumns>
         <ControlButton
+          disabled={!device.paired}
           icon="megaphone-outline"
           label={say("devices.message.title")}
           onPress={() => router.push(`/message?deviceIds=${device.id}`)}
         />
         {mayShutDown && (
           <ControlButton
+            disabled={!device.paired}
             icon="power"
             label={say("devices.actions.shutdown")}
             tone="danger"

@@ -1,10 +1,9 @@
-import { deviceSchema } from "@chalkbell/shared/schemas/boards.js";
 import { pick } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useLastSeenWords } from "../../hooks/devices-wording.js";
 import { boardLabel, usePairAgain, useRemoveDevice } from "../../hooks/devices.js";
 import { useFeedback } from "../../hooks/feedback.js";
-import { useSchemaForm } from "../../hooks/forms.js";
+import { useDeviceForm } from "../../hooks/device-form.js";
 import { useSave } from "../../hooks/server-data.js";
 import { useWording } from "../../hooks/wording.js";
 import { RecordChoice } from "../admin/RecordChoice.js";
@@ -60,7 +59,7 @@ export function DeviceEditor({ device, isCurrent, ...header }) {
   const { say } = useWording();
   const router = useRouter();
   const lastSeenWords = useLastSeenWords(isCurrent);
-  const form = useSchemaForm(deviceSchema, pick(device, ["id", "name", "roomId", "version"]));
+  const form = useDeviceForm(pick(device, ["id", "name", "roomId", "version"]));
   const save = useSave("/devices");
   const remove = useRemoveDevice(device);
 

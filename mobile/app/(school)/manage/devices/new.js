@@ -1,10 +1,9 @@
-import { deviceSchema } from "@chalkbell/shared/schemas/boards.js";
 import { useState } from "react";
 import { DeviceFields } from "../../../../src/components/devices/DeviceEditor.js";
 import { DEVICE_LOOK } from "../../../../src/components/devices/looks.js";
 import { PairingPanel } from "../../../../src/components/devices/PairingPanel.js";
 import { EditorPage } from "../../../../src/components/EditorPage.js";
-import { useSchemaForm } from "../../../../src/hooks/forms.js";
+import { useDeviceForm } from "../../../../src/hooks/device-form.js";
 import { useGoBack } from "../../../../src/hooks/leaving.js";
 import { useSave } from "../../../../src/hooks/server-data.js";
 import { useWording } from "../../../../src/hooks/wording.js";
@@ -12,7 +11,7 @@ import { useWording } from "../../../../src/hooks/wording.js";
 export default function NewDeviceScreen() {
   const { say } = useWording();
   const goBack = useGoBack();
-  const form = useSchemaForm(deviceSchema, { name: say("devices.manage.usualName"), roomId: null });
+  const form = useDeviceForm({ name: say("devices.manage.usualName"), roomId: null });
   const save = useSave("/devices");
   const [added, setAdded] = useState();
 
