@@ -1,51 +1,15 @@
 import { useEffect, useMemo, useState } from "react";
-import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet } from "react-native";
-import { Modal, Snackbar } from "react-native-paper";
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
 import { useStore } from "zustand";
 import { FeedbackContext } from "../hooks/feedback.js";
 import { useRuntime } from "../hooks/runtime.js";
 import { useWording } from "../hooks/wording.js";
-import { palette, sizes } from "../theme/index.js";
-import { ColumnsOrStack } from "./Across.js";
-import { BigButton } from "./BigButton.js";
 import { Coverable } from "./Coverable.js";
-import { TIGHT_TEXT_SCALE, Type } from "./Type.js";
+import { QuestionDialog } from "./QuestionDialog.js";
+import { TIGHT_TEXT_SCALE } from "./Type.js";
 
 const NOTE_MS = 3000;
-
-// Paper's Dialog is this Modal, but names its backdrop to a screen reader in English only.
-function Question({ title, message, action, dismissal, isDestructive, onAnswer }) {
-  const { say } = useWording();
-  return (
-    <Modal
-      visible
-      overlayAccessibilityLabel={say("common.close")}
-      onDismiss={() => onAnswer(false)}
-      contentContainerStyle={styles.dialog}
-    >
-      <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
-        <Type variant="title" role="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-          {title}
-        </Type>
-        {Boolean(message) && <Type color={palette.secondText}>{message}</Type>}
-        <ColumnsOrStack>
-          <BigButton
-            tone="plain"
-            label={dismissal ?? say(action ? "common.cancel" : "common.ok")}
-            onPress={() => onAnswer(false)}
-          />
-          {action && (
-            <BigButton
-              tone={isDestructive ? "danger" : "main"}
-              label={action}
-              onPress={() => onAnswer(true)}
-            />
-          )}
-        </ColumnsOrStack>
-      </ScrollView>
-    </Modal>
-  );
-}
 
 /** Draws the dialogs and notes of useFeedback above its children. */
 export function FeedbackHost({ children }) {
@@ -100,19 +64,12 @@ export function FeedbackHost({ children }) {
           {note}
         </Snackbar>
       )}
-      {question && <Question {...question} onAnswer={answer} />}
+      {question && <QuestionDialog {...question} onAnswer={answer} />}
     </FeedbackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    maxHeight: "85%",
-    marginHorizontal: 20,
-    borderRadius: 20,
-    backgroundColor: palette.surface,
-  },
-  content: { gap: sizes.gutter, padding: 20 },
   // Clear of the tab bar and of a footer's buttons, and never in the way of a tap.
   note: { bottom: 76, pointerEvents: "none" },
 });

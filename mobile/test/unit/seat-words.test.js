@@ -4,6 +4,7 @@ import { classOnSeat, nameLinesOnSeat } from "../../src/components/seating/seat-
 test.each([
   ["Ayşe Nur Işık", ["Ayşe I."]],
   ["Ayşe", ["Ayşe"]],
+  ["Zeynep Aksoy", ["Zeynep A."]],
   ["Muhammed Öztürk", ["Muhammed", "Ö."]],
   ["Anne-Charlotte İnce", ["Anne İ."]],
   ["Ali-Can Tan", ["Ali-Can", "T."]],

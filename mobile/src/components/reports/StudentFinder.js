@@ -34,8 +34,8 @@ export function StudentFinder({ classes }) {
       items={students.data}
       paged={students}
       header={
-        <Across>
-          <Grow>
+        <Across wraps>
+          <Grow style={{ minWidth: "50%" }}>
             <SearchEntry value={text} onChange={setText} />
           </Grow>
           <ChoicePill

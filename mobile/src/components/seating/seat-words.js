@@ -1,4 +1,4 @@
-const LETTERS_ON_A_LINE = 8;
+const LETTERS_ON_A_LINE = 9;
 
 const initialOf = (word) => word.match(/\p{L}/u)?.[0] ?? "";
 
