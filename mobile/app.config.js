@@ -57,6 +57,7 @@ const config = {
       },
     ],
     "./plugins/with-old-android-camera.cjs",
+    "./plugins/without-ios-backup.cjs",
     "./plugins/without-material-symbols.cjs",
     ["./plugins/with-pinned-server.cjs", server],
   ],

@@ -113,6 +113,18 @@ test("iOS asks only for the camera and photos", async () => {
   ]);
 });
 
+test("Android backs up nothing of the app's", async () => {
+  const manifest = await written("android/app/src/main/AndroidManifest.xml");
+
+  expect(manifest).toContain('android:allowBackup="false"');
+});
+
+test("iOS takes the folder of photos out of its backups as the app launches", async () => {
+  const delegate = await written("ios/Chalkbell/AppDelegate.swift");
+
+  expect(delegate).toMatch(/didFinishLaunching.*isExcludedFromBackup = true.*startReactNative/s);
+});
+
 test("no native project is written without pins", async ({ onTestFinished }) => {
   const copy = await copyOfApp();
   onTestFinished(() => rm(copy, { recursive: true }));
