@@ -22,14 +22,16 @@ export async function openPhotoShelf({ storage, camera, newId }, userId) {
 
     async keep(shot, target) {
       const id = newId();
-      await camera.keep(shot, id);
-      const photo = { format: PHOTO_FORMAT, id, target, sequence: queue.lastPlace() };
-      await queue.write(id, photo).catch((failure) => {
+      try {
+        await camera.keep(shot, id);
+        const photo = { format: PHOTO_FORMAT, id, target, sequence: queue.lastPlace() };
+        await queue.write(id, photo);
+        queue.show(id, photo);
+      } catch (failure) {
         // With no row, nothing would ever show or delete the file.
         camera.forget(id);
         throw failure;
-      });
-      queue.show(id, photo);
+      }
     },
 
     async update(id, changes) {
