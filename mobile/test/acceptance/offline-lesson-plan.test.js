@@ -1,5 +1,5 @@
-import { expectGone, expectShown, openAs, screen, tap } from "../support/app.js";
-import { restartOffline, schoolForPlans, writePlan } from "../support/plans.js";
+import { expectGone, expectShown, openAs, restartOffline, screen, tap } from "../support/app.js";
+import { schoolForPlans, writePlan } from "../support/plans.js";
 import { server } from "../support/server.js";
 
 test("acceptance check 10: a plan saved with no network syncs, and appears on a second device", async () => {

@@ -1,5 +1,5 @@
 import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
-import { fireEvent, waitFor } from "@testing-library/react-native";
+import { waitFor } from "@testing-library/react-native";
 import {
   choose,
   expectGone,
@@ -8,7 +8,9 @@ import {
   openAs,
   pickMoment,
   screen,
+  searchFor,
   tap,
+  turnOn,
 } from "../support/app.js";
 import { newSchool } from "../support/server.js";
 
@@ -86,7 +88,7 @@ test("a search finds a student beyond the first page, without Turkish letters", 
   await addStudent({ fullName: "Zeynep IŞIK" });
   await openAs(admin, "/manage/students");
 
-  fireEvent.changeText(await screen.findByPlaceholderText("Search"), "isik");
+  await searchFor("isik");
 
   await expectShown("Zeynep IŞIK");
 });
@@ -99,7 +101,7 @@ test("the next student to add starts in the class of the last", async () => {
   await fill("Full name", "Ada Koç");
   await fill("Student number", "7");
   await choose("Class", "9/A");
-  fireEvent(screen.getByLabelText("Then add another"), "valueChange", true);
+  await turnOn("Then add another");
   await tap("Save");
 
   await waitFor(() => expect(screen.getByLabelText("Full name")).toHaveDisplayValue(""));
@@ -234,7 +236,7 @@ test("the time zone is chosen by searching the server's list", async () => {
   await openAs(admin, "/manage/institution");
 
   await tap("Time zone: Europe/Istanbul");
-  fireEvent.changeText(await screen.findByPlaceholderText("Search"), "new york");
+  await searchFor("new york");
   await tap("America/New York");
   await saveAndLeave();
 

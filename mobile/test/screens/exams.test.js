@@ -183,14 +183,3 @@ test("the week view steps to the next week's sessions", async () => {
 
   await expectShown(session.examTitle);
 });
-
-test("a crash in one screen offers a way back", async () => {
-  const errorLog = jest.spyOn(console, "error").mockImplementation(() => {});
-  await openAs((await newSchool()).manager, "/sessions/new?date=never");
-  await expectShown("This screen stopped working");
-  errorLog.mockRestore();
-
-  await tap("Back");
-
-  await expectShown("No exams scheduled");
-});

@@ -1,6 +1,15 @@
-import { act, fireEvent, waitFor } from "@testing-library/react-native";
+import { waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
-import { choose, expectGone, expectShown, openAs, screen, tap } from "../support/app.js";
+import {
+  choose,
+  expectGone,
+  expectShown,
+  openAs,
+  screen,
+  searchFor,
+  tap,
+  turnOn,
+} from "../support/app.js";
 import { newSchool, server } from "../support/server.js";
 
 const STUDENT_HEADER = "Class,Number,Full name";
@@ -15,11 +24,6 @@ async function pickFile(admin, kind, file) {
   phone.documents.pickFile.mockResolvedValue(file);
   await tap("Choose a file");
   return phone;
-}
-
-async function turnOn(label) {
-  const toggle = await screen.findByLabelText(label);
-  await act(async () => fireEvent(toggle, "valueChange", true));
 }
 
 async function save(...confirmations) {
@@ -64,13 +68,21 @@ test("a file over the limit is refused without being sent", async () => {
   expect(server.requests).not.toContain("POST /api/imports/students");
 });
 
-test("the preview gives each problem its row, and saves nothing", async () => {
-  const { admin, store } = await newSchool();
+test("the preview gives each problem its row", async () => {
+  const { admin } = await newSchool();
 
   await pickFile(admin, "students", csv([STUDENT_HEADER, "9A,1,Ada Kaya", "9A,1,Can Öz"]));
 
   await expectShown("Row 3");
   await expectShown(/1 is already used in row 2$/);
+});
+
+test("the preview saves nothing", async () => {
+  const { admin, store } = await newSchool();
+
+  await pickFile(admin, "students", csv([STUDENT_HEADER, "9A,1,Ada Kaya"]));
+
+  await expectShown("To add");
   expect(await liveStudents(store)).toEqual([]);
 });
 
@@ -81,7 +93,7 @@ test("a search finds a row that is too far down to be drawn", async () => {
   await expectShown("All · 2000");
   await expectGone("IŞIK Demir");
 
-  await act(async () => fireEvent.changeText(screen.getByPlaceholderText("Search"), "isik"));
+  await searchFor("isik");
 
   await expectShown("IŞIK Demir");
 });

@@ -1,15 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { fireEvent, waitFor } from "@testing-library/react-native";
+import { waitFor } from "@testing-library/react-native";
 import {
   choose,
   expectGone,
   expectShown,
   fill,
   goTo,
-  launch,
   openAs,
   pickMoment,
+  restartOffline,
   screen,
+  searchFor,
   tap,
 } from "../support/app.js";
 import { reportedSchool } from "../support/reported-school.js";
@@ -86,7 +87,7 @@ test("a teacher is offered only their own classes", async () => {
 test("the list of every gap can be searched", async () => {
   await openAs((await schoolWithTwoGaps()).manager, "/report/gaps");
 
-  fireEvent.changeText(await screen.findByPlaceholderText("Search"), "9b sets");
+  await searchFor("9b sets");
 
   await expectGone("Solves inequalities");
   await expectShown("Uses sets");
@@ -142,11 +143,8 @@ test("a filter on an exam that is gone can be cleared", async () => {
 test("offline, a saved report is shown with its age", async () => {
   const phone = await openAs((await schoolWithTwoGaps()).teacher, "/reports");
   await expectShown("9A · M.1 · 40%");
-  await waitFor(() => expect([...phone.storage.rows.values()].join()).toContain("gapCount"));
-  screen.unmount();
-  server.setFault({ offline: true });
 
-  await launch(phone);
+  await restartOffline(phone, "/reports");
   await tap("Reports");
 
   await expectShown("9A · M.1 · 40%");

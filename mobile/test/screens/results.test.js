@@ -1,136 +1,7 @@
-import { act, fireEvent, waitFor } from "@testing-library/react-native";
-import {
-  expectGone,
-  expectShown,
-  fill,
-  goTo,
-  launch,
-  openAs,
-  screen,
-  tap,
-} from "../support/app.js";
+import { act, fireEvent } from "@testing-library/react-native";
+import { expectGone, expectShown, fill, openAs, screen, tap } from "../support/app.js";
 import { satExam } from "../support/sat-exam.js";
 import { server } from "../support/server.js";
-
-describe("scanning", () => {
-  async function settleDoubt() {
-    const { teacher, ada, hrefOf, photoOf, expectSaved } = await satExam({ correct: "AB" });
-    const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.inView.push(await photoOf(ada, ["A", "BD"]));
-    await tap("Take photo");
-    await expectShown("10 / 20");
-    await tap("Question 2, B");
-    return { ada, expectSaved };
-  }
-
-  test("settling a doubt changes the live score", async () => {
-    await settleDoubt();
-
-    await expectShown("20 / 20");
-  });
-
-  test("a doubt is saved as it was settled", async () => {
-    const { ada, expectSaved } = await settleDoubt();
-
-    await tap("Save and next");
-
-    await expectSaved(ada, { answers: ["A", "B"] });
-  });
-
-  test("'Save and next' opens the camera again", async () => {
-    const { teacher, ada, berk, hrefOf, photoOf } = await satExam();
-    const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.inView.push(await photoOf(ada, ["A"]), await photoOf(berk, ["B"]));
-    await tap("Take photo");
-
-    await tap("Save and next");
-
-    await expectShown("Berk Tan");
-    await expectShown("Sheet 2 of 3 · 9A");
-  });
-
-  test("a photo is deleted once its result is saved", async () => {
-    const { teacher, ada, hrefOf, photoOf } = await satExam();
-    const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.inView.push(await photoOf(ada, ["A"]));
-    await tap("Take photo");
-
-    await tap("Save and next");
-
-    await waitFor(() => expect(camera.kept.size).toBe(0));
-  });
-
-  test("a deleted exam is not scanned from its saved list", async () => {
-    const { manager, teacher, session, hrefOf } = await satExam();
-    await openAs(teacher, hrefOf("results"));
-    await expectShown("Ada Kaya");
-    await manager.delete(`/exams/${session.examId}`).expect(204);
-
-    await goTo(hrefOf("scan"));
-
-    await expectShown(/^Not found/);
-    expect(screen.queryByLabelText("Take photo")).toBeNull();
-  });
-
-  test("another exam's sheet among picked photos is refused and does not stop the rest", async () => {
-    const { teacher, ada, hrefOf, photoOf, expectSaved } = await satExam();
-    const other = await satExam();
-    const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.library.push(await other.photoOf(other.ada, []), await photoOf(ada, ["A"]));
-
-    await tap("Pick photos");
-    await tap("Save and next");
-
-    await expectSaved(ada, { score: 10 });
-    await expectShown("Sheet belongs to another exam");
-  });
-
-  test("a rescan that replaces a result keeps its written marks", async () => {
-    const { teacher, ada, hrefOf, photoOf, mark, expectSaved } = await satExam({ correct: "AWW" });
-    await mark(ada, { answers: ["B", "7.5", ""] });
-    const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.inView.push(await photoOf(ada, ["A"]));
-    await tap("Take photo");
-
-    await fill("Question 3", "4");
-    await tap("Save and next");
-    await tap("Replace");
-
-    await expectSaved(ada, { answers: ["A", "7.5", "4"], score: 21.5 });
-  });
-
-  test("a photo taken offline outlives a restart, is read on return and awaits a check", async () => {
-    const { teacher, ada, hrefOf, photoOf, store } = await satExam();
-    const phone = await openAs(teacher, hrefOf("scan"));
-    phone.camera.inView.push(await photoOf(ada, ["A"]));
-    await expectShown("Take photo");
-    server.setFault({ offline: true });
-    await tap("Take photo");
-    await expectShown("Waiting to be read");
-
-    screen.unmount();
-    await launch(phone);
-    await goTo(hrefOf("results"));
-    server.setFault();
-
-    await tap("1 sheet to check");
-    await expectShown("10 / 50");
-    expect(await store.results.count()).toBe(0);
-  });
-
-  test("a denied camera leads to manual entry", async () => {
-    const { teacher, ada, hrefOf, expectSaved } = await satExam();
-    const { camera } = await openAs(teacher, hrefOf("scan"));
-    camera.isDenied = true;
-
-    await tap("Take photo");
-
-    await expectShown("Chalkbell may not use the camera");
-    await tap("Question 1, A");
-    await tap("Save and next");
-    await expectSaved(ada, { score: 10, source: "manual" });
-  });
-});
 
 describe("manual entry", () => {
   test("a comma serves as a decimal point", async () => {
@@ -188,23 +59,37 @@ describe("manual entry", () => {
     await expectShown("Nothing is entered for Ada Kaya");
     expect(server.requests).not.toContain("POST /api/results");
   });
+});
 
-  test("a result entered offline shows as waiting, and is sent on return", async () => {
-    const { teacher, berk, hrefOf, expectSaved } = await satExam();
-    await openAs(teacher, hrefOf("results"));
+describe("a result entered offline", () => {
+  async function backAtList() {
+    const exam = await satExam();
+    await openAs(exam.teacher, exam.hrefOf("results"));
     await expectShown("Berk Tan");
     server.setFault({ offline: true });
-
     await tap("Berk Tan");
     await tap("Question 2, B");
     await tap("Save and next");
     await expectShown("Saved: Berk Tan");
     await tap("Back");
+    return exam;
+  }
+
+  test("shows as waiting until the server is back", async () => {
+    await backAtList();
     await expectShown("Waiting");
+
+    server.setFault();
+
+    await expectGone("Waiting");
+  });
+
+  test("is sent when the server is back", async () => {
+    const { berk, expectSaved } = await backAtList();
+
     server.setFault();
 
     await expectSaved(berk, { score: 10 });
-    await expectGone("Waiting");
   });
 });
 

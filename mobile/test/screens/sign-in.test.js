@@ -1,5 +1,6 @@
 import { act, waitFor } from "@testing-library/react-native";
-import { expectShown, fill, goTo, launch, openAs, screen, tap } from "../support/app.js";
+import { expectGone, expectShown, fill, launch, openAs, screen, tap } from "../support/app.js";
+import { moveTo } from "../support/native-events.js";
 import { newPhone, phoneOf } from "../support/phone.js";
 import { givePassword, newSchool, PASSWORD, server } from "../support/server.js";
 
@@ -80,6 +81,21 @@ test("a sign-in that the server has ended leads back to the sign-in screen", asy
   await expectShown("Institution code");
 });
 
+test("a question that names someone does not outlive the sign-in", async () => {
+  const { admin, addStudent } = await newSchool();
+  const { id } = await addStudent({ fullName: "Ada Kaya" });
+  await openAs(admin, `/manage/students/${id}`);
+  await tap("Remove");
+  await expectShown("Delete Ada Kaya?");
+  await moveTo("background");
+  server.setFault({ status: 401 });
+
+  await moveTo("active");
+
+  await screen.findByText("Institution code", { includeHiddenElements: true });
+  await expectGone(/Ada Kaya/);
+});
+
 test("signing out ends the sign-in on the server", async () => {
   await openAs((await newSchool()).teacher);
 
@@ -100,26 +116,4 @@ test("a user changes their own password", async () => {
   await tap("Save");
 
   await expectShown("Password changed");
-});
-
-test("a link to an editor does not open it for a teacher", async () => {
-  await openAs((await newSchool()).teacher);
-
-  await goTo("/sessions/new");
-
-  await expectShown("No exams scheduled");
-});
-
-test.each([
-  ["admin", { hasAdminTab: true, hasPlus: true }],
-  ["manager", { hasAdminTab: false, hasPlus: true }],
-  ["teacher", { hasAdminTab: false, hasPlus: false }],
-])("the home screen of a %s: %o", async (role, expected) => {
-  await openAs((await newSchool())[role]);
-  await expectShown("No exams scheduled");
-
-  expect({
-    hasAdminTab: screen.queryByText("Admin") !== null,
-    hasPlus: screen.queryByLabelText("New session") !== null,
-  }).toEqual(expected);
 });

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { createChalkbell } from "../../src/Chalkbell.js";
 import { phoneOf } from "./phone.js";
+import { server } from "./server.js";
 
 export { screen };
 
@@ -19,6 +20,14 @@ export async function launch(phone) {
   const Chalkbell = createChalkbell({ routes, phone });
   await mount(Chalkbell);
   return Chalkbell;
+}
+
+/** Waits until the read of `path` is saved, then kills the app and starts it with no network. */
+export async function restartOffline(phone, path) {
+  await waitFor(() => expect([...phone.storage.rows.keys()].join()).toContain(`"${path}"`));
+  screen.unmount();
+  server.setFault({ offline: true });
+  await launch(phone);
 }
 
 export const goTo = (href) => act(async () => router.push(href));
@@ -45,6 +54,16 @@ export async function tap(name) {
 export async function fill(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function searchFor(text) {
+  const field = await screen.findByPlaceholderText("Search");
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function turnOn(label) {
+  const toggle = await screen.findByLabelText(label);
+  await act(async () => fireEvent(toggle, "valueChange", true));
 }
 
 const openPicker = (label) => tap(new RegExp(`^${label}: `));

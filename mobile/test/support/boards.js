@@ -1,4 +1,5 @@
 import { instantAfter, MINUTE_MS } from "@chalkbell/shared/time.js";
+import { waitFor } from "@testing-library/react-native";
 import { newSchool, server } from "./server.js";
 
 const running = [];
@@ -53,3 +54,6 @@ export async function schoolWithBoard(standIns) {
       }),
   };
 }
+
+export const expectLocked = (board, isLocked) =>
+  waitFor(() => expect(board.display.isLocked()).toBe(isLocked));

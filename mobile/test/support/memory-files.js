@@ -23,6 +23,10 @@ export class File extends Entry {
   get size() {
     return files.get(this.uri).length;
   }
+  create() {}
+  write(content) {
+    files.set(this.uri, content);
+  }
   async move(target) {
     files.set(target.uri, files.get(this.uri));
     this.delete();

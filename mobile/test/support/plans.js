@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
-import { choose, fill, launch, screen, tap } from "./app.js";
-import { newSchool, server } from "./server.js";
+import { choose, fill, tap } from "./app.js";
+import { newSchool } from "./server.js";
 
 /** A school whose teacher has 9A and 9B, with Mathematics. */
 export async function schoolForPlans() {
@@ -26,12 +26,4 @@ export async function writePlan(title) {
   await choose("Class", "9A");
   await choose("Subject", "Mathematics");
   await tap("Save");
-}
-
-/** Lets the app fetch ahead as far as `path`, then kills it and starts it with no network. */
-export async function restartOffline(phone, path) {
-  await waitFor(() => expect([...phone.storage.rows.keys()].join()).toContain(`"${path}"`));
-  screen.unmount();
-  server.setFault({ offline: true });
-  await launch(phone);
 }
