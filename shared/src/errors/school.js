@@ -1,4 +1,4 @@
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+import { counted } from "./counted.js";
 
 export const schoolErrors = {
   name_taken: {

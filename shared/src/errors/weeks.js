@@ -1,4 +1,4 @@
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+import { counted } from "./counted.js";
 
 export const weekErrors = {
   week_exam_repeated: {

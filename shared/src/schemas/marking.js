@@ -5,7 +5,7 @@ import { tidyLine } from "../text.js";
 import { MAX_CHOICES } from "./exams.js";
 import { id, ids, listQuery, refusedAs } from "./fields.js";
 
-export const MAX_QUESTION_POINTS = 1000;
+const MAX_QUESTION_POINTS = 1000;
 
 const pointsUpTo = (max) =>
   z

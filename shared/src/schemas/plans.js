@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { date, id, ids, line, listQuery, paragraphs } from "./fields.js";
 
-export const MAX_PLAN_TEXT = 10_000;
+const MAX_PLAN_TEXT = 10_000;
 
 export const planSchema = z.object({
   id: id.optional(),

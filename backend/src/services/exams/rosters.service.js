@@ -1,11 +1,10 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { hasStarted } from "@chalkbell/shared/sessions.js";
 import { groupBy, intersectionBy, negate, pick, unionBy, uniq } from "es-toolkit";
-import { idsOf } from "../records.js";
+import { bySession, idsOf } from "../records.js";
 import { flagSeating } from "../seating/attention.service.js";
 
 const studentIdsOf = (entries) => entries.map((entry) => entry.studentId);
-const bySession = (entries) => groupBy(entries, (entry) => entry.sessionId);
 
 function admitting(session) {
   const classIds = new Set(session.classIds);

@@ -1,6 +1,6 @@
 import { toPoints } from "@chalkbell/shared/scoring.js";
 import { groupBy, memoize } from "es-toolkit";
-import { truncate } from "es-toolkit/compat";
+import truncate from "es-toolkit/compat/truncate";
 import { averageOf, rounded, successOver, totalOf } from "./figures.js";
 import { examDate, reportFilter } from "./report-filter.service.js";
 

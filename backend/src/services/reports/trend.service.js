@@ -1,5 +1,5 @@
 import { groupBy, keyBy } from "es-toolkit";
-import { sortBy } from "es-toolkit/compat";
+import sortBy from "es-toolkit/compat/sortBy";
 import { averageOf, successOver } from "./figures.js";
 import { examDate, reportFilter } from "./report-filter.service.js";
 

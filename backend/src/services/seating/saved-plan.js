@@ -3,9 +3,7 @@ import { roomCapacity } from "@chalkbell/shared/rooms.js";
 import { attentionReasons, indexById, usableIn } from "@chalkbell/shared/seating.js";
 import { hasEnded } from "@chalkbell/shared/sessions.js";
 import { groupBy, keyBy, memoize, pick } from "es-toolkit";
-import { idsOf } from "../records.js";
-
-const bySession = (rows) => groupBy(rows, (row) => row.sessionId);
+import { bySession, idsOf } from "../records.js";
 
 /** A session that is over keeps its rooms as they were when it was seated. */
 function roomsAsSat({ now }, session, { rooms, layouts }) {
