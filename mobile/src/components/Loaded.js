@@ -2,10 +2,11 @@ import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { useServerAnswers } from "../hooks/runtime.js";
 import { useWording } from "../hooks/wording.js";
+import { isWithheld } from "../services/query-cache.js";
 import { Vacancy } from "./Vacancy.js";
 
 // A saved copy stands in for a server that fails, but not for one that says "gone" or "not yours".
-const isUsable = (read) => read.data !== undefined && ![403, 404].includes(read.error?.status);
+const isUsable = (read) => read.data !== undefined && !isWithheld(read.error);
 
 /** Calls `children` with the data of each of `reads`. Until then: loading, offline, or the error with a retry. */
 export function Loaded({ reads, children }) {

@@ -3,7 +3,9 @@ import { FilterPills } from "../../../src/components/reports/FilterPills.js";
 import { NoResults } from "../../../src/components/reports/NoResults.js";
 import { ReportOverview } from "../../../src/components/reports/ReportOverview.js";
 import { ReportPage } from "../../../src/components/reports/ReportPage.js";
-import { useFigureWords, useOverview, useReportFilters } from "../../../src/hooks/reports.js";
+import { useReportFilters } from "../../../src/hooks/reports-links.js";
+import { useFigureWords } from "../../../src/hooks/reports-wording.js";
+import { useOverview } from "../../../src/hooks/reports.js";
 import { useWording } from "../../../src/hooks/wording.js";
 import { isWithheld } from "../../../src/services/query-cache.js";
 

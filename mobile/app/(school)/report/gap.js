@@ -2,7 +2,8 @@ import { BigButton } from "../../../src/components/BigButton.js";
 import { Loaded } from "../../../src/components/Loaded.js";
 import { GapDetail } from "../../../src/components/reports/GapDetail.js";
 import { ReportPage } from "../../../src/components/reports/ReportPage.js";
-import { useGapDetail, useReportFilters, useReportLinks } from "../../../src/hooks/reports.js";
+import { useReportFilters, useReportLinks } from "../../../src/hooks/reports-links.js";
+import { useGapDetail } from "../../../src/hooks/reports.js";
 import { useWording } from "../../../src/hooks/wording.js";
 
 export default function OneGapScreen() {

@@ -2,7 +2,8 @@ import { Loaded } from "../../../src/components/Loaded.js";
 import { EveryGap } from "../../../src/components/reports/EveryGap.js";
 import { FilterPills } from "../../../src/components/reports/FilterPills.js";
 import { ReportPage } from "../../../src/components/reports/ReportPage.js";
-import { useOverview, useReportFilters } from "../../../src/hooks/reports.js";
+import { useReportFilters } from "../../../src/hooks/reports-links.js";
+import { useOverview } from "../../../src/hooks/reports.js";
 import { useWording } from "../../../src/hooks/wording.js";
 
 export default function EveryGapScreen() {

@@ -8,7 +8,7 @@ import { MAX_TEXT_SCALE } from "../Type.js";
 import { Labelled } from "./Labelled.js";
 
 /** A text field outside a form. Other props go to the TextInput. */
-export function TextBox({ label, error, hint, multiline, ...props }) {
+function TextBox({ label, error, hint, multiline, ...props }) {
   return (
     <Labelled label={label} error={error} hint={hint}>
       <TextInput

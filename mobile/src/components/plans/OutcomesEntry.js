@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { useWatch } from "react-hook-form";
 import { useClassGaps, usePlanOutcomes } from "../../hooks/plans-editor.js";
-import { useFigureWords } from "../../hooks/reports.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useOutcomeList } from "../../hooks/school.js";
 import { useWording } from "../../hooks/wording.js";

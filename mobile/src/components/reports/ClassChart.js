@@ -1,5 +1,5 @@
 import { successOf } from "@chalkbell/shared/scoring.js";
-import { useFigureWords } from "../../hooks/reports.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
 import { hasTopic } from "../../services/report-figures.js";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useFilterChoices } from "../../hooks/reports-choices.js";
-import { useReportFilters } from "../../hooks/reports.js";
+import { useReportFilters } from "../../hooks/reports-links.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
 import { Across } from "../Across.js";

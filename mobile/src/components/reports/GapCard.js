@@ -1,5 +1,7 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { useFigureWords, usePlannedOn, useReportLinks } from "../../hooks/reports.js";
+import { useReportLinks } from "../../hooks/reports-links.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
+import { usePlannedOn } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
 import { sizes } from "../../theme/index.js";

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useReportFilters } from "../../hooks/reports.js";
+import { useReportFilters } from "../../hooks/reports-links.js";
 import { useMay } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { Scroller } from "../Scroller.js";

@@ -1,4 +1,5 @@
-import { useReportLinks, useTrend } from "../../hooks/reports.js";
+import { useReportLinks } from "../../hooks/reports-links.js";
+import { useTrend } from "../../hooks/reports.js";
 import { useWording } from "../../hooks/wording.js";
 import { hasTopic } from "../../services/report-figures.js";
 import { EdgeCard } from "../Cards.js";

@@ -1,4 +1,5 @@
-import { useFigureWords, useReportLinks } from "../../hooks/reports.js";
+import { useReportLinks } from "../../hooks/reports-links.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { hasTopic } from "../../services/report-figures.js";
 import { Across, EqualColumns } from "../Across.js";

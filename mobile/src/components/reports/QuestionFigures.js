@@ -1,4 +1,4 @@
-import { useFigureWords } from "../../hooks/reports.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { discriminationBand, outcomeLabel } from "../../services/report-figures.js";
 import { kinds } from "../../theme/index.js";

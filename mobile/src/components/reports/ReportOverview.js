@@ -1,4 +1,4 @@
-import { useReportFilters, useReportLinks } from "../../hooks/reports.js";
+import { useReportFilters, useReportLinks } from "../../hooks/reports-links.js";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
 import { BigButton } from "../BigButton.js";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useFigureWords } from "../../hooks/reports.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { dotted } from "../../services/dotted.js";
 import { kinds, palette } from "../../theme/index.js";

@@ -1,5 +1,5 @@
 import { mean } from "es-toolkit";
-import { useFigureWords } from "../../hooks/reports.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { EqualColumns } from "../Across.js";
 import { FigureTile } from "../Cards.js";

@@ -1,4 +1,4 @@
-import { useReportFilters, useReportLinks } from "../../hooks/reports.js";
+import { useReportFilters, useReportLinks } from "../../hooks/reports-links.js";
 import { useMay } from "../../hooks/runtime.js";
 import { asChoices, useNames } from "../../hooks/school.js";
 import { useSearch } from "../../hooks/search.js";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useFigureWords } from "../../hooks/reports.js";
+import { useFigureWords } from "../../hooks/reports-wording.js";
 import { useWording } from "../../hooks/wording.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
 import { Across, Grow } from "../Across.js";

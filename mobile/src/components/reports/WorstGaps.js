@@ -1,4 +1,4 @@
-import { useReportLinks } from "../../hooks/reports.js";
+import { useReportLinks } from "../../hooks/reports-links.js";
 import { useWording } from "../../hooks/wording.js";
 import { namedGaps } from "../../services/report-figures.js";
 import { BigButton } from "../BigButton.js";

@@ -10,6 +10,7 @@ import { useCapture, useQueuedPhotos } from "../../../../src/hooks/scans.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 import { canEnter, nextToMark, scannedStudent } from "../../../../src/services/marking-list.js";
 import { checkedAgainst } from "../../../../src/services/photo-stages.js";
+import { isWithheld } from "../../../../src/services/query-cache.js";
 
 function Scanning({ header, target, marking, queued }) {
   const capture = useCapture(target);
@@ -63,7 +64,7 @@ export default function ScanSheetsScreen() {
     subtitle: target.examTitle,
   };
 
-  if ([403, 404].includes(read.error?.status)) {
+  if (isWithheld(read.error)) {
     return (
       <Page {...header}>
         <StrandedPhotos photos={queued} problem={read.error} />

@@ -7,7 +7,8 @@ import { NoResults } from "../../../../src/components/reports/NoResults.js";
 import { PaperAnalysis } from "../../../../src/components/reports/PaperAnalysis.js";
 import { PinnedPills } from "../../../../src/components/reports/PinnedPills.js";
 import { ReportPage } from "../../../../src/components/reports/ReportPage.js";
-import { useExamAnalysis, useOverview, useReportFilters } from "../../../../src/hooks/reports.js";
+import { useReportFilters } from "../../../../src/hooks/reports-links.js";
+import { useExamAnalysis, useOverview } from "../../../../src/hooks/reports.js";
 import { useWording } from "../../../../src/hooks/wording.js";
 
 export default function ExamAnalysisScreen() {
