@@ -1,4 +1,5 @@
 import { html } from "./html.js";
+import { fittedPoints } from "./text-width.js";
 
 // iOS ignores @page margins and Android ignores expo-print's, so both get none, and each sheet
 // keeps its own. It is a shade under A4, so that rounding never spills a blank page.
@@ -43,11 +44,17 @@ const PAPER_STYLE = html`<style>
   }
   .masthead h1 {
     margin: 0;
-    font-size: 15pt;
+    font-size: inherit;
+    overflow-wrap: anywhere;
+  }
+  .masthead .titles {
+    height: 7mm;
+    align-items: center;
+    line-height: 1;
   }
   .masthead .aside {
     flex: none;
-    max-width: 55%;
+    max-width: 85%;
   }
   .one-line {
     min-width: 0;
@@ -68,15 +75,32 @@ const PAPER_STYLE = html`<style>
   }
 </style>`;
 
+/** Text of `points` that shrinks if it is too long for `widthMm`. */
+export function shrunkToFit(text, room) {
+  const points = fittedPoints(text, room);
+  return points < room.points ? html`<span style="font-size: ${points}pt">${text}</span>` : text;
+}
+
+function titles(title, place = "") {
+  const points = fittedPoints(title + place, { points: 15, widthMm: 172 });
+  return html`<div class="titles" style="font-size: ${points}pt">
+    <h1>${title}</h1>
+    <h1 class="aside">${place}</h1>
+  </div>`;
+}
+
 /** The top 23 mm of a sheet, which leaves 186 by 249 mm for its content. */
 const masthead = ({ school, title, subtitle, place, when, folio }) =>
   html`<header class="masthead">
-    <div><span class="one-line">${school}</span><span class="aside">${folio}</span></div>
     <div>
-      <h1 class="one-line">${title}</h1>
-      <h1 class="aside one-line">${place}</h1>
+      <span class="one-line">${shrunkToFit(school, { points: 10, widthMm: 165 })}</span
+      ><span class="aside">${folio}</span>
     </div>
-    <div><b class="one-line">${subtitle}</b><span class="aside">${when}</span></div>
+    ${titles(title, place)}
+    <div>
+      <b class="one-line">${shrunkToFit(subtitle, { points: 10, widthMm: 120 })}</b
+      ><span class="aside">${when}</span>
+    </div>
   </header>`;
 
 /** One A4 side. What does not fit is cut off, so callers split long lists over several. */

@@ -1,4 +1,4 @@
-import { memoize, sumBy } from "es-toolkit";
+import { clamp, memoize, round, sumBy } from "es-toolkit";
 
 // Widths in ems, on the generous side, since the phone that prints picks the font.
 const WIDTHS = [
@@ -9,7 +9,8 @@ const WIDTHS = [
 ];
 const OTHER_WIDTH = 1.3;
 
-const MM_PER_POINT = 25.4 / 72;
+export const MM_PER_POINT = 25.4 / 72;
+const LEAST_POINTS = 7;
 
 const letterWidth = memoize(
   (letter) => WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? OTHER_WIDTH,
@@ -18,6 +19,10 @@ const letterWidth = memoize(
 const widthOf = (text) => sumBy([...text], letterWidth);
 
 export const textWidthMm = (text, points) => widthOf(text) * points * MM_PER_POINT;
+
+/** The size at which the text fits in `widthMm`: at most `points`, and never too small to read. */
+export const fittedPoints = (text, { points, widthMm }) =>
+  round(clamp(widthMm / textWidthMm(text, 1), LEAST_POINTS, points), 1);
 
 function wrapParagraph(paragraph, ems) {
   const pieces = paragraph

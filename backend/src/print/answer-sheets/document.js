@@ -1,7 +1,8 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
-import { clamp, memoize, round } from "es-toolkit";
+import { memoize, round } from "es-toolkit";
 import { html } from "../html.js";
 import { paperDocument } from "../paper.js";
+import { fittedPoints, MM_PER_POINT, wrapLines } from "../text-width.js";
 import { PAGE } from "./layout.js";
 import { codeSquare, cornerMarks, questionGrid } from "./shapes.js";
 import { SHEET_WORDING } from "./wording.js";
@@ -17,27 +18,30 @@ const STYLE = html`<style>
 
 // Between the top left corner mark and the code.
 const HEADING = { x: 28, width: 112 };
-const LETTER_WIDTH = 0.68;
-const SMALLEST_TEXT = 2.2;
+const MOST_LINES = 2;
 
-/** Long text shrinks, and is then cut off at `width`, so that it never runs into the code. */
-function fittedText(text, { x, y, width, size, weight = "normal" }) {
-  const fitted = round(clamp(width / (text.length * LETTER_WIDTH), SMALLEST_TEXT, size), 2);
-  return html`<svg x="${x}" y="${y - 7}" width="${width}" height="10">
-    <text y="7" font-size="${fitted}" font-weight="${weight}">${text}</text>
+/** Long text shrinks, then takes a second line, and is then cut off, so that it never runs into the code. */
+function fittedText(text, { x, y, width, points, weight = "normal" }) {
+  const size = round(MM_PER_POINT * fittedPoints(text, { points, widthMm: width - 2 }), 2);
+  const lines = wrapLines(text, width / size);
+  if (lines.length > MOST_LINES) lines[MOST_LINES - 1] = lines[MOST_LINES - 1].replace(/.$/u, "…");
+  const lineAt = (line, index) =>
+    html`<text y="${7 + index * size}" font-size="${size}" font-weight="${weight}">${line}</text>`;
+  return html`<svg x="${x}" y="${y - 7}" width="${width}" height="11">
+    ${lines.slice(0, MOST_LINES).map(lineAt)}
   </svg>`;
 }
 
 const fact = (name, value, box) => [
-  fittedText(name, { ...box, y: 38.5, size: 2.7 }),
-  fittedText(value, { ...box, y: 43.4, size: 4.2, weight: "bold" }),
+  fittedText(name, { ...box, y: 38.5, points: 7.5 }),
+  fittedText(value, { ...box, y: 43.4, points: 12, weight: "bold" }),
 ];
 
 const heading = ({ school, title, when }, { student, paperName, seat }, words) => [
-  fittedText(school, { ...HEADING, y: 13, size: 3.2 }),
-  fittedText(title, { ...HEADING, y: 18.5, size: 4.4, weight: "bold" }),
-  fittedText(paperName ? `${when} · ${paperName}` : when, { ...HEADING, y: 23.3, size: 3.2 }),
-  fittedText(student.fullName, { ...HEADING, y: 32.5, size: 6.4, weight: "bold" }),
+  fittedText(school, { ...HEADING, y: 13, points: 9 }),
+  fittedText(title, { ...HEADING, y: 18.5, points: 12.5, weight: "bold" }),
+  fittedText(paperName ? `${when} · ${paperName}` : when, { ...HEADING, y: 23.3, points: 9 }),
+  fittedText(student.fullName, { ...HEADING, y: 32.5, points: 18, weight: "bold" }),
   fact(words.className, student.className, { x: 28, width: 28 }),
   fact(words.number, student.number, { x: 58, width: 24 }),
   fact(words.room, seat?.roomName ?? "–", { x: 84, width: 39 }),

@@ -1,10 +1,11 @@
 import { chunk } from "es-toolkit";
 import { html } from "../html.js";
-import { paperDocument, sheet } from "../paper.js";
+import { paperDocument, sheet, shrunkToFit } from "../paper.js";
 import { wordInstant } from "../when.js";
 
 const SLIPS_PER_SHEET = 10;
 const LONG_VALUE = 20;
+const LINE_MM = 82;
 
 const WORDS = {
   en: {
@@ -51,7 +52,7 @@ const STYLE = html`<style>
   }
   .slip dl {
     display: grid;
-    grid-template-columns: 30mm 53mm;
+    grid-template-columns: 29mm 53mm;
     align-items: baseline;
     row-gap: 1mm;
   }
@@ -78,8 +79,8 @@ export function passwordSlipsDocument({ name, code, language, timeZone }, accoun
   const slip = ({ displayName, username, temporaryPassword, temporaryUntil }) =>
     html`<article class="slip">
       <header>
-        <p class="one-line">${name}</p>
-        <h2 class="one-line">${displayName}</h2>
+        <p class="one-line">${shrunkToFit(name, { points: 8.5, widthMm: LINE_MM })}</p>
+        <h2 class="one-line">${shrunkToFit(displayName, { points: 11, widthMm: LINE_MM })}</h2>
       </header>
       <dl>
         ${credential(words.code, code)} ${credential(words.username, username)}

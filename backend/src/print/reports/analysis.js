@@ -2,7 +2,7 @@ import { CHOICES, isWritten } from "@chalkbell/shared/scoring.js";
 import { keyBy, partition } from "es-toolkit";
 import { flowedSheets, strip } from "../flow.js";
 import { html } from "../html.js";
-import { paperDocument } from "../paper.js";
+import { paperDocument, shrunkToFit } from "../paper.js";
 import {
   CHART_STYLE,
   histogram,
@@ -83,7 +83,7 @@ function summary(sitting, words) {
       ${figures.map(([label]) => html`<th>${label}</th>`)}
     </tr>
     <tr>
-      ${figures.map(([, value]) => html`<td>${words.figure(value)}</td>`)}
+      ${figures.map(([, value]) => html`<td>${shrunkToFit(words.figure(value), { points: 13, widthMm: 20 })}</td>`)}
     </tr>
   </table>`;
 }

@@ -1,8 +1,11 @@
 import { html } from "../html.js";
+import { textWidthMm } from "../text-width.js";
 
 // Drawn as SVG, because a phone may print without CSS backgrounds.
 
-const ONE_LINE_CHARACTERS = 60;
+const OUTCOME_POINTS = 9;
+// A little under its column, since an outcome below the threshold is in bold.
+const OUTCOME_LINE_MM = 106;
 
 export const CHART_STYLE = html`<style>
   .bar {
@@ -16,8 +19,7 @@ export const CHART_STYLE = html`<style>
     grid-template-columns: 112mm 42mm 12mm 14mm;
     gap: 2mm;
     align-items: center;
-
-    font-size: 9pt;
+    font-size: ${OUTCOME_POINTS}pt;
     white-space: nowrap;
   }
   .outcome-name {
@@ -52,7 +54,7 @@ export const successBar = ({ success, belowThreshold }, threshold) =>
   </svg>`;
 
 export const outcomeRowMm = ({ code, text }) =>
-  code.length + text.length > ONE_LINE_CHARACTERS ? 8 : 5;
+  textWidthMm(`${code} ${text}`, OUTCOME_POINTS) > OUTCOME_LINE_MM ? 8 : 5;
 
 /** `verdict` is the word beside an outcome that is below the threshold. */
 export const outcomeRow = (outcome, verdict, { words, threshold }) =>

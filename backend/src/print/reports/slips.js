@@ -1,12 +1,13 @@
 import { isWritten } from "@chalkbell/shared/scoring.js";
 import { chunk, sortBy, sumBy } from "es-toolkit";
 import { html } from "../html.js";
-import { paperDocument, sheet } from "../paper.js";
+import { paperDocument, sheet, shrunkToFit } from "../paper.js";
 import { CHART_STYLE, outcomeRow, outcomeRowMm } from "./charts.js";
 import { reportWords } from "./words.js";
 
 const SHEET_HEIGHT_MM = 272;
 const FRAME_MM = 19;
+const HEADER_MM = 145;
 const QUESTION_TABLE_MM = 17;
 const QUESTIONS_PER_TABLE = 20;
 // With the most questions too, a slip of this many fills a sheet.
@@ -33,12 +34,13 @@ const STYLE = html`${CHART_STYLE}<style>
     }
     .answers table {
       width: auto;
-      font-size: 7.5pt;
+      font-size: 7pt;
       line-height: 3.5mm;
       white-space: nowrap;
     }
     .answers th {
-      width: 15mm;
+      width: 12mm;
+      padding: 0 0.8mm;
     }
     .answers td {
       width: 8.5mm;
@@ -78,11 +80,13 @@ const heightOf = (slip) =>
 
 function slipMarkup(slip, page) {
   const { words, school, heightMm } = page;
+  const student = `${slip.className} · ${slip.number} · ${slip.fullName}`;
+  const exam = `${slip.title} · ${school}`;
   return html`<article class="slip" style="height: ${heightMm}mm">
     <header>
-      <b class="one-line">${slip.className} · ${slip.number} · ${slip.fullName}</b>
+      <b class="one-line">${shrunkToFit(student, { points: 12, widthMm: HEADER_MM })}</b>
       <b class="figure">${words.figure(slip.score)} / ${words.figure(slip.outOf)}</b>
-      <span class="one-line">${slip.title} · ${school}</span>
+      <span class="one-line">${shrunkToFit(exam, { points: 9, widthMm: HEADER_MM })}</span>
       <span class="figure">${words.date(slip.date)}</span>
     </header>
     ${chunk(slip.questions, QUESTIONS_PER_TABLE).map((questions) => answerTable(questions, words))}

@@ -1,6 +1,7 @@
 import { compareNames } from "@chalkbell/shared/text.js";
 import { chunk, groupBy, sortBy, sum } from "es-toolkit";
 import { html } from "../html.js";
+import { shrunkToFit } from "../paper.js";
 import { textWidthMm } from "../text-width.js";
 
 // Each function here gives the content of as many pages as its list needs.
@@ -55,10 +56,14 @@ export function signatureList(room, { words, hasSeveralPapers }) {
   const paper = hasSeveralPapers && { paper: 2.5 };
   const shares = { seat: 1.6, number: 1.8, fullName: 7, className: 1.8, ...paper, signature: 4 };
   const inSeatOrder = sortBy(room.students, ["row", "col"]);
+  const supervisors = shrunkToFit(room.supervisorNames.join(", "), {
+    points: TEXT_POINTS,
+    widthMm: 130,
+  });
   const signOff = html`<footer class="sign-off">
     <div>${words.present}</div>
     <div>${words.absent}</div>
-    <div>${words.supervisor}<b class="two-lines">${room.supervisorNames.join(", ")}</b></div>
+    <div>${words.supervisor}<b class="two-lines">${supervisors}</b></div>
     <div>${words.signature}</div>
   </footer>`;
   return tables(inSeatOrder, shares, words, ROWS_ABOVE_SIGN_OFF).map((table) => [table, signOff]);

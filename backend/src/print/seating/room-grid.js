@@ -1,7 +1,8 @@
 import { seatKey } from "@chalkbell/shared/rooms.js";
-import { chunk, clamp, keyBy, minBy, range } from "es-toolkit";
+import { chunk, keyBy, minBy, range } from "es-toolkit";
 import { html } from "../html.js";
-import { textWidthMm } from "../text-width.js";
+import { fittedPoints, MM_PER_POINT } from "../text-width.js";
+import { NAME_LINE_HEIGHT } from "./style.js";
 
 // The most seats that fit a page with full names in 8 point: narrow, tall seats or wide, low ones.
 const PAGE_SHAPES = [
@@ -13,7 +14,11 @@ const GRID_WIDTH_MM = 186;
 const GRID_HEIGHT_MM = 222;
 const MAX_SEAT_HEIGHT_MM = 30;
 const SEAT_EDGES_MM = 2.5;
-const NAME_POINTS = { roomy: 10, usual: 8, least: 7 };
+const NAME_POINTS = { roomy: 10, usual: 8 };
+// A seat's gap, edges and line of small print.
+const ABOVE_AND_BELOW_NAME_MM = 4.9;
+// The rest is lost where lines break between words.
+const USED_OF_A_LINE = 0.7;
 
 const evenRuns = (count, longest) =>
   chunk(range(1, count + 1), Math.ceil(count / Math.ceil(count / longest)));
@@ -43,21 +48,24 @@ const blockedSeat = (words) =>
 
 const emptySeat = (seat) => html`<div class="seat empty"><small>${seat}</small></div>`;
 
-/** Shrinks a name a little, if that saves breaking one of its words. */
-function fittedPoints(name, points, widthMm) {
-  const widest = Math.max(...name.split(" ").map((word) => textWidthMm(word, points)));
-  return clamp((points * widthMm) / widest, NAME_POINTS.least, points).toFixed(1);
+/** Shrinks a name if that saves breaking a word or losing a line, and cuts off what is still over. */
+function nameStyle(name, { heightMm, ...line }) {
+  const linesAt = (points) =>
+    Math.floor((heightMm - ABOVE_AND_BELOW_NAME_MM) / (points * MM_PER_POINT * NAME_LINE_HEIGHT));
+  const points = Math.min(
+    ...name.split(" ").map((word) => fittedPoints(word, line)),
+    fittedPoints(name, { ...line, widthMm: USED_OF_A_LINE * line.widthMm * linesAt(line.points) }),
+  );
+  return `font-size: ${points}pt; -webkit-line-clamp: ${linesAt(points)}`;
 }
 
-const takenSeat = (student, { points, widthMm }) =>
+const takenSeat = (student, lettering) =>
   html`<div class="seat">
     <small>
       <span>${student.seat}</span>
       <span class="one-line">${student.number} · ${student.className}</span>
     </small>
-    <b style="font-size: ${fittedPoints(student.fullName, points, widthMm)}pt">
-      ${student.fullName}
-    </b>
+    <b style="${nameStyle(student.fullName, lettering)}"> ${student.fullName} </b>
   </div>`;
 
 /** The room as its students see it, with the board at the top: the content of each page. */
@@ -73,13 +81,14 @@ export function roomGrid(room, words) {
 
   return parts.map(({ rows, cols }) => {
     const isRoomy = rows.length <= ROOMY_SHAPE.rows && cols.length <= ROOMY_SHAPE.cols;
+    const heightMm = Math.min(MAX_SEAT_HEIGHT_MM, GRID_HEIGHT_MM / rows.length);
     const lettering = {
+      heightMm,
       points: isRoomy ? NAME_POINTS.roomy : NAME_POINTS.usual,
       widthMm: GRID_WIDTH_MM / cols.length - SEAT_EDGES_MM,
     };
-    const height = Math.min(MAX_SEAT_HEIGHT_MM, GRID_HEIGHT_MM / rows.length);
     return html`<div class="board">${rows[0] === 1 ? words.board : words.towardsBoard}</div>
-      <div class="grid" style="--cols: ${cols.length}; --height: ${height.toFixed(2)}mm">
+      <div class="grid" style="--cols: ${cols.length}; --height: ${heightMm.toFixed(2)}mm">
         ${rows.flatMap((row) => cols.map((col) => drawSeat(seatKey({ row, col }), lettering)))}
       </div>
       <footer class="legend">

@@ -1,5 +1,7 @@
 import { html } from "../html.js";
 
+export const NAME_LINE_HEIGHT = 1.15;
+
 export const PACK_STYLE = html`<style>
   .board {
     width: 70mm;
@@ -40,8 +42,8 @@ export const PACK_STYLE = html`<style>
   }
   .seat b {
     margin: auto 0;
+    line-height: ${NAME_LINE_HEIGHT};
     text-align: center;
-    overflow-wrap: anywhere;
   }
   .outline {
     fill: none;
@@ -68,6 +70,7 @@ export const PACK_STYLE = html`<style>
     overflow: hidden;
     white-space: nowrap;
   }
+  .seat b,
   .two-lines {
     display: -webkit-box;
     -webkit-box-orient: vertical;

@@ -3,7 +3,7 @@ import { dateIn, wordDate } from "@chalkbell/shared/time.js";
 import { memoize, uniq } from "es-toolkit";
 import { breakIntoPages } from "../flow.js";
 import { html } from "../html.js";
-import { numberedSheets, paperDocument } from "../paper.js";
+import { numberedSheets, paperDocument, shrunkToFit } from "../paper.js";
 import { WEEK_WORDS } from "./words.js";
 
 // A sheet cuts off what overflows, so each row's height is fixed here from the length of its text.
@@ -71,7 +71,7 @@ const tableRow = ({ date, hours, exam, rooms, heightMm }) =>
 const listTable = ({ name, note, rows, isContinued }, words) =>
   html`<article class="list">
     <header>
-      <h2 class="one-line">${name}</h2>
+      <h2 class="one-line">${shrunkToFit(name, { points: 12, widthMm: 110 })}</h2>
       <span class="note">${isContinued ? words.continued : note}</span>
     </header>
     <table>
