@@ -1,5 +1,7 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
+import { writeFile } from "node:fs/promises";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import { expect, onTestFinished, test } from "vitest";
@@ -13,6 +15,13 @@ async function pairByCommand(site, pin) {
   const options = ["--server", site.url, "--code", "CODE", "--pin", pin];
   const stateDir = ["--state-dir", await temporaryFolder()];
   return promisify(execFile)(process.execPath, [MAIN, "pair", ...options, ...stateDir]);
+}
+
+/** The command's power switch is `systemctl`, so this puts one that only refuses ahead of it. */
+async function pathWithStandInPower() {
+  const folder = await temporaryFolder();
+  await writeFile(path.join(folder, "systemctl"), "#!/bin/sh\nexit 1\n", { mode: 0o755 });
+  return folder + path.delimiter + process.env.PATH;
 }
 
 test("the pair command says which board it has become", async () => {
@@ -41,10 +50,9 @@ test.each([
 test("a SIGTERM that is sent to npm alone stops the agent", async () => {
   const site = await tlsServer();
   const stateDir = await pairWith(site, [site.pin]);
-  // This agent has the real power switch, so its server sends no commands.
   site.reply = { status: 503, body: {} };
   const npm = spawn("npm", ["run", "--silent", "board", "--", "run", "--state-dir", stateDir], {
-    env: { PATH: process.env.PATH, npm_config_update_notifier: "false" },
+    env: { PATH: await pathWithStandInPower(), npm_config_update_notifier: "false" },
     stdio: ["ignore", "pipe", "ignore"],
     detached: true,
   });
