@@ -26,8 +26,26 @@ function markRow(habit, chance) {
   return { marks: { ...erasure, [chosen]: style }, answer: chosen, isClear: style !== "faint" };
 }
 
-/** A careless photo of a sheet that is marked at random, with the truth about it. */
-export default async function makeTrial(seed) {
+/** A row that is easily misread, with the name of its `trap`. */
+function trapRow(habit, chance) {
+  const [chosen, other] = chance.shuffled([..."ABCDE"]);
+  return chance.pick([
+    { trap: "A faint tick alone", marks: { [chosen]: "faintTick" }, answer: chosen },
+    {
+      trap: "A faint tick beside a mark",
+      marks: { [chosen]: habit, [other]: "faintTick" },
+      answer: "*",
+    },
+    { trap: "A crumb alone", marks: { [other]: "crumb" }, answer: "" },
+    { trap: "A crumb beside a mark", marks: { [chosen]: habit, [other]: "crumb" }, answer: chosen },
+  ]);
+}
+
+/**
+ * A careless photo of a sheet that is marked at random, with the truth about it. `hasTraps` makes
+ * about one row in six a trap.
+ */
+export default async function makeTrial({ seed, hasTraps = false }) {
   const chance = seededChance(seed);
   const code = range(16)
     .map(() => chance.pick("ABCDEFGHJKMNPQRSTUVWXYZ23456789"))
@@ -37,7 +55,9 @@ export default async function makeTrial(seed) {
     code,
   });
   const habit = chance.pick(HABITS);
-  const rows = sheet.layout.rows.map(() => markRow(habit, chance));
+  const rows = sheet.layout.rows.map(() =>
+    hasTraps && chance.happens(1 / 6) ? trapRow(habit, chance) : markRow(habit, chance),
+  );
   const conditions = carelessPhoto(chance);
 
   const marks = rows.map((row) => row.marks);

@@ -21,7 +21,7 @@ export function unevennessOf({ pixels }, emptyPixels) {
  * The average of the unmarked bubbles among these looks, whose rings blur has smeared inwards.
  * Its `grain` is how uneven they are from noise alone.
  */
-export function emptyBubbleAmong(looks) {
+export function emptyBubbleAmong(looks, lens) {
   const levels = Float32Array.from(looks, (look) => look.level).sort();
   const lowerQuartile = levels[Math.floor(levels.length / 4)];
   const limit = Math.min(lowerQuartile + SPREAD_OF_EMPTIES, DARKEST_EMPTY);
@@ -37,6 +37,7 @@ export function emptyBubbleAmong(looks) {
   }
   return {
     pixels,
+    picture: lens.pictureOf(empties.map((look) => look.bubble)),
     level: average((look) => look.level),
     rim: average((look) => look.rim),
     grain: average((look) => unevennessOf(look, pixels)),

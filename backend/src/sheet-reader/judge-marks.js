@@ -1,20 +1,15 @@
-import { clamp, median } from "es-toolkit";
+import { clamp, maxBy } from "es-toolkit";
+import { habitOf, mayBeCrumb } from "./habit.js";
 import { CERTAIN_MARK, DARKEST_ERASURE, LIKELY_MARK, TRACE } from "./strength.js";
 
 // However lightly a student presses, the bars fall no lower than these strengths.
 const LOWEST_BARS = { rival: 0.09, mark: 0.21, sure: 0.27 };
 
-const MARKS_FOR_A_HABIT = 5;
+// How clear a stroke must be to raise a doubt. Alone in its row, it may be the student's answer.
+const DOUBTFUL_STROKE = { alone: 0.75, besideMark: 1.23 };
+
 const STRAY_RIM = 0.08;
 const ROWS_TO_EACH_SIDE = 2;
-
-/** How firmly this student marks, where there are enough marks to tell. */
-function usualStrength(rows) {
-  const strengths = rows
-    .map((row) => Math.max(...row.marks.map((mark) => mark.strength)))
-    .filter((strength) => strength >= LIKELY_MARK);
-  return strengths.length >= MARKS_FOR_A_HABIT ? median(strengths) : 1;
-}
 
 /**
  * The strengths at which a bubble counts as a `mark`, is `sure` enough to pass unseen, or is a
@@ -36,10 +31,10 @@ function barsFor({ isBlurred, isGrainy }, strongest, usual) {
 
 const choicesWhere = (marks, holds) => marks.filter(holds).map((mark) => mark.choice);
 
-function judgeRow(row, usual) {
+function judgeRow(row, habit) {
   const { marks, isHidden, isOnShadowEdge } = row;
-  const [strongest, next] = marks.toSorted((a, b) => b.strength - a.strength);
-  const bars = barsFor(row, strongest, usual);
+  const strongest = maxBy(marks, (mark) => mark.strength);
+  const bars = barsFor(row, strongest, habit.strength);
   const marked = choicesWhere(marks, (mark) => mark.strength >= bars.mark);
   const answer = marked.length > 1 ? "*" : (marked[0] ?? "");
   const doubt = (reason, seen) => ({ answer, reason, seen });
@@ -50,13 +45,15 @@ function judgeRow(row, usual) {
   if (strongest.strength < TRACE) {
     if (isOnShadowEdge) return doubt("covered", []);
     const strays = choicesWhere(marks, (mark) => mark.rim > STRAY_RIM);
-    return strays.length > 0 ? doubt("stray", strays) : { answer };
+    if (strays.length > 0) return doubt("stray", strays);
+    const ticked = choicesWhere(marks, (mark) => mark.stroke > DOUBTFUL_STROKE.alone);
+    return ticked.length > 0 ? doubt("faint", ticked) : { answer };
   }
 
-  const rivals = choicesWhere(marks, (mark) => mark === strongest || mark.strength >= bars.rival);
-  if (strongest.strength < bars.sure) return doubt("faint", rivals);
-  if (next.strength >= bars.rival) return doubt("erasure", rivals);
-  return { answer };
+  const isRival = (mark) => mark.strength >= bars.rival || mark.stroke > DOUBTFUL_STROKE.besideMark;
+  const seen = choicesWhere(marks, (mark) => mark === strongest || isRival(mark));
+  if (strongest.strength < bars.sure || mayBeCrumb(strongest, habit)) return doubt("faint", seen);
+  return seen.length > 1 ? doubt("erasure", seen) : { answer };
 }
 
 /** Whether the row's one mark lines up with something that lies over the rows next to it. */
@@ -70,8 +67,8 @@ function continuesCover({ answer }, neighbours) {
 
 /** Gives each row its `answer`, and where a teacher should look, a `reason` and what was `seen`. */
 export function judgeMarks(rows) {
-  const usual = usualStrength(rows);
-  const judged = rows.map((row) => ({ ...row, ...judgeRow(row, usual) }));
+  const habit = habitOf(rows);
+  const judged = rows.map((row) => ({ ...row, ...judgeRow(row, habit) }));
   return judged.map((row, index) => {
     const first = Math.max(0, index - ROWS_TO_EACH_SIDE);
     const neighbours = judged.slice(first, index + ROWS_TO_EACH_SIDE + 1);

@@ -4,7 +4,7 @@ import { clamp, maxBy } from "es-toolkit";
 // from 0 to 1. A tick holds no more ink than an erasure, but it is uneven where a smudge is flat,
 // so unevenness adds to the strength.
 
-/** Anything weaker is bare paper. */
+/** Anything weaker is no mark, unless it has the shape of one. */
 export const TRACE = 0.06;
 /** Anything weaker is more often an erasure than a mark. */
 export const LIKELY_MARK = 0.24;
@@ -21,6 +21,9 @@ const CRISPNESS_FOR_TICKS = 0.15;
 
 const PEAK_OVER_USUAL_GRAIN = 1.3;
 const HARMLESS_GRAIN = 0.063;
+
+const EVEN_WITHIN = 0.1;
+const BARE = { fill: 0.01, overUsualGrain: 1.5 };
 
 // A speck of toner is as uneven as a tick, but holds far less ink. So unevenness adds at most a
 // multiple of the bubble's fill, or with next to none, just enough to raise a doubt.
@@ -44,6 +47,12 @@ export const isGrainy = (row) => peakGrain(row) > HARMLESS_GRAIN;
 
 /** Whether a thin tick in the row could be smeared until it looks like an erasure. */
 export const isBlurred = (row) => row.crispness < CRISPNESS_FOR_TICKS;
+
+/** Whether the bubble is as light and as even as the empty ones round it. */
+export const isBare = ({ fill, unevenness }, row) =>
+  fill <= BARE.fill && unevenness <= BARE.overUsualGrain * row.grain;
+
+export const isEvenlyFilled = ({ fill, unevenness }) => unevenness < EVEN_WITHIN * fill;
 
 export function strengthOf({ fill, unevenness }, row, { smudge, weight }) {
   const allowance = Math.sqrt(smudge ** 2 + peakGrain(row) ** 2);

@@ -15,6 +15,10 @@ const onEachAnswer = (draw) =>
 const thinTick = ({ x, y }) =>
   `<path d="M${x - 1.7} ${y}l1.2 1.4 2.6-3.6" fill="none" stroke="#000" stroke-width="0.4" opacity="0.45"/>`;
 
+const faintTick = (bubble) => `<g opacity="0.5">${thinTick(bubble)}</g>`;
+
+const dot = ({ x, y }, width) => `<circle cx="${x}" cy="${y}" r="${width / 2}" fill="#222"/>`;
+
 describe("marks", () => {
   test("every way of marking is read", async () => {
     const styles = ["filled", "scribbled", "overflowing", "partial", "faint", "tick", "cross"];
@@ -69,11 +73,51 @@ describe("marks", () => {
     expect([answers[0], doubts]).toEqual(["B", []]);
   });
 
-  test("two marks give *, and a doubt with a picture of the row", async () => {
+  test("a faint tick that is alone in its row is in doubt", async () => {
+    const scan = await flatScan({
+      marks: ANSWERS.with(2, ""),
+      drawing: faintTick(bubbleAt(3, "D")),
+    });
+
+    const { doubts } = await read(scan.blur(2).toBuffer());
+
+    expect(doubts).toMatchObject([{ no: 3, reason: "faint", seen: ["D"] }]);
+  });
+
+  test("a faint tick beside a firm mark is in doubt", async () => {
+    const { doubts } = await readScan({ drawing: faintTick(bubbleAt(1, "D")) });
+
+    expect(doubts).toMatchObject([{ no: 1, reason: "erasure", seen: ["A", "D"] }]);
+  });
+
+  test.each([0, 30, 90, 135])(
+    "a faint stroke at %i° through a bubble is in doubt",
+    async (turn) => {
+      const { x, y } = bubbleAt(1, "D");
+      const drawing = `<path transform="translate(${x} ${y}) rotate(${turn})" d="M-2.5 .6h5" stroke="#000" stroke-width="0.4" opacity="0.25"/>`;
+
+      const { doubts } = await readScan({ drawing });
+
+      expect(doubts).toMatchObject([{ no: 1, seen: ["A", "D"] }]);
+    },
+  );
+
+  test("a sheet that is all in small dots is read with nothing in doubt", async () => {
+    const drawing = onEachAnswer((bubble) => dot(bubble, 2.3));
+
+    expect(await readScan({ marks: [], drawing })).toMatchObject({ answers: ANSWERS, doubts: [] });
+  });
+
+  test("two marks give *, and are in doubt", async () => {
     const { answers, doubts } = await readScan({ marks: ["A", "BD"] });
 
     expect(answers[1]).toBe("*");
     expect(doubts).toMatchObject([{ no: 2, reason: "multiple", seen: ["B", "D"] }]);
+  });
+
+  test("a doubt has a picture of its row", async () => {
+    const { doubts } = await readScan({ marks: ["A", "BD"] });
+
     const crop = sharp(Buffer.from(doubts[0].crop.split(",")[1], "base64"));
     const fifths = await crop.resize(5, 1, { kernel: "linear" }).extractChannel(0).raw().toBuffer();
     expect(Math.max(fifths[1], fifths[3])).toBeLessThan(Math.min(fifths[0], fifths[2], fifths[4]));
@@ -125,6 +169,22 @@ describe("things in the way", () => {
 
     const reasonOf = (no) => doubts.find((doubt) => doubt.no === no)?.reason;
     expect([4, 7, 8].map(reasonOf)).toEqual([undefined, "covered", "covered"]);
+  });
+
+  test.each([1, 1.6, 2.3])("a crumb of %f mm in a blank row is in doubt", async (width) => {
+    const drawing = dot(bubbleAt(3, "D"), width);
+
+    const { doubts } = await readScan({ marks: ANSWERS.with(2, ""), drawing });
+
+    expect(doubts).toMatchObject([{ no: 3, reason: "faint", seen: ["D"] }]);
+  });
+
+  test("crumbs all over a blank sheet do not pass for a way of marking", async () => {
+    const drawing = onEachAnswer((bubble) => dot(bubble, 1.6));
+
+    const { doubts } = await readScan({ marks: [], drawing });
+
+    expect(doubts).toHaveLength(10);
   });
 
   test("a fingertip on a bubble of a blank row is not taken for a mark", async () => {
