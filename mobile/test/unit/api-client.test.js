@@ -30,6 +30,15 @@ test("one refresh serves twenty simultaneous 401s", async () => {
   expect(fake.requests.filter((request) => request === "POST /oauth/token")).toHaveLength(1);
 });
 
+test("a request that meets a second 401 is not refreshed again", async () => {
+  const { api } = await clientWithExpiredToken();
+  fake.setFault({ status: 401, path: "/api/rooms", times: 2 });
+
+  await api.get("/rooms").catch(() => {});
+
+  expect(fake.requests).toEqual(["GET /api/rooms", "POST /oauth/token", "GET /api/rooms"]);
+});
+
 test.each([
   [{ offline: true }, "unreachable"],
   [{ status: 500 }, "server_fault"],

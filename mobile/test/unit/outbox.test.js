@@ -58,6 +58,21 @@ test("a draft that meets a 500 is sent again by itself", async () => {
   await expect.poll(titles, { timeout: 30_000 }).toEqual(["Sets"]);
 });
 
+test("drafts go oldest first after a restart, in whatever order the disk lists them", async () => {
+  const { teacher, storage, outbox, setOnline, plan, titles } = await teacherAtWork();
+  setOnline(false);
+  for (const title of ["First", "Second"])
+    await outbox.put({ path: "/plans", record: { ...plan, id: randomUUID(), title } });
+  const disk = { ...storage, getAllKeys: async () => [...storage.rows.keys()].reverse() };
+  const { outbox: restarted } = await phoneFor(teacher, { disk });
+  // The lost reply ends the round after one draft.
+  fake.setFault({ loseReplies: true });
+
+  await restarted.sync();
+
+  expect(await titles()).toEqual(["First"]);
+});
+
 describe("a draft on which the server fails every time", () => {
   /** A plan called "Poison" has met this status once, and always will. */
   async function afterFirstFailure(status) {
