@@ -1,6 +1,7 @@
 import { sessionHours } from "@chalkbell/shared/sessions.js";
 import { dateAfter, dateIn, weekdayOf } from "@chalkbell/shared/time.js";
 import { clamp } from "es-toolkit";
+import { isFinalNo } from "../services/server-link.js";
 import { obstaclesTo } from "../services/session-warnings.js";
 import { useSignedIn } from "./runtime.js";
 import { useNames } from "./school.js";
@@ -40,11 +41,20 @@ export function useObstacleFinder(draft, unsavedOthers = []) {
   };
 }
 
-/** With no `examId`, first creates the exam from the draft's `title` and `subjectIds`. */
-export const useSaveSession = (onExamCreated) =>
+/**
+ * With no `examId`, first creates the exam from the draft's `title` and `subjectIds`, and deletes it
+ * again if the session is refused. `onExamKept(exam)` follows any failure that leaves it saved.
+ */
+export const useSaveSession = (onExamKept) =>
   useWrite(async (api, { title, subjectIds, ...session }) => {
     if (session.examId) return api.save("/sessions", session);
     const exam = await api.post("/exams", { title, subjectIds, classIds: session.classIds });
-    onExamCreated(exam);
-    return api.save("/sessions", { ...session, examId: exam.id });
+    try {
+      return await api.save("/sessions", { ...session, examId: exam.id });
+    } catch (failure) {
+      // After a fault or a lost reply the session may exist, and would be deleted with its exam.
+      if (isFinalNo(failure)) await api.delete(`/exams/${exam.id}`).catch(() => onExamKept(exam));
+      else onExamKept(exam);
+      throw failure;
+    }
   });

@@ -1,8 +1,6 @@
 import { isEqual, minBy } from "es-toolkit";
 import { trackFailureRuns } from "./failure-runs.js";
-
-const isRefusal = ({ status, code }) =>
-  status >= 400 && status < 500 && ![401, 408, 429].includes(status) && code !== "licence_inactive";
+import { isFinalNo } from "./server-link.js";
 
 // The other failures, such as a rate limit, would meet any draft alike.
 const mayLieInDraft = ({ status }) => status === 0 || status >= 500;
@@ -49,7 +47,7 @@ export function createDraftSender({ shelf, ownVersions, api, onServerCopy, isClo
     } catch (failure) {
       if (isClosed()) throw failure;
       if (mayLieInDraft(failure)) await noteFailed(draft, failure);
-      if (!isRefusal(failure)) throw failure;
+      if (!isFinalNo(failure)) throw failure;
       await noteRefused(draft, failure);
     }
     failureRuns.forget(id);

@@ -17,6 +17,10 @@ export class RequestFailure extends Error {
   }
 }
 
+/** The server has not carried the request out, and would refuse it again. */
+export const isFinalNo = ({ status, code }) =>
+  status >= 400 && status < 500 && ![401, 408, 429].includes(status) && code !== "licence_inactive";
+
 const unreachable = () => new RequestFailure(0, { code: "unreachable" });
 
 /** The refusal of a file comes as bytes too, and is no JSON if a proxy wrote it. */

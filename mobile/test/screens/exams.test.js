@@ -17,22 +17,52 @@ async function editorFor(school) {
   return exam;
 }
 
-test("a session that is refused and then saved creates its new exam once", async () => {
-  const { manager, store, addClass, addRoom } = await newSchool();
-  await addClass({ name: "9A" });
-  await addRoom({ name: "A101" });
-  await openAs(manager, "/sessions/new");
-  await fill("Title", "Physics");
-  await choose("Classes", ["9A"]);
-  await choose("Rooms", ["A101"]);
-  server.setFault({ status: 500, path: "/api/sessions", method: "POST", times: 1 });
-  await tap("Save and seat");
-  await expectShown(/went wrong on the server/);
+describe("a session with a new exam", () => {
+  async function readyToSave() {
+    const school = await newSchool();
+    await school.addClass({ name: "9A" });
+    const room = await school.addRoom({ name: "A101" });
+    await openAs(school.manager, "/sessions/new");
+    await fill("Title", "Physics");
+    await choose("Classes", ["9A"]);
+    await choose("Rooms", ["A101"]);
+    return { ...school, room };
+  }
 
-  await tap("Save and seat");
+  async function refusedForClash() {
+    const school = await readyToSave();
+    const rival = await school.addSession({ roomIds: [school.room.id] });
+    await tap("Save and seat");
+    await expectShown(/^Room clash/);
+    return { ...school, rival };
+  }
 
-  expect(await savedSession(store, {})).toMatchObject({ examTitle: "Physics" });
-  expect(await store.exams.count()).toBe(1);
+  test("leaves no exam behind when it clashes", async () => {
+    const { store } = await refusedForClash();
+
+    expect(await store.exams.count({ title: "Physics" })).toBe(0);
+  });
+
+  test("is saved once the clash is gone", async () => {
+    const { manager, rival, store } = await refusedForClash();
+    await manager.delete(`/exams/${rival.examId}`).expect(204);
+
+    await tap("Save and seat");
+
+    expect(await savedSession(store, {})).toMatchObject({ examTitle: "Physics" });
+  });
+
+  test("creates the exam once when it is saved again after a fault", async () => {
+    const { store } = await readyToSave();
+    server.setFault({ status: 500, path: "/api/sessions", method: "POST", times: 1 });
+    await tap("Save and seat");
+    await expectShown(/went wrong on the server/);
+
+    await tap("Save and seat");
+
+    await savedSession(store, {});
+    expect(await store.exams.count()).toBe(1);
+  });
 });
 
 test("a duration outside 10 to 300 minutes is refused beside its field", async () => {
