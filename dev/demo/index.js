@@ -9,7 +9,7 @@ import { range, uniq } from "es-toolkit";
 import { addBoards } from "./boards.js";
 import { addExams } from "./exams.js";
 import { DEMO_CODE, DEMO_LOGINS, DEMO_PASSWORD, EXPIRED_CODE } from "./logins.js";
-import { addResults } from "./marking.js";
+import { addKeys, addResults } from "./marking.js";
 import { madeUpName } from "./names.js";
 import { addPlans } from "./plans.js";
 import { addSchoolRecords } from "./school.js";
@@ -66,7 +66,7 @@ export async function loadDemoOnce(parts, size = 1) {
       // The first teacher is the one with the demo login.
       const demo = { random, size, teachers: users.filter(({ role }) => role === "teacher") };
       Object.assign(demo, await addSchoolRecords(school, demo));
-      for (const add of [addExams, addSeating, addResults, addBoards, addPlans])
+      for (const add of [addExams, addKeys, addSeating, addResults, addBoards, addPlans])
         await add(school, demo);
     },
   );

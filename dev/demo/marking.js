@@ -6,7 +6,6 @@ import { sessionEnd, sessionStatus } from "@chalkbell/shared/sessions.js";
 import { dateIn } from "@chalkbell/shared/time.js";
 import { groupBy, partition, range } from "es-toolkit";
 import { madeUpExaminees, storeResults } from "../support/made-up-results.js";
-import { seatSessions } from "../support/seat-sessions.js";
 
 const ABSENT_SHARE = 0.03;
 const WRITTEN_SUBJECT = "Literature";
@@ -65,13 +64,9 @@ function withoutSheetsLeft(present, classId) {
   return present.filter((entry) => !left.includes(entry));
 }
 
-async function addKeys(school, demo) {
+export async function addKeys(school, demo) {
   for (const { examId } of await school.store.sessions.all()) {
     await addPapers(school, await school.store.exams.getById(examId), demo);
-  }
-  // These were seated before their exams had several papers.
-  for (const { id } of await school.store.sessions.all({ seatingStatus: "attention" })) {
-    await seatSessions(school, [id]);
   }
 }
 
@@ -81,7 +76,6 @@ export async function addResults(school, demo) {
   const { random, classes } = demo;
   const answersOf = madeUpExaminees(random);
   const dayOf = (instant) => dateIn(instant, institution.timeZone);
-  await addKeys(school, demo);
 
   for (const session of await store.sessions.all()) {
     if (sessionStatus(session, now()) !== "finished") continue;

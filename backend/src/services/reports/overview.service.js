@@ -66,7 +66,7 @@ async function topicFigures({ store }, filter) {
       outcomeId: id,
       subjectId,
       code,
-      text: truncate(text, { length: MAX_OUTCOME_TEXT, omission: "…" }),
+      text: truncate(text, { length: MAX_OUTCOME_TEXT, separator: " ", omission: "…" }),
       success: successOver(byOutcome[id]),
     })),
   };
