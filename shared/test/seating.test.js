@@ -1,5 +1,11 @@
 import { expect, test } from "vitest";
-import { countPairs, planShortfalls, studentsTooFarBack, swapPlaces } from "../src/seating.js";
+import {
+  countPairs,
+  isOverCapacity,
+  planShortfalls,
+  studentsTooFarBack,
+  swapPlaces,
+} from "../src/seating.js";
 
 const room = { id: "hall", rows: 3, cols: 3, blockedSeats: [] };
 const students = [
@@ -48,4 +54,11 @@ test("two students swap places across rooms", () => {
 
 test("swapping with an empty place moves the student", () => {
   expect(swapPlaces([at(1, 1, "ada")], at(3, 3), at(1, 1))).toEqual([at(3, 3, "ada")]);
+});
+
+test.each([
+  [4, false],
+  [3, true],
+])("four students in %i seats are over capacity: %s", (cols, isOver) => {
+  expect(isOverCapacity({ rooms: [{ ...room, rows: 1, cols }], students })).toBe(isOver);
 });

@@ -92,3 +92,6 @@ export async function secondBackend(database = { ...backend.parts.database, clos
   onTestFinished(() => stop());
   return { ...second, stop };
 }
+
+export const command = (user, device, type, payload) =>
+  user.post(`/devices/${device.id}/commands`, { type, payload });

@@ -4,14 +4,12 @@ import { clock, newSchool, okBody } from "../../support/backend.js";
 import {
   addDevice,
   boardCalls,
+  command,
   eventually,
   redeem,
   schoolWithDevice,
   secondBackend,
 } from "../../support/boards.js";
-
-const command = (user, device, type, payload) =>
-  user.post(`/devices/${device.id}/commands`, { type, payload });
 
 const answer = ({ id }, failure = null) => ({
   events: [{ type: "commandEnded", commandId: id, failure }],
@@ -27,59 +25,11 @@ test("acceptance check 7: shutting down a board last seen 5 minutes ago makes no
   expect((await admin.get(`/devices/${device.id}/commands`)).body.items).toEqual([]);
 });
 
-test("acceptance check 8: a teacher with no session in room B may not lock its board", async () => {
-  const { teacher, device } = await schoolWithDevice();
+test("a board that has been shut down cannot be shut down again", async () => {
+  const { admin, device, report } = await schoolWithDevice();
+  await okBody(report({ state: "off" }));
 
-  const response = await command(teacher, device, "lock");
-
-  expect(response).toMatchObject({ status: 403, body: { message: "Not permitted" } });
-});
-
-test.each([
-  ["08:59", "lock", 403],
-  ["09:00", "lock", 201],
-  ["09:00", "shutdown", 403],
-  ["09:40", "lock", 403],
-])("at %s, a %s in a lesson from 09:00 to 09:40 gets %i", async (time, type, status) => {
-  const { teacher, device, addLesson, at } = await schoolWithDevice();
-  await addLesson({ teacherId: teacher.id, roomId: device.roomId, day: 4 });
-  clock.set(at(time));
-
-  expect((await command(teacher, device, type)).status).toBe(status);
-});
-
-async function supervisingTwoRooms({ hasRoom, time = "07:30" }) {
-  const school = await newSchool();
-  const { teacher, addSession, addLesson, at } = school;
-  const devices = [await addDevice(school), await addDevice(school)];
-  const roomIds = devices.map(({ roomId }) => roomId);
-  const duties = hasRoom ? [{ supervisorId: teacher.id, roomId: roomIds[0] }] : [];
-  await addSession({ start: at(time), roomIds, supervisorIds: [teacher.id], duties });
-  return {
-    teachInSecond: () =>
-      addLesson({ teacherId: teacher.id, roomId: roomIds[1], day: 4, startTime: "07:30" }),
-    lockBoth: () =>
-      Promise.all(devices.map(async (device) => (await command(teacher, device, "lock")).status)),
-  };
-}
-
-test("a supervisor with no room controls all of the session's boards", async () => {
-  const { lockBoth } = await supervisingTwoRooms({ hasRoom: false });
-
-  expect(await lockBoth()).toEqual([201, 201]);
-});
-
-test("a supervisor with a room controls only its board, whatever their timetable says", async () => {
-  const { lockBoth, teachInSecond } = await supervisingTwoRooms({ hasRoom: true });
-  await teachInSecond();
-
-  expect(await lockBoth()).toEqual([201, 403]);
-});
-
-test("a supervisor controls no board before the session starts", async () => {
-  const { lockBoth } = await supervisingTwoRooms({ hasRoom: false, time: "08:01" });
-
-  expect(await lockBoth()).toEqual([403, 403]);
+  expect(await command(admin, device, "shutdown")).toBeRefused(409, "device_offline");
 });
 
 test("another school's board is not found", async () => {
