@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { BarePage } from "../src/components/BarePage.js";
 import { BigButton } from "../src/components/BigButton.js";
 import { Vacancy } from "../src/components/Vacancy.js";
-import { useSignOut } from "../src/hooks/account.js";
+import { useAskedSignOut } from "../src/hooks/account.js";
 import { useRuntime } from "../src/hooks/runtime.js";
 import { useWording } from "../src/hooks/wording.js";
 
@@ -13,7 +13,7 @@ export default function LicenceInactiveScreen() {
   const { account } = useRuntime();
   const { say, explain, date } = useWording();
   const institution = useStore(account.store).profile?.institution;
-  const signOut = useSignOut();
+  const signOut = useAskedSignOut();
 
   useEffect(() => {
     const timer = setInterval(account.reloadProfile, RENEWAL_CHECK_MS);

@@ -14,9 +14,10 @@ import { useRuntime } from "../src/hooks/runtime.js";
 import { useWording } from "../src/hooks/wording.js";
 
 export default function SignInScreen() {
-  const { signIn, preferences } = useRuntime();
+  const { account, signIn, preferences } = useRuntime();
   const { say, explain, language } = useWording();
   const { busy, problem } = useStore(signIn.progress);
+  const { wasEndedByServer } = useStore(account.store);
   const form = useSchemaForm(institutionCodeSchema, {
     code: useStore(preferences).institutionCode,
   });
@@ -49,6 +50,7 @@ export default function SignInScreen() {
           onSubmitEditing={submit}
         />
       </FormProvider>
+      {wasEndedByServer && !problem && <Callout kind="warning" title={say("account.signedOut")} />}
       {problem && <Callout kind="bad" title={explain(problem)} />}
       <BigButton
         label={say(problem?.code === "unreachable" ? "common.retry" : "account.signIn")}

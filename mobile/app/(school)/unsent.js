@@ -11,7 +11,7 @@ import { useWording } from "../../src/hooks/wording.js";
 
 export default function UnsentChangesScreen() {
   const { say } = useWording();
-  const { waitingCount, attentionCount } = useBacklog();
+  const { count, waitingCount } = useBacklog();
   const refusedFirst = partition(useEveryDraft(), (draft) => Boolean(draft.problem)).flat();
 
   const allSent = (
@@ -34,7 +34,7 @@ export default function UnsentChangesScreen() {
             <QueuedPhotos />
           </>
         }
-        empty={waitingCount + attentionCount === 0 ? allSent : null}
+        empty={count === 0 ? allSent : null}
         renderItem={(draft) => <DraftCard draft={draft} />}
       />
     </Page>

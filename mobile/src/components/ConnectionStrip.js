@@ -51,12 +51,12 @@ export function ConnectionStrip() {
   const router = useRouter();
   const isOnline = useServerAnswers();
   const { name: screen } = useRoute();
-  const { waitingCount, isSlow, ...backlog } = useBacklog();
+  const { waitingCount, readCount, isSlow, ...backlog } = useBacklog();
   const refusedDrafts = useEveryDraft().filter((draft) => draft.problem);
 
   // On the scanning screen the user is already attending to the photos.
-  const attentionCount =
-    screen === "exams/[id]/scan" ? refusedDrafts.length : backlog.attentionCount;
+  const isScanning = screen === "exams/[id]/scan";
+  const refusedCount = isScanning ? refusedDrafts.length : backlog.refusedCount;
   const open = screen === "unsent" ? undefined : () => router.push("/unsent");
 
   const backlogStrip = (kind, icon, text) => (
@@ -66,13 +66,16 @@ export function ConnectionStrip() {
     </Strip>
   );
 
-  if (attentionCount > 0) {
-    const text = say("offline.needAttention", { count: attentionCount });
+  if (refusedCount > 0) {
+    const text = say("offline.needAttention", { count: refusedCount });
     return backlogStrip("bad", "alert-circle-outline", text);
   }
   if (waitingCount > 0 && (isSlow || !isOnline)) {
     const text = say("offline.waitingToSync", { count: waitingCount });
     return backlogStrip("warning", "cloud-upload-outline", text);
+  }
+  if (readCount > 0 && !isScanning) {
+    return backlogStrip("warning", "scan", say("scans.stages.read", { count: readCount }));
   }
   if (isOnline) return null;
   return (

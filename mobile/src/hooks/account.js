@@ -4,7 +4,7 @@ import { useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
 
 /** Signs out, after asking if some work is unsent. */
-export function useSignOut() {
+export function useAskedSignOut() {
   const { account } = useRuntime();
   const { confirm } = useFeedback();
   const { say } = useWording();
@@ -19,8 +19,7 @@ export function useSignOut() {
     });
 
   return async () => {
-    const { waitingCount, attentionCount } = account.store.getState().workspace.backlog.getState();
-    const count = waitingCount + attentionCount;
+    const { count } = account.store.getState().workspace.backlog.getState();
     if (count === 0 || (await userAgrees(count))) await account.signOut();
   };
 }

@@ -48,7 +48,7 @@ export function useMakeUpDraft(sessionId) {
 }
 
 /** Asks, with the counts, then deletes. Resolves to whether the exam is gone. */
-export function useDeleteExam(exam) {
+export function useRemoveExam(exam) {
   const { api } = useSignedIn();
   const { say } = useWording();
   const remove = useRemove("/exams");

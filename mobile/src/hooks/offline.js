@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useSignedIn } from "./runtime.js";
 
-/** `{ waitingCount, attentionCount, isSlow }`, of drafts and queued photos together. */
+/** The counts of drafts and queued photos together, as `watchBacklog` keeps them. */
 export const useBacklog = () => useStore(useSignedIn().backlog);
 
 /** When the oldest read on the open screen was fetched, or undefined if it shows none. */

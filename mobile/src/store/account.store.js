@@ -7,7 +7,10 @@ import { storedJson } from "../services/stored-json.js";
 import { createTurns } from "../services/turns.js";
 import { openWorkspace } from "../services/workspace.js";
 
-/** Who is signed in. `profile` is `{ user, institution }`, and is null with `workspace` when nobody is. */
+/**
+ * Who is signed in. `profile` is `{ user, institution }`, and is null with `workspace` when nobody
+ * is. `wasEndedByServer` then tells whether the last user left against their will.
+ */
 export function createAccountStore({ phone, server }) {
   const store = createStore(() => ({ isLoaded: false, profile: null, workspace: null }));
   const storedTokens = storedJson(phone.secureStorage, "tokens");
@@ -35,9 +38,9 @@ export function createAccountStore({ phone, server }) {
   }
 
   /** Drafts stay on the phone, for when their author signs in again. */
-  async function leave() {
+  async function leave({ wasEndedByServer = false } = {}) {
     store.getState().workspace?.close();
-    store.setState({ isLoaded: true, profile: null, workspace: null });
+    store.setState({ isLoaded: true, profile: null, workspace: null, wasEndedByServer });
     await Promise.all([
       storedTokens.remove(),
       storedProfile.remove(),
@@ -49,7 +52,7 @@ export function createAccountStore({ phone, server }) {
   async function open(tokens, profile) {
     const api = createApiClient(server, tokens, {
       onTokens: (renewed) => isCurrent(api) && storedTokens.write(renewed),
-      onRefused: () => isCurrent(api) && leave(),
+      onRefused: () => isCurrent(api) && leave({ wasEndedByServer: true }),
       onForbidden: reloadProfile,
     });
     const workspace = await openWorkspace({ phone, api, profile, isOnline: server.isOnline });
@@ -70,7 +73,7 @@ export function createAccountStore({ phone, server }) {
 
     start() {
       // A keychain that cannot be read must lead to sign-in, not to an endless splash screen.
-      inTurn(() => resume().catch(leave));
+      inTurn(() => resume().catch(() => leave()));
       const stops = [
         server.onReconnect(catchUp),
         focusManager.subscribe((isInFront) => isInFront && catchUp()),

@@ -50,6 +50,18 @@ test("a photo is deleted once its result is saved", async () => {
   await waitFor(() => expect(camera.kept.size).toBe(0));
 });
 
+test("a sheet that is left unchecked is counted on other screens, as no failure", async () => {
+  const { teacher, ada, hrefOf, photoOf } = await satExam();
+  const { camera } = await openAs(teacher, hrefOf("scan"));
+  camera.inView.push(await photoOf(ada, ["A"]));
+  await tap("Take photo");
+  await expectShown("Check answers");
+
+  await tap("Back");
+
+  await expectShown("1 sheet to check");
+});
+
 test("a deleted exam is not scanned from its saved list", async () => {
   const { manager, teacher, session, hrefOf } = await satExam();
   await openAs(teacher, hrefOf("results"));
@@ -145,7 +157,8 @@ describe("a photo taken offline", () => {
     await goTo(hrefOf("results"));
     server.setFault();
 
-    await tap("1 sheet to check");
+    await expectShown("1 sheet to check");
+    await tap("Photos on this phone");
     await expectShown("10 / 50");
   });
 

@@ -78,7 +78,7 @@ test("a sign-in that the server has ended leads back to the sign-in screen", asy
 
   await launch(phone);
 
-  await expectShown("Institution code");
+  await expectShown("You were signed out. Sign in again.");
 });
 
 test("a question that names someone does not outlive the sign-in", async () => {

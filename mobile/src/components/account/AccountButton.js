@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSignOut } from "../../hooks/account.js";
+import { useAskedSignOut } from "../../hooks/account.js";
 import { useSignedIn } from "../../hooks/runtime.js";
 import { useWording } from "../../hooks/wording.js";
 import { kinds, palette, sizes } from "../../theme/index.js";
@@ -21,7 +21,7 @@ function AccountPanel({ onClose }) {
   const { user, institution } = useSignedIn();
   const { say } = useWording();
   const router = useRouter();
-  const signOut = useSignOut();
+  const signOut = useAskedSignOut();
 
   const closing = (action) => () => {
     onClose();

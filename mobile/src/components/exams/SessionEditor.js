@@ -34,7 +34,7 @@ export function SessionEditor({ session, exams, ...header }) {
     form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   const examWith = (id) => exams.find((exam) => exam.id === id);
 
-  // If the session is then refused, the next try must not create the exam again.
+  // The next try must not create the exam again.
   const save = useSaveSession((created) => {
     setNewExam(false);
     form.setValue("examId", created.id, { shouldDirty: true });

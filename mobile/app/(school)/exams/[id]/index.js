@@ -12,7 +12,7 @@ import { GlyphButton } from "../../../../src/components/Tappable.js";
 import { GroupHeading, Type } from "../../../../src/components/Type.js";
 import { useNow } from "../../../../src/hooks/clock.js";
 import {
-  useDeleteExam,
+  useRemoveExam,
   useExamRecord,
   useExamSessions,
   useTeachesAny,
@@ -31,7 +31,7 @@ export default function OneExamScreen() {
   const examRead = useExamRecord(id);
   const sessionsRead = useExamSessions(id);
   const teaches = useTeachesAny(examRead.data?.classIds);
-  const deleteExam = useDeleteExam(examRead.data);
+  const deleteExam = useRemoveExam(examRead.data);
   const subjectName = useNames("/subjects");
   const className = useNames("/classes");
 
