@@ -1,5 +1,6 @@
 import { withConnection } from "./connection.js";
 import { raiseCover } from "./cover.js";
+import { grabInput } from "./grabs.js";
 import { guardDesktop } from "./guard.js";
 
 // X takes a lock down when its agent ends. The stopgap is a blank cover that lasts until the next
@@ -16,6 +17,8 @@ const selectionOf = ({ client, ask }) => ask(client, "InternAtom", false, "_CHAL
 /** Resolves when its time is up, and rejects if it is ended before that. */
 export const holdStopgap = (address) =>
   withConnection(address, async (connection) => {
+    // Input is taken first, or keys would reach the lesson while the cover is being made.
+    await grabInput(connection, connection.screen.root);
     const cover = await raiseCover(connection);
     connection.client.SetSelectionOwner(cover.mainWindow, await selectionOf(connection));
     await guardDesktop(connection, cover, { signal: AbortSignal.timeout(STOPGAP_MS) });
