@@ -1,8 +1,8 @@
 import { followPairing, openBoard } from "./board.js";
-import { tryCode } from "./keypad.js";
 import { getPairing } from "./pairing.js";
 import { pause } from "./pause.js";
 import { stayInTouch } from "./server-link.js";
+import { tryCode } from "./unlock-codes.js";
 
 const TICK_MS = 500;
 

@@ -1,6 +1,6 @@
 import { MAX_REPORTED_EVENTS } from "@chalkbell/shared/boards/protocol.js";
-import { knownCodeCounts } from "./keypad.js";
 import { currentExam, currentMessage, shouldBeLocked } from "./screen.js";
+import { knownCodeCounts } from "./unlock-codes.js";
 
 const CLOCK_TOLERANCE_MS = 2000;
 

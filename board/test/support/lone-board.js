@@ -8,7 +8,7 @@ import { standInPower } from "../../../dev/boards/stand-in-power.js";
 import { standInDisplay } from "../../../dev/boards/stand-in-display.js";
 import { openBoard, takeNews } from "../../src/board.js";
 import { boardClock } from "../../src/clock.js";
-import { tryCode } from "../../src/keypad.js";
+import { tryCode } from "../../src/unlock-codes.js";
 
 export const KEYPAD = { key: "test key", firstSerials: { app: 0, printed: 0 } };
 

@@ -91,15 +91,24 @@ describe("escapes", () => {
     await expectLockScreen(desktop);
   });
 
-  test("killing the drawing process leaves the lock held, and the screen is drawn again", async () => {
+  test("killing the drawing process leaves the lock held", async () => {
     const { desktop, lesson, display } = await boardWithLesson();
     await display.show(LOCK);
     await expectLockScreen(desktop);
 
-    killDrawingProcess();
+    await killDrawingProcess();
 
     expect(await tryToUse(desktop, lesson)).toEqual([]);
     expect(await desktop.colourAt(FAR_CORNER)).toBe(COLOURS.ground);
+  });
+
+  test("the screen is drawn again after the drawing process is killed", async () => {
+    const { desktop, display } = await boardWithLesson();
+    await display.show(LOCK);
+    await expectLockScreen(desktop);
+
+    await killDrawingProcess();
+
     await expectLockScreen(desktop);
   });
 

@@ -61,13 +61,20 @@ describe("monitors", () => {
 });
 
 describe("a message over a lesson", () => {
-  test("is on the screen when it is confirmed, and goes when it is taken away", async () => {
+  test("is on the screen when it is confirmed", async () => {
     const { desktop, display } = await boardWithLesson();
 
     await display.show(MESSAGE);
+
     expect(await desktop.colourAt(badgeOf(MONITOR))).toBe(COLOURS.message);
+  });
+
+  test("goes when it is taken away", async () => {
+    const { desktop, display } = await boardWithLesson();
+    await display.show(MESSAGE);
 
     await display.show(NOTHING);
+
     await expect.poll(() => desktop.colourAt(badgeOf(MONITOR))).toBe(WHITE);
   });
 

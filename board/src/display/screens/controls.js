@@ -34,8 +34,9 @@ function noticeOf({ keypad, time, language }) {
   const wait = keypad.waitUntil - time;
   if (wait > 0) return { text: words.wait(countdown(wait)), colour: COLOURS.warning };
   // A code that is typed during a wait is refused unchecked, and may well be right.
-  if (keypad.isWrong && !keypad.waitUntil)
+  if (keypad.isWrong && !keypad.waitUntil) {
     return { text: words.wrongCode, colour: COLOURS.badNews };
+  }
   return { text: words.enterCode, colour: COLOURS.secondText };
 }
 

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import { expect, onTestFinished } from "vitest";
 import { openDisplay } from "../../../src/display/index.js";
 import { stageOf } from "../../../src/display/screens/layout.js";
@@ -40,7 +41,9 @@ export function badgeOf(monitor) {
 export const expectLockScreen = (desktop, monitor = MONITOR) =>
   expect.poll(() => desktop.colourAt(badgeOf(monitor))).toBe(COLOURS.brand);
 
-export function killDrawingProcess() {
+export async function killDrawingProcess() {
   const ownPainter = ["--parent", String(process.pid), "--full", "chalkbell-painter"];
-  process.kill(Number(execFileSync("pgrep", ownPainter)), "SIGKILL");
+  const id = Number(execFileSync("pgrep", ownPainter));
+  process.kill(id, "SIGKILL");
+  await expect.poll(() => existsSync(`/proc/${id}`)).toBe(false);
 }

@@ -41,21 +41,23 @@ export function knownCodeCounts({ setup, usedCodes }) {
   };
 }
 
-function secondsToWait({ count, lastAt }, now) {
+function secondsToWait({ state, clock }) {
+  const { count, lastAt } = state.wrongGuesses;
   if (count < FREE_GUESSES) return 0;
   // Measured either way, so that a clock set back by a year does not shut the keypad for a year.
-  const waited = Math.abs(now - new Date(lastAt)) / 1000;
+  const waited = Math.abs(clock.now() - new Date(lastAt)) / 1000;
   return Math.max(0, Math.ceil(WAIT_SECONDS - waited));
+}
+
+function refusalBy(board) {
+  const waitSeconds = secondsToWait(board);
+  return waitSeconds > 0 ? { accepted: false, waitSeconds } : { accepted: false };
 }
 
 /** Checks digits typed on the lock screen, with no network. Gives `{ accepted, waitSeconds? }`. */
 export async function tryCode(board, digits) {
   const { state, clock } = board;
-  const refusal = () => {
-    const waitSeconds = secondsToWait(state.wrongGuesses, clock.now());
-    return waitSeconds > 0 ? { accepted: false, waitSeconds } : { accepted: false };
-  };
-  if (!state.setup || refusal().waitSeconds) return refusal();
+  if (!state.setup || secondsToWait(board) > 0) return refusalBy(board);
 
   const code = findCode(state, digits);
   if (code) {
@@ -67,5 +69,5 @@ export async function tryCode(board, digits) {
     state.wrongGuesses = { count: state.wrongGuesses.count + 1, lastAt: clock.now().toISOString() };
   }
   await board.save();
-  return code ? { accepted: true } : refusal();
+  return code ? { accepted: true } : refusalBy(board);
 }
