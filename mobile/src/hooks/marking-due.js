@@ -1,5 +1,5 @@
 import { sessionStatus, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
-import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
+import { dateAfter, dateIn, MINUTE_MS } from "@chalkbell/shared/time.js";
 import { unionBy } from "es-toolkit";
 import { awaitsMarks } from "../services/marking-list.js";
 import { useNow } from "./clock.js";
@@ -8,6 +8,9 @@ import { useMarking } from "./results.js";
 import { useSignedIn } from "./runtime.js";
 
 const DAYS_BACK = 14;
+
+// The opening screen is shown often, and a marking list is large.
+const SELDOM = { staleTime: 15 * MINUTE_MS };
 
 /** The sessions that the user supervises or marks and that ended lately, oldest first. */
 export function useEndedDuties() {
@@ -28,7 +31,7 @@ export function useEndedDuties() {
 /** A marker has the whole session to mark, and a supervisor with a room only that room. */
 export function useSheetsLeft(session) {
   const { user } = useSignedIn();
-  const { data } = useMarking({ examId: session.examId, sessionId: session.id });
+  const { data } = useMarking({ examId: session.examId, sessionId: session.id }, SELDOM);
   const students = data?.students ?? [];
   const ownRoom = students.filter((student) => student.isInOwnRoom);
   const marksAll = session.markerIds.includes(user.id) || ownRoom.length === 0;

@@ -12,7 +12,7 @@ import { FLEETING, useList, useRead, useWrite } from "./server-data.js";
 import { useWording } from "./wording.js";
 
 /** An exam's keys, students and results, as `markingFor` gives them. */
-export function useMarking({ examId, sessionId }) {
+export function useMarking({ examId, sessionId }, options) {
   const { user } = useSignedIn();
   const drafts = useDrafts("/results");
   const supervised = useSupervisedSessions().data;
@@ -22,7 +22,7 @@ export function useMarking({ examId, sessionId }) {
     [drafts, supervised, user, now],
   );
   // Colleagues mark the same exam at once, so it is fetched again whenever a screen shows it.
-  return useRead(`/exams/${examId}/marking`, { sessionId }, { select, staleTime: 0 });
+  return useRead(`/exams/${examId}/marking`, { sessionId }, { select, staleTime: 0, ...options });
 }
 
 export const useResultHistory = (result) => useList(`/results/${result.id}/history`, {}, FLEETING);

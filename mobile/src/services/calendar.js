@@ -1,7 +1,13 @@
-import { dateAfter, dateIn, instantAt, mondayOf } from "@chalkbell/shared/time.js";
+import { dateAfter, dateIn, instantAt, mondayOf, weekdayOf } from "@chalkbell/shared/time.js";
 import { range } from "es-toolkit";
 
 const USUAL_START = "09:00";
+const WEEKEND = [6, 0];
+
+export const isSchoolDay = (date) => !WEEKEND.includes(weekdayOf(date));
+
+export const schoolDayAfter = (date) =>
+  [1, 2, 3].map((days) => dateAfter(date, days)).find(isSchoolDay);
 
 const firstOfMonth = (date) => `${date.slice(0, 7)}-01`;
 
@@ -27,9 +33,9 @@ export function monthSpan(date) {
   return { from: days[0], to: days.at(-1) };
 }
 
-/** Where a new session's form starts: that day's morning, or tomorrow's once today's has gone. */
+/** Where a new session's form starts: that day's morning, or the next school day's once today's has gone. */
 export function suggestedStart(date, now, timeZone) {
   const morning = instantAt(date, USUAL_START, timeZone);
   const isGone = date === dateIn(now, timeZone) && new Date(morning) <= now;
-  return isGone ? instantAt(dateAfter(date, 1), USUAL_START, timeZone) : morning;
+  return isGone ? instantAt(schoolDayAfter(date), USUAL_START, timeZone) : morning;
 }

@@ -5,12 +5,12 @@ import {
   MAX_WEEK_EXAMS,
   proposalSchema,
 } from "@chalkbell/shared/schemas/weeks.js";
-import { dateAfter, instantAt, mondayOf, weekdayOf } from "@chalkbell/shared/time.js";
+import { dateAfter, instantAt, mondayOf } from "@chalkbell/shared/time.js";
 import { countBy, range } from "es-toolkit";
 import { z } from "zod";
+import { isSchoolDay } from "./calendar.js";
 
 const DAYS_ON_OFFER = 42;
-const WEEKEND = [6, 0];
 
 export const weekFormSchema = proposalSchema.omit({ exams: true, starts: true }).extend({
   examIds: ids(MAX_WEEK_EXAMS).min(1),
@@ -25,10 +25,7 @@ export const daysOnOffer = (firstDay) =>
   range(DAYS_ON_OFFER).map((day) => dateAfter(firstDay, day));
 
 /** The weekdays of the fortnight that starts on `firstDay`. */
-export const usualDays = (firstDay) =>
-  daysOnOffer(firstDay)
-    .slice(0, 14)
-    .filter((day) => !WEEKEND.includes(weekdayOf(day)));
+export const usualDays = (firstDay) => daysOnOffer(firstDay).slice(0, 14).filter(isSchoolDay);
 
 export function blankWeekForm(today) {
   const firstDay = mondayOf(dateAfter(today, 7));

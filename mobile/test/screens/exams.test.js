@@ -1,3 +1,4 @@
+import { dateIn } from "@chalkbell/shared/time.js";
 import { waitFor } from "@testing-library/react-native";
 import { choose, expectShown, fill, goTo, openAs, screen, tap } from "../support/app.js";
 import { newSchool, server } from "../support/server.js";
@@ -9,11 +10,14 @@ const savedSession = (store, filter) =>
     return session;
   });
 
-/** The editor at its defaults: tomorrow, 09:00 to 09:40. */
+/** The editor for tomorrow, at its usual 09:00 to 09:40. */
+const editorHref = ({ at, institution }) =>
+  `/sessions/new?date=${dateIn(at("09:00", { inDays: 1 }), institution.timeZone)}`;
+
 async function editorFor(school) {
   const classGroup = await school.addClass({ name: "9A", students: 2 });
   const exam = await school.addExam({ classIds: [classGroup.id] });
-  await openAs(school.manager, `/sessions/new?examId=${exam.id}`);
+  await openAs(school.manager, `${editorHref(school)}&examId=${exam.id}`);
   return exam;
 }
 
@@ -22,7 +26,7 @@ describe("a session with a new exam", () => {
     const school = await newSchool();
     await school.addClass({ name: "9A" });
     const room = await school.addRoom({ name: "A101" });
-    await openAs(school.manager, "/sessions/new");
+    await openAs(school.manager, editorHref(school));
     await fill("Title", "Physics");
     await choose("Classes", ["9A"]);
     await choose("Rooms", ["A101"]);

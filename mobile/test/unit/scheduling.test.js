@@ -13,6 +13,12 @@ describe("the start suggested for a session today", () => {
   test("is tomorrow morning afterwards", () => {
     expect(suggestedAt("2027-01-07T06:00Z")).toBe("2027-01-08T06:00:00.000Z");
   });
+
+  test("is Monday morning on a Friday afternoon", () => {
+    const start = suggestedStart("2027-01-08", new Date("2027-01-08T12:00Z"), "Europe/Istanbul");
+
+    expect(start).toBe("2027-01-11T06:00:00.000Z");
+  });
 });
 
 describe("a round of exams", () => {

@@ -1,4 +1,4 @@
-import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
+import { dateIn } from "@chalkbell/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { SessionEditor } from "../../../src/components/exams/SessionEditor.js";
@@ -6,7 +6,7 @@ import { LoadedPage } from "../../../src/components/LoadedPage.js";
 import { useExamList, useMakeUpDraft } from "../../../src/hooks/exams.js";
 import { useSignedIn } from "../../../src/hooks/runtime.js";
 import { useWording } from "../../../src/hooks/wording.js";
-import { suggestedStart } from "../../../src/services/calendar.js";
+import { schoolDayAfter, suggestedStart } from "../../../src/services/calendar.js";
 
 const BLANK = {
   durationMin: 40,
@@ -22,8 +22,8 @@ export default function NewSessionScreen() {
   const { timeZone } = useSignedIn().institution;
   const { say } = useWording();
   const [openedAt] = useState(() => new Date());
-  const tomorrow = dateAfter(dateIn(openedAt, timeZone), 1);
-  const { date = tomorrow, examId = null, makeUpFor } = useLocalSearchParams();
+  const nextDay = schoolDayAfter(dateIn(openedAt, timeZone));
+  const { date = nextDay, examId = null, makeUpFor } = useLocalSearchParams();
   const examsRead = useExamList();
   const makeUpRead = useMakeUpDraft(makeUpFor);
   const header = {
