@@ -5,8 +5,9 @@ const MARKS_FOR_A_HABIT = 5;
 const DOTS_FOR_A_HABIT = { count: 3, share: 0.2 };
 
 // As shares of a bubble's width. Where the two overlap, only the rest of the sheet can tell.
-const DOT_SPAN = { least: 0.41, most: 0.68 };
-const WIDEST_CRUMB = 0.54;
+const DOT_SPAN = { least: 0.38, most: 0.68 };
+// Blur widens a crumb, but then it is too pale to be a dot.
+const WIDEST_CRUMB = { sharp: 0.5, blurred: 0.55 };
 
 /** A dot is dark and aimed at the middle, so it fills at least this much of its bubble. */
 const LEAST_DOT_FILL = 0.35;
@@ -27,5 +28,7 @@ export function habitOf(rows) {
 }
 
 /** Whether a dark bubble could hold only a crumb or a speck. */
-export const mayBeCrumb = (mark, habit) =>
-  mark.span < WIDEST_CRUMB && !(habit.makesDots && isDot(mark));
+export function mayBeCrumb(mark, habit) {
+  if (isDot(mark)) return !habit.makesDots && mark.span < WIDEST_CRUMB.sharp;
+  return mark.span < WIDEST_CRUMB.blurred;
+}
