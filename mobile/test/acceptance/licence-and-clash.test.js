@@ -1,3 +1,4 @@
+import { dateIn } from "@chalkbell/shared/time.js";
 import {
   choose,
   expectShown,
@@ -26,14 +27,16 @@ test("acceptance check 1: an expired licence shows 'Licence inactive' and no tab
 });
 
 test("acceptance check 2: a second session in a room at 09:30 shows the clash and is not saved", async () => {
-  const { manager, store, addRoom, addExam, addSession, at } = await newSchool();
+  const { manager, store, addRoom, addExam, addSession, at, institution } = await newSchool();
   const room = await addRoom({ name: "A101" });
-  await addSession({ roomIds: [room.id], start: at("09:00"), durationMin: 60 });
+  const start = at("09:00", { inDays: 1 });
+  await addSession({ roomIds: [room.id], start, durationMin: 60 });
   await addExam({ title: "Biology" });
   await openAs(manager);
 
   await tap("New session");
   await choose("Exam", "Biology");
+  await pickMoment("Date", dateIn(start, institution.timeZone));
   await pickMoment("Start", "09:30");
   await choose("Rooms", ["A101"]);
   await tap("Save and seat");
