@@ -1,6 +1,7 @@
 import { Refusal } from "@chalkbell/shared/errors/index.js";
 import { useMutation } from "@tanstack/react-query";
 import { moveRequest, proposalRequest } from "../services/exam-week.js";
+import { sendWeek } from "../services/exam-week-saving.js";
 import { useSignedIn } from "./runtime.js";
 import { useWrite } from "./server-data.js";
 
@@ -34,7 +35,4 @@ export function useMoveExam(week) {
   });
 }
 
-export const useSaveWeek = () =>
-  useWrite((api, { sessions, examMode }) =>
-    api.post("/exam-weeks", { sessions: sessions.map((session) => ({ ...session, examMode })) }),
-  );
+export const useSaveWeek = () => useWrite(sendWeek);

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 import { choose, expectShown, openAs, pickMoment, tap } from "../support/app.js";
-import { newSchool } from "../support/server.js";
+import { newSchool, server } from "../support/server.js";
 
 /** The review screen, for two exams of one class in one room. */
 async function proposedWeek({ students = 4 } = {}) {
@@ -29,6 +29,15 @@ test("a proposed week is saved with its seating done", async () => {
   const sessions = await saveWeek(await proposedWeek());
 
   expect(sessions.map((session) => session.seatingStatus)).toEqual(["ready", "ready"]);
+});
+
+test("a week whose reply was lost is found saved at the next try", async () => {
+  const school = await proposedWeek();
+  server.setFault({ loseReplies: true, path: "/api/exam-weeks", times: 1 });
+  await tap("Save and seat 2 exams");
+  await expectShown(/^Cannot reach server/);
+
+  expect(await saveWeek(school)).toHaveLength(2);
 });
 
 test("an exam that does not fit is named", async () => {

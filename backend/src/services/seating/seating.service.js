@@ -31,6 +31,9 @@ async function filled({ newSeed, workers }, plans) {
   return plans.map((plan, index) => ({ ...plan, seats: seats[index] }));
 }
 
+/** The plans with everyone but the pinned students seated afresh. */
+export const reseated = (school, plans) => filled(school, plans.map(keepingPinned));
+
 /** The saved plan, or with `seats` the editor's unsaved one. */
 async function readDraft(school, sessionId, { seats }) {
   const saved = await readPlan(school, await school.store.sessions.getById(sessionId));
@@ -43,10 +46,10 @@ async function readDraft(school, sessionId, { seats }) {
 export const getSeating = async (school, sessionId) =>
   withFigures(await readPlan(school, await getSessionOnDuty(school, sessionId)));
 
-/** An unsaved plan in which everyone but the pinned students is seated afresh. */
+/** Auto-seat, which saves nothing. */
 export async function proposeSeating(school, sessionId, input) {
   const draft = await readDraft(school, sessionId, input);
-  const [plan] = await filled(school, [keepingPinned(draft)]);
+  const [plan] = await reseated(school, [draft]);
   return withFigures(plan);
 }
 
@@ -68,8 +71,3 @@ export const saveSeating = (school, sessionId, { version, seats }) =>
     await writePlans(school, [plan]);
     return getSeating(school, sessionId);
   });
-
-/** Auto-seats plans that are within capacity around their pinned seats, and saves them. */
-export async function seatAndSave(school, plans) {
-  await writePlans(school, await filled(school, plans.map(keepingPinned)));
-}

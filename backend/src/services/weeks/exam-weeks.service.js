@@ -5,9 +5,10 @@ import { sessionChecker } from "../exams/session-checks.service.js";
 import { insertSessions, sessionDraft, withStatus } from "../exams/sessions.service.js";
 import { idsOf } from "../records.js";
 import { refuseTooLarge } from "../seating/plan-size.js";
+import { writePlans } from "../seating/plan-writing.js";
 import { readPlans } from "../seating/saved-plan.js";
 import { refuseOverCapacity } from "../seating/seat-checks.js";
-import { seatAndSave } from "../seating/seating.service.js";
+import { reseated } from "../seating/seating.service.js";
 import { alreadyScheduled, savedSessionFinder } from "./scheduled-classes.js";
 
 // A whole week's rosters and seats at once would fill the memory and hold up other requests.
@@ -48,7 +49,8 @@ async function refuseSecondSitting(school, draft, findSaved) {
 
 const draftsOf = (entries) => entries.map((entry) => entry.draft);
 
-async function insertAndSeat(school, entries) {
+/** Gives the new sessions' empty seating plans. */
+async function insertUnseated(school, entries) {
   const drafts = draftsOf(entries);
   await insertSessions(school, drafts);
 
@@ -58,7 +60,17 @@ async function insertAndSeat(school, entries) {
     refuseOverCapacity(plan);
     refuseTooLarge(plan);
   });
-  await seatAndSave(school, plans);
+  return plans;
+}
+
+async function insertAndSeat(school, entries) {
+  let seated = [];
+  for (const some of chunk(entries, SESSIONS_AT_ONCE)) {
+    const plans = await insertUnseated(school, some);
+    // A worker thread seats these while the database stores the ones before.
+    [seated] = await Promise.all([reseated(school, plans), writePlans(school, seated)]);
+  }
+  await writePlans(school, seated);
 }
 
 /** Schedules and seats every session, or none. */
@@ -79,7 +91,7 @@ export const saveWeek = (school, inputs) =>
       await refuseSecondSitting(school, entry.draft, findSaved);
       await checkSession(entry);
     });
-    for (const some of chunk(entries, SESSIONS_AT_ONCE)) await insertAndSeat(school, some);
+    await insertAndSeat(school, entries);
 
     const sessions = await store.sessions.getByIds(idsOf(drafts));
     return sessions.map((session) => withStatus(school, session));
