@@ -10,7 +10,7 @@ const server = { apiUrl: new URL(process.env.API_URL).origin, apiPins: process.e
 const config = {
   name: "Chalkbell",
   slug: "chalkbell",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "chalkbell",
   platforms: ["ios", "android"],
   orientation: "portrait",
