@@ -16,22 +16,29 @@ const PHOTO_FORMAT = 1;
 export async function openPhotoShelf({ storage, camera, newId }, userId) {
   const queue = await openStoredQueue(storage, `photo.${userId}.`, (photo) => photo.id);
 
+  async function discard(id) {
+    queue.show(id, undefined);
+    await queue.write(id, undefined);
+    camera.forget(id);
+  }
+
   return {
     photos: queue.items,
     lastPlace: queue.lastPlace,
+    discard,
 
     async keep(shot, target) {
       const id = newId();
+      const photo = { format: PHOTO_FORMAT, id, target, sequence: queue.lastPlace() };
+      // The row goes first, since after a kill nothing would find a file that has none.
+      await queue.write(id, photo);
       try {
         await camera.keep(shot, id);
-        const photo = { format: PHOTO_FORMAT, id, target, sequence: queue.lastPlace() };
-        await queue.write(id, photo);
-        queue.show(id, photo);
       } catch (failure) {
-        // With no row, nothing would ever show or delete the file.
-        camera.forget(id);
+        await discard(id);
         throw failure;
       }
+      queue.show(id, photo);
     },
 
     async update(id, changes) {
@@ -40,12 +47,6 @@ export async function openPhotoShelf({ storage, camera, newId }, userId) {
       queue.show(id, photo);
       // On a full disk the row stays as it was, and the photo is read again after a restart.
       await queue.write(id, photo).catch(() => {});
-    },
-
-    async discard(id) {
-      queue.show(id, undefined);
-      await queue.write(id, undefined);
-      camera.forget(id);
     },
   };
 }

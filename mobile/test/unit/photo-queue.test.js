@@ -98,6 +98,31 @@ test("a photo whose row does not fit on the disk leaves no file behind", async (
   expect(phone.camera.kept.size).toBe(0);
 });
 
+test("a photo survives a kill just after its file was moved", async () => {
+  const phone = newPhone();
+  const before = await open(phone, reader);
+  vi.spyOn(phone.camera, "keep").mockImplementationOnce((shot, id) => {
+    phone.camera.kept.set(id, shot);
+    return new Promise(() => {});
+  });
+  before.capture(picking(["sharp"]), target);
+  await vi.waitUntil(() => phone.camera.kept.size === 1);
+
+  const after = await open(phone, reader);
+
+  expect(await stagesAfterSync(after)).toEqual(["read"]);
+});
+
+test("a shot that cannot be opened is not queued at the next start", async () => {
+  const phone = newPhone();
+  vi.spyOn(phone.camera, "keep").mockRejectedValue(new Error("Not a picture"));
+  await (await open(phone, reader)).capture(picking(["broken"]), target);
+
+  const after = await open(phone, reader);
+
+  expect(await stagesAfterSync(after)).toEqual([]);
+});
+
 test("photos taken offline are read at their owner's next sign-in", async () => {
   const phone = newPhone();
   const before = await open(phone, offline);
