@@ -1,16 +1,16 @@
 import { sessionStatus, supervisesOrMarks } from "@chalkbell/shared/sessions.js";
-import { dateAfter, dateIn, MINUTE_MS } from "@chalkbell/shared/time.js";
+import { dateAfter, dateIn } from "@chalkbell/shared/time.js";
 import { unionBy } from "es-toolkit";
+import { FRESH_FOR_MS } from "../services/fetch-ahead.js";
 import { awaitsMarks } from "../services/marking-list.js";
+import { DAYS_BACK } from "../services/reads-ahead.js";
 import { useNow } from "./clock.js";
 import { useMonthSessions } from "./exams.js";
 import { useMarking } from "./results.js";
 import { useSignedIn } from "./runtime.js";
 
-const DAYS_BACK = 14;
-
 // The opening screen is shown often, and a marking list is large.
-const SELDOM = { staleTime: 15 * MINUTE_MS };
+const SELDOM = { staleTime: FRESH_FOR_MS };
 
 /** The sessions that the user supervises or marks and that ended lately, oldest first. */
 export function useEndedDuties() {

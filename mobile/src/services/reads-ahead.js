@@ -4,7 +4,7 @@ import { sortBy, sumBy, takeWhile, uniq, uniqBy } from "es-toolkit";
 import { monthBeside, monthSpan } from "./calendar.js";
 import { planWeek } from "./plan-reads.js";
 
-const DAYS_BACK = 14;
+export const DAYS_BACK = 14;
 const DAYS_AHEAD = 28;
 const PLAN_WEEKS = [4, 3, 2, -1, 1, 0];
 const HOURLY = 60 * MINUTE_MS;
