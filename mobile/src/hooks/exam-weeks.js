@@ -35,4 +35,7 @@ export function useMoveExam(week) {
   });
 }
 
-export const useSaveWeek = () => useWrite(sendWeek);
+export function useSaveWeek() {
+  const { timeZone } = useSignedIn().institution;
+  return useWrite((api, week) => sendWeek(api, week, timeZone));
+}
